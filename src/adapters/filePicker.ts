@@ -1,0 +1,14 @@
+import type { LocalFile } from './localFile';
+
+export interface PickedFile extends LocalFile {
+  /** Null when the file's provider does not report a size. */
+  sizeBytes: number | null;
+}
+
+/** Each method resolves to null when the user cancels. */
+export interface FilePicker {
+  /** Picks a CSV or XLSX document. */
+  pickSpreadsheet(): Promise<PickedFile | null>;
+  /** Picks an image from the gallery. Proof photos come only from the camera. */
+  pickLogo(): Promise<PickedFile | null>;
+}
