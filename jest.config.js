@@ -1,0 +1,33 @@
+/** Packages that publish ES modules or Flow, which Babel must transform. */
+const UNTRANSPILED_PACKAGES = [
+  'react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@shopify/flash-list',
+  '@reduxjs/toolkit',
+  'immer',
+  'react-redux',
+  'uuid',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver',
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '@shopify/flash-list/jestSetup',
+  ],
+  setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+  testMatch: ['**/*.test.{ts,tsx}'],
+  testPathIgnorePatterns: [
+    '/node_modules/',
+    '<rootDir>/server/',
+    '<rootDir>/e2e/',
+  ],
+  modulePathIgnorePatterns: ['<rootDir>/server/node_modules/'],
+  transformIgnorePatterns: [
+    `node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`,
+  ],
+  // React Native loads modules lazily, so a cold Babel cache is charged to the first test.
+  testTimeout: 60_000,
+};

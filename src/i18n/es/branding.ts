@@ -1,0 +1,3 @@
+import type { branding as english } from '../en/branding';
+
+export const branding: typeof english = {};

@@ -1,0 +1,3 @@
+import type { porterHome as english } from '../en/porterHome';
+
+export const porterHome: typeof english = {};

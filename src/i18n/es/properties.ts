@@ -1,0 +1,3 @@
+import type { properties as english } from '../en/properties';
+
+export const properties: typeof english = {};

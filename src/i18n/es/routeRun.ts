@@ -1,0 +1,3 @@
+import type { routeRun as english } from '../en/routeRun';
+
+export const routeRun: typeof english = {};

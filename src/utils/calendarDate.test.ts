@@ -1,0 +1,21 @@
+import {
+  addCalendarDays,
+  countCalendarDays,
+  getCalendarDate,
+} from './calendarDate';
+
+it('returns the date in the given time zone', () => {
+  expect(getCalendarDate('2027-01-08T02:40:00Z', 'America/Chicago')).toBe(
+    '2027-01-07',
+  );
+});
+
+it('subtracts days across a year boundary', () => {
+  expect(addCalendarDays('2027-01-07', -27)).toBe('2026-12-11');
+});
+
+it('counts both ends of a range', () => {
+  expect(
+    countCalendarDays({ startDate: '2027-03-13', endDate: '2027-03-15' }),
+  ).toBe(3);
+});

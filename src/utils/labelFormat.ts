@@ -1,0 +1,97 @@
+import {
+  millisecondsInMinute,
+  minutesInDay,
+  minutesInHour,
+} from 'date-fns/constants';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import type { TFunction } from 'i18next';
+
+import type { Instant } from './dateFormat';
+import { formatNumber } from './numberFormat';
+
+/** Matches building codes such as "4", "B", "12A" and "C-2", but no names. */
+const BUILDING_CODE_PATTERN = /^([a-z]{1,2}|[a-z]{0,2}-?\d+-?[a-z]{0,2})$/i;
+
+export interface LabelFormatters {
+  /** "1 h 52 min", rounded to minutes; "—" for null. */
+  formatDuration(durationMs: number | null): string;
+  /** "just now", "1 min ago", "3 h ago" or "2 days ago". */
+  formatRelativeTime(instant: Instant, now: Instant): string;
+  /** "Building 4" for a code; a name such as "North House" is unchanged. */
+  formatBuildingLabel(label: string): string;
+  /** "Unit 418" */
+  formatUnitLabel(unitNumber: string): string;
+  /** "Luis O." from "Luis Ortega". */
+  formatShortName(displayName: string): string;
+}
+
+function splitName(displayName: string): {
+  firstName: string;
+  lastName: string;
+} {
+  const [firstName = '', ...otherNames] = displayName.trim().split(/\s+/);
+  return { firstName, lastName: otherNames.pop() ?? '' };
+}
+
+function getInitial(name: string): string {
+  return (Array.from(name)[0] ?? '').toUpperCase();
+}
+
+/** Returns "LO" for "Luis Ortega". */
+export function getInitials(displayName: string): string {
+  const { firstName, lastName } = splitName(displayName);
+  return getInitial(firstName) + getInitial(lastName);
+}
+
+export function createLabelFormatters(t: TFunction): LabelFormatters {
+  return {
+    formatDuration(durationMs) {
+      if (durationMs === null) {
+        return formatNumber(null);
+      }
+      const totalMinutes = Math.max(
+        0,
+        Math.round(durationMs / millisecondsInMinute),
+      );
+      const hours = Math.floor(totalMinutes / minutesInHour);
+      const minutes = totalMinutes % minutesInHour;
+      if (hours === 0) {
+        return t('format.minutes', { minutes });
+      }
+      return minutes === 0
+        ? t('format.hours', { hours })
+        : t('format.hoursAndMinutes', { hours, minutes });
+    },
+
+    formatRelativeTime(instant, now) {
+      const minutes = differenceInMinutes(now, instant);
+      if (minutes < 1) {
+        return t('format.justNow');
+      }
+      if (minutes < minutesInHour) {
+        return t('format.minutesAgo', { minutes });
+      }
+      if (minutes < minutesInDay) {
+        return t('format.hoursAgo', {
+          hours: Math.floor(minutes / minutesInHour),
+        });
+      }
+      return t('format.daysAgo', { count: Math.floor(minutes / minutesInDay) });
+    },
+
+    formatBuildingLabel(label) {
+      return BUILDING_CODE_PATTERN.test(label)
+        ? t('format.building', { label })
+        : label;
+    },
+
+    formatUnitLabel(unitNumber) {
+      return t('format.unit', { number: unitNumber });
+    },
+
+    formatShortName(displayName) {
+      const { firstName, lastName } = splitName(displayName);
+      return lastName ? `${firstName} ${getInitial(lastName)}.` : firstName;
+    },
+  };
+}
