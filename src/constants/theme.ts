@@ -10,6 +10,7 @@ export const colors = {
   border: '#2A3441',
   text: '#F2F5F8',
   textMuted: '#ABB7C4',
+  placeholder: '#8794A2',
   textDisabled: '#76828F',
   success: '#3DD68C',
   noBin: '#9DB2CE',
@@ -69,6 +70,9 @@ export const typography = {
   captionStrong: { fontSize: 14, lineHeight: 19, fontWeight: '500' },
   footnote: { fontSize: 12, lineHeight: 16, fontWeight: '400' },
 } as const satisfies Record<string, TextStyle>;
+
+/** Upper bounds of the system text size; `compact` is for text inside a shape of fixed size. */
+export const MAX_FONT_SCALE = { body: 2, large: 1.4, compact: 1.15 } as const;
 
 export interface Branding {
   primaryColor: string;

@@ -40,6 +40,7 @@ export const common = {
     unit: 'Unit {{number}}',
   },
   states: {
+    progress: 'Units done',
     loading: 'Loading',
     loadFailed: "Couldn't load this",
     offlineTitle: "You're offline",
@@ -59,6 +60,12 @@ export const common = {
     hidePassword: 'Hide password',
     clearSearch: 'Clear search',
     choose: 'Choose',
+  },
+  unsavedChanges: {
+    title: 'Discard your changes?',
+    message: "What you entered hasn't been saved.",
+    discard: 'Discard',
+    keepEditing: 'Keep editing',
   },
   validation: {
     required: 'This is required.',

@@ -42,6 +42,7 @@ export const common: typeof english = {
     unit: 'Unidad {{number}}',
   },
   states: {
+    progress: 'Unidades hechas',
     loading: 'Cargando',
     loadFailed: 'No se pudo cargar',
     offlineTitle: 'Sin conexión',
@@ -61,6 +62,12 @@ export const common: typeof english = {
     hidePassword: 'Ocultar contraseña',
     clearSearch: 'Borrar búsqueda',
     choose: 'Elegir',
+  },
+  unsavedChanges: {
+    title: '¿Descartar los cambios?',
+    message: 'Lo que escribiste no se ha guardado.',
+    discard: 'Descartar',
+    keepEditing: 'Seguir editando',
   },
   validation: {
     required: 'Este dato es obligatorio.',
