@@ -1,0 +1,19 @@
+import { fileURLToPath } from 'node:url';
+import { parseConfig, type Config } from '../src/config.ts';
+import { getDatabaseUrl } from './databaseAdmin.ts';
+
+/** Parses `environment` with a development default for every required variable. */
+export function parseDevConfig(
+  environment: Record<string, string | undefined>,
+): Config {
+  return parseConfig({
+    DATABASE_URL: getDatabaseUrl(),
+    PUBLIC_URL: `http://localhost:${environment.PORT ?? 3000}`,
+    SIGNING_SECRET: 'development-only-signing-secret-0123456789',
+    MEDIA_DIRECTORY: fileURLToPath(new URL('../.data/media', import.meta.url)),
+    SMTP_URL: 'smtp://127.0.0.1:1025',
+    MAIL_FROM: 'service@summitvalet.example',
+    LOG_LEVEL: 'warn',
+    ...environment,
+  });
+}

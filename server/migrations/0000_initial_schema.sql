@@ -1,0 +1,238 @@
+CREATE TYPE "public"."user_role" AS ENUM('porter', 'admin', 'manager');--> statement-breakpoint
+CREATE TYPE "public"."pickup_status" AS ENUM('collected', 'no_bin', 'skipped', 'pending');--> statement-breakpoint
+CREATE TYPE "public"."shift_status" AS ENUM('open', 'closed', 'auto_closed');--> statement-breakpoint
+CREATE TABLE "companies" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"logo_id" uuid,
+	"primary_color" text DEFAULT '#FFA13D' NOT NULL,
+	"accent_color" text DEFAULT '#5AC8FA' NOT NULL,
+	"timezone" text NOT NULL,
+	"report_send_time" text DEFAULT '07:00' NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "refresh_tokens" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"session_id" uuid NOT NULL,
+	"predecessor_hash" text
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"email" text NOT NULL,
+	"password_hash" text NOT NULL,
+	"role" "user_role" NOT NULL,
+	"display_name" text NOT NULL,
+	"deactivated_at" timestamp (3) with time zone,
+	"active" boolean GENERATED ALWAYS AS (deactivated_at is null) STORED NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "photos" (
+	"photo_key" uuid PRIMARY KEY NOT NULL,
+	"uploader_id" uuid NOT NULL,
+	"storage_key" text NOT NULL,
+	"sha256" text NOT NULL,
+	"uploaded_at" timestamp (3) with time zone NOT NULL,
+	"app_version" text,
+	"device_model" text
+);
+--> statement-breakpoint
+CREATE TABLE "building_summaries" (
+	"property_id" uuid NOT NULL,
+	"service_date" date NOT NULL,
+	"building_id" uuid NOT NULL,
+	"unit_count" integer DEFAULT 0 NOT NULL,
+	"collected_count" integer DEFAULT 0 NOT NULL,
+	"no_bin_count" integer DEFAULT 0 NOT NULL,
+	"skipped_count" integer DEFAULT 0 NOT NULL,
+	"photo_count" integer DEFAULT 0 NOT NULL,
+	"is_cancelled" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "building_summaries_property_id_service_date_building_id_pk" PRIMARY KEY("property_id","service_date","building_id")
+);
+--> statement-breakpoint
+CREATE TABLE "pickups" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"shift_id" uuid NOT NULL,
+	"unit_id" uuid NOT NULL,
+	"porter_id" uuid NOT NULL,
+	"service_date" date NOT NULL,
+	"revision" integer NOT NULL,
+	"status" "pickup_status" NOT NULL,
+	"reason" text,
+	"photo_key" uuid,
+	"captured_at" timestamp (3) with time zone NOT NULL,
+	"received_at" timestamp (3) with time zone NOT NULL,
+	"lat" double precision,
+	"lng" double precision,
+	"accuracy_m" double precision,
+	"anomaly_codes" text[] DEFAULT '{}' NOT NULL,
+	CONSTRAINT "pickups_photo_key_unique" UNIQUE("photo_key")
+);
+--> statement-breakpoint
+CREATE TABLE "unit_results" (
+	"unit_id" uuid NOT NULL,
+	"service_date" date NOT NULL,
+	"property_id" uuid NOT NULL,
+	"building_id" uuid NOT NULL,
+	"is_scheduled" boolean NOT NULL,
+	"status" "pickup_status" DEFAULT 'pending' NOT NULL,
+	"pickup_id" uuid,
+	"shift_id" uuid,
+	"has_photo" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "unit_results_unit_id_service_date_pk" PRIMARY KEY("unit_id","service_date")
+);
+--> statement-breakpoint
+CREATE TABLE "buildings" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"property_id" uuid NOT NULL,
+	"label" text NOT NULL,
+	"sort_order" integer NOT NULL,
+	"active" boolean DEFAULT true NOT NULL,
+	CONSTRAINT "buildings_label_unique" UNIQUE("property_id","label")
+);
+--> statement-breakpoint
+CREATE TABLE "properties" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"address" text NOT NULL,
+	"region" text,
+	"timezone" text NOT NULL,
+	"access_notes" text,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"geofence_radius_m" integer DEFAULT 150 NOT NULL,
+	"qr_token" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"archived_at" timestamp (3) with time zone,
+	CONSTRAINT "properties_qr_token_unique" UNIQUE("qr_token")
+);
+--> statement-breakpoint
+CREATE TABLE "property_managers" (
+	"property_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "property_managers_property_id_user_id_pk" PRIMARY KEY("property_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "units" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"building_id" uuid NOT NULL,
+	"number" text NOT NULL,
+	"sort_order" integer NOT NULL,
+	"active" boolean DEFAULT true NOT NULL,
+	CONSTRAINT "units_number_unique" UNIQUE("building_id","number")
+);
+--> statement-breakpoint
+CREATE TABLE "assignments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"scheduled_service_id" uuid NOT NULL,
+	"porter_id" uuid NOT NULL,
+	"service_date" date NOT NULL,
+	"revoked_at" timestamp (3) with time zone,
+	CONSTRAINT "assignments_porter_unique" UNIQUE("scheduled_service_id","porter_id")
+);
+--> statement-breakpoint
+CREATE TABLE "default_porters" (
+	"service_route_id" uuid NOT NULL,
+	"weekday" integer NOT NULL,
+	"porter_id" uuid NOT NULL,
+	CONSTRAINT "default_porters_service_route_id_weekday_porter_id_pk" PRIMARY KEY("service_route_id","weekday","porter_id")
+);
+--> statement-breakpoint
+CREATE TABLE "scheduled_services" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"service_route_id" uuid NOT NULL,
+	"property_id" uuid NOT NULL,
+	"service_date" date NOT NULL,
+	"window_start_at" timestamp (3) with time zone NOT NULL,
+	"window_end_at" timestamp (3) with time zone NOT NULL,
+	"auto_close_at" timestamp (3) with time zone NOT NULL,
+	"snapshot_building_ids" uuid[],
+	"cancelled_at" timestamp (3) with time zone,
+	"cancel_reason" text,
+	CONSTRAINT "scheduled_services_date_unique" UNIQUE("service_route_id","service_date")
+);
+--> statement-breakpoint
+CREATE TABLE "service_routes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"property_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"building_order" uuid[] NOT NULL,
+	"service_days" integer[] NOT NULL,
+	"window_start" text NOT NULL,
+	"window_end" text NOT NULL,
+	"generated_through_date" date,
+	"archived_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "shifts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"assignment_id" uuid NOT NULL,
+	"porter_id" uuid NOT NULL,
+	"property_id" uuid NOT NULL,
+	"service_date" date NOT NULL,
+	"status" "shift_status" DEFAULT 'open' NOT NULL,
+	"clock_in_at" timestamp (3) with time zone NOT NULL,
+	"clock_in_lat" double precision NOT NULL,
+	"clock_in_lng" double precision NOT NULL,
+	"clock_in_accuracy_m" double precision NOT NULL,
+	"clock_in_anomaly_codes" text[] DEFAULT '{}' NOT NULL,
+	"clock_out_at" timestamp (3) with time zone,
+	"clock_out_lat" double precision,
+	"clock_out_lng" double precision,
+	"clock_out_anomaly_codes" text[] DEFAULT '{}' NOT NULL,
+	"last_location_at" timestamp (3) with time zone NOT NULL,
+	"last_lat" double precision NOT NULL,
+	"last_lng" double precision NOT NULL,
+	"last_activity_at" timestamp (3) with time zone NOT NULL,
+	"collected_count" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "users" ADD CONSTRAINT "users_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "building_summaries" ADD CONSTRAINT "building_summaries_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "building_summaries" ADD CONSTRAINT "building_summaries_building_id_buildings_id_fk" FOREIGN KEY ("building_id") REFERENCES "public"."buildings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pickups" ADD CONSTRAINT "pickups_shift_id_shifts_id_fk" FOREIGN KEY ("shift_id") REFERENCES "public"."shifts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pickups" ADD CONSTRAINT "pickups_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pickups" ADD CONSTRAINT "pickups_photo_key_photos_photo_key_fk" FOREIGN KEY ("photo_key") REFERENCES "public"."photos"("photo_key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "unit_results" ADD CONSTRAINT "unit_results_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "buildings" ADD CONSTRAINT "buildings_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "properties" ADD CONSTRAINT "properties_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "property_managers" ADD CONSTRAINT "property_managers_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "property_managers" ADD CONSTRAINT "property_managers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "units" ADD CONSTRAINT "units_building_id_buildings_id_fk" FOREIGN KEY ("building_id") REFERENCES "public"."buildings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "assignments" ADD CONSTRAINT "assignments_scheduled_service_id_scheduled_services_id_fk" FOREIGN KEY ("scheduled_service_id") REFERENCES "public"."scheduled_services"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "assignments" ADD CONSTRAINT "assignments_porter_id_users_id_fk" FOREIGN KEY ("porter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "default_porters" ADD CONSTRAINT "default_porters_service_route_id_service_routes_id_fk" FOREIGN KEY ("service_route_id") REFERENCES "public"."service_routes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "default_porters" ADD CONSTRAINT "default_porters_porter_id_users_id_fk" FOREIGN KEY ("porter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "scheduled_services" ADD CONSTRAINT "scheduled_services_service_route_id_service_routes_id_fk" FOREIGN KEY ("service_route_id") REFERENCES "public"."service_routes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "scheduled_services" ADD CONSTRAINT "scheduled_services_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "service_routes" ADD CONSTRAINT "service_routes_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shifts" ADD CONSTRAINT "shifts_assignment_id_assignments_id_fk" FOREIGN KEY ("assignment_id") REFERENCES "public"."assignments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shifts" ADD CONSTRAINT "shifts_porter_id_users_id_fk" FOREIGN KEY ("porter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shifts" ADD CONSTRAINT "shifts_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "refresh_tokens_session_id_index" ON "refresh_tokens" USING btree ("session_id");--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "users_company_id_role_index" ON "users" USING btree ("company_id","role");--> statement-breakpoint
+CREATE INDEX "photos_sha256_index" ON "photos" USING hash ("sha256");--> statement-breakpoint
+CREATE INDEX "pickups_unit_id_service_date_index" ON "pickups" USING btree ("unit_id","service_date");--> statement-breakpoint
+CREATE INDEX "unit_results_property_id_service_date_building_id_index" ON "unit_results" USING btree ("property_id","service_date","building_id");--> statement-breakpoint
+CREATE INDEX "properties_company_id_name_index" ON "properties" USING btree ("company_id","name");--> statement-breakpoint
+CREATE INDEX "property_managers_user_id_index" ON "property_managers" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "assignments_porter_id_service_date_index" ON "assignments" USING btree ("porter_id","service_date");--> statement-breakpoint
+CREATE INDEX "scheduled_services_property_id_service_date_index" ON "scheduled_services" USING btree ("property_id","service_date");--> statement-breakpoint
+CREATE INDEX "scheduled_services_snapshot_due_index" ON "scheduled_services" USING btree ("window_start_at") WHERE snapshot_building_ids is null and cancelled_at is null;--> statement-breakpoint
+CREATE INDEX "service_routes_property_id_index" ON "service_routes" USING btree ("property_id");--> statement-breakpoint
+CREATE INDEX "shifts_assignment_id_index" ON "shifts" USING btree ("assignment_id");--> statement-breakpoint
+CREATE INDEX "shifts_property_id_service_date_index" ON "shifts" USING btree ("property_id","service_date");--> statement-breakpoint
+CREATE INDEX "shifts_porter_id_service_date_index" ON "shifts" USING btree ("porter_id","service_date");--> statement-breakpoint
+CREATE INDEX "shifts_open_index" ON "shifts" USING btree ("property_id") WHERE status = 'open';

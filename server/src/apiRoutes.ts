@@ -1,0 +1,34 @@
+import { assignmentRoutes } from './features/assignments/routes.ts';
+import { authRoutes } from './features/auth/routes.ts';
+import { eventRoutes } from './features/events/routes.ts';
+import { healthRoutes } from './features/health/routes.ts';
+import { mediaRoutes } from './features/media/routes.ts';
+import { pickupRoutes } from './features/pickups/routes.ts';
+import { progressRoutes } from './features/progress/routes.ts';
+import { propertyRoutes } from './features/properties/routes.ts';
+import { shiftRoutes } from './features/shifts/routes.ts';
+import { createRouter } from './http/router.ts';
+
+const featureRouters = [
+  assignmentRoutes,
+  authRoutes,
+  eventRoutes,
+  healthRoutes,
+  mediaRoutes,
+  pickupRoutes,
+  progressRoutes,
+  propertyRoutes,
+  shiftRoutes,
+];
+
+/** Every route of the JSON API. */
+export const apiRoutes = createRouter();
+
+apiRoutes.openAPIRegistry.registerComponent('securitySchemes', 'bearerAuth', {
+  type: 'http',
+  scheme: 'bearer',
+  description: 'Each operation lists the roles that may call it.',
+});
+for (const featureRouter of featureRouters) {
+  apiRoutes.route('/', featureRouter);
+}

@@ -1,0 +1,47 @@
+import type { Logger } from 'pino';
+import { systemClock, type Clock } from './adapters/clock.ts';
+import { createDiskMediaStore } from './adapters/diskMediaStore.ts';
+import type { EventBus } from './adapters/eventBus.ts';
+import type { Mailer } from './adapters/mailer.ts';
+import type { MediaStore } from './adapters/mediaStore.ts';
+import { createPostgresEventBus } from './adapters/postgresEventBus.ts';
+import { createSmtpMailer } from './adapters/smtpMailer.ts';
+import type { Config } from './config.ts';
+import { connectDatabase, type Database } from './database/connection.ts';
+import { createLogger } from './logger.ts';
+
+/** Everything outside the process that services use. The entry point builds it. */
+export interface Dependencies {
+  config: Config;
+  logger: Logger;
+  clock: Clock;
+  database: Database;
+  eventBus: EventBus;
+  mediaStore: MediaStore;
+  mailer: Mailer;
+}
+
+export async function createDependencies(
+  config: Config,
+): Promise<Dependencies> {
+  const logger = createLogger(config.logLevel);
+  const database = connectDatabase(config.databaseUrl, logger);
+  const eventBus = await createPostgresEventBus(database.$client, logger);
+  return {
+    config,
+    logger,
+    clock: systemClock,
+    database,
+    eventBus,
+    mediaStore: createDiskMediaStore(config.mediaDirectory),
+    mailer: createSmtpMailer(config),
+  };
+}
+
+export async function closeDependencies({
+  eventBus,
+  database,
+}: Dependencies): Promise<void> {
+  await eventBus.close();
+  await database.$client.end();
+}

@@ -1,0 +1,3 @@
+export const DARK_BACKGROUND_COLOR = '#0B0F14';
+export const DEFAULT_PRIMARY_COLOR = '#FFA13D';
+export const DEFAULT_ACCENT_COLOR = '#5AC8FA';

@@ -1,0 +1,1 @@
+export const SHIFT_STATUSES = ['open', 'closed', 'auto_closed'] as const;

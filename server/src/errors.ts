@@ -1,0 +1,46 @@
+/** Every error code of the API, with its HTTP status. */
+export const ERROR_STATUSES = {
+  invalid_request: 400,
+  invalid_credentials: 401,
+  invalid_token: 401,
+  account_deactivated: 403,
+  forbidden: 403,
+  invalid_signature: 403,
+  not_found: 404,
+  id_conflict: 409,
+  photo_already_used: 409,
+  payload_too_large: 413,
+  unsupported_media_type: 415,
+  checksum_mismatch: 422,
+  invalid_photo: 422,
+  photo_not_found: 422,
+  photo_required: 422,
+  reason_required: 422,
+  rate_limited: 429,
+  internal_error: 500,
+  service_unavailable: 503,
+} as const;
+
+export type ErrorCode = keyof typeof ERROR_STATUSES;
+
+/** A refusal with a stable `code` for clients and a technical `message`. */
+export class ApiError extends Error {
+  readonly code: ErrorCode;
+
+  constructor(code: ErrorCode, message: string) {
+    super(message);
+    this.name = 'ApiError';
+    this.code = code;
+  }
+}
+
+/** Returns `resource`, or throws `not_found` when a lookup returned nothing. */
+export function requireFound<Resource>(
+  resource: Resource | null | undefined,
+  description: string,
+): Resource {
+  if (resource === undefined || resource === null) {
+    throw new ApiError('not_found', `${description} does not exist`);
+  }
+  return resource;
+}

@@ -1,0 +1,94 @@
+import { createHash, randomUUID } from 'node:crypto';
+import type { Executor } from '../../database/connection.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { ApiError } from '../../errors.ts';
+import type { DeviceInfo } from '../../http/deviceInfo.ts';
+import type { FileUpload } from '../../http/fileUpload.ts';
+import type { Actor } from '../auth/actor.ts';
+import { createThumbnail, sanitizeJpeg } from './jpeg.ts';
+import * as queries from './queries.ts';
+import type { PhotoSize, PhotoUploadFields } from './schemas.ts';
+
+/** Stores a photo durably and returns its `photoKey`. Idempotent by `fields.id`. */
+export async function storePhoto(
+  { database, mediaStore, clock }: Dependencies,
+  actor: Actor,
+  { content, fields }: FileUpload<PhotoUploadFields>,
+  { appVersion, deviceModel }: DeviceInfo,
+): Promise<string> {
+  const sha256 = createHash('sha256').update(content).digest('hex');
+  if (fields.sha256 && fields.sha256 !== sha256) {
+    throw new ApiError(
+      'checksum_mismatch',
+      `sha256 is ${fields.sha256}, but file has ${sha256}`,
+    );
+  }
+  const photoKey = fields.id ?? randomUUID();
+  // The uploader and the hash are part of the key, so a reused id cannot overwrite another photo.
+  const storageKey = `photos/${actor.userId}/${photoKey}-${sha256}.jpg`;
+  await mediaStore.put(storageKey, await sanitizeJpeg(content));
+  const isStored = await queries.upsertPhoto(database, {
+    photoKey,
+    uploaderId: actor.userId,
+    storageKey,
+    sha256,
+    uploadedAt: clock.now(),
+    appVersion,
+    deviceModel,
+  });
+  if (!isStored) {
+    await mediaStore.delete(storageKey);
+    throw new ApiError(
+      'id_conflict',
+      `id ${photoKey} belongs to a different photo`,
+    );
+  }
+  return photoKey;
+}
+
+/** Returns the JPEG, or null when it does not exist. A thumbnail is created on first use. */
+export async function readPhoto(
+  { database, mediaStore }: Dependencies,
+  photoKey: string,
+  size: PhotoSize,
+): Promise<Buffer<ArrayBuffer> | null> {
+  const storageKey = await queries.findStorageKey(database, photoKey);
+  if (!storageKey) {
+    return null;
+  }
+  if (size === 'full') {
+    return mediaStore.get(storageKey);
+  }
+  const thumbnailKey = `thumbnails/${storageKey}`;
+  const storedThumbnail = await mediaStore.get(thumbnailKey);
+  if (storedThumbnail) {
+    return storedThumbnail;
+  }
+  const jpeg = await mediaStore.get(storageKey);
+  if (!jpeg) {
+    return null;
+  }
+  const thumbnail = await createThumbnail(jpeg);
+  await mediaStore.put(thumbnailKey, thumbnail);
+  return thumbnail;
+}
+
+/** Throws `photo_not_found` unless `actor` uploaded each of `photoKeys`. */
+export async function assertOwnPhotos(
+  executor: Executor,
+  actor: Actor,
+  photoKeys: string[],
+): Promise<void> {
+  const ownKeys = await queries.selectOwnPhotoKeys(
+    executor,
+    actor.userId,
+    photoKeys,
+  );
+  const unknownKey = photoKeys.find(photoKey => !ownKeys.includes(photoKey));
+  if (unknownKey) {
+    throw new ApiError(
+      'photo_not_found',
+      `photoKey ${unknownKey} is not an upload of user ${actor.userId}`,
+    );
+  }
+}

@@ -1,0 +1,39 @@
+import { z } from '@hono/zod-openapi';
+import { instantInputSchema } from './schemas.ts';
+
+const MAX_HEADER_LENGTH = 200;
+
+/** The headers that the app sends with every queued write. */
+export const deviceHeadersSchema = z.object({
+  'x-device-time': instantInputSchema
+    .optional()
+    .describe('Device clock when the request was sent'),
+  'x-app-version': z.string().max(MAX_HEADER_LENGTH).optional(),
+  'x-device-model': z.string().max(MAX_HEADER_LENGTH).optional(),
+});
+
+export interface DeviceInfo {
+  sentAt: Date | null;
+  appVersion: string | null;
+  deviceModel: string | null;
+}
+
+export function getDeviceInfo(
+  headers: z.infer<typeof deviceHeadersSchema>,
+): DeviceInfo {
+  return {
+    sentAt: headers['x-device-time'] ?? null,
+    appVersion: headers['x-app-version'] ?? null,
+    deviceModel: headers['x-device-model'] ?? null,
+  };
+}
+
+/** Corrects `deviceTime` by the clock skew of this request. The result is never after `receivedAt`. */
+export function convertToServerTime(
+  deviceTime: Date,
+  { sentAt }: DeviceInfo,
+  receivedAt: Date,
+): Date {
+  const ageMs = (sentAt ?? receivedAt).getTime() - deviceTime.getTime();
+  return new Date(receivedAt.getTime() - Math.max(ageMs, 0));
+}

@@ -1,0 +1,36 @@
+import type { z } from 'zod';
+import type { Dependencies } from '../dependencies.ts';
+
+/** A kind of queued job. Services import it to enqueue; `jobs.ts` binds it to a service. */
+export interface JobType<Payload> {
+  name: string;
+  payloadSchema: z.ZodType<Payload>;
+}
+
+/** `run` must be safe to call twice with one payload. Throwing schedules a retry. */
+export interface JobHandler {
+  name: string;
+  /** Cron pattern in UTC; set only for a recurring job. */
+  cronPattern?: string;
+  run(dependencies: Dependencies, payload?: unknown): Promise<void>;
+}
+
+export function createJobHandler<Payload>(
+  jobType: JobType<Payload>,
+  run: (dependencies: Dependencies, payload: Payload) => Promise<void>,
+): JobHandler {
+  return {
+    name: jobType.name,
+    run: (dependencies, payload) =>
+      run(dependencies, jobType.payloadSchema.parse(payload)),
+  };
+}
+
+/** `run` must select all overdue work, so that downtime skips nothing. The default is every minute. */
+export function createRecurringJobHandler(
+  name: string,
+  run: (dependencies: Dependencies) => Promise<void>,
+  cronPattern = '* * * * *',
+): JobHandler {
+  return { name, cronPattern, run: dependencies => run(dependencies) };
+}
