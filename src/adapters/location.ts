@@ -30,7 +30,7 @@ export class LocationError extends Error {
 export interface LocationProvider {
   /** Rejects with `LocationError`. */
   getCurrentFix(options: { timeoutMs: number }): Promise<LocationFix>;
-  /** Reports a fix every few seconds. After `onError`, subscribe again to resume. */
+  /** Reports a fix every few seconds. After an error it resumes by itself. */
   watchFixes(
     onFix: (locationFix: LocationFix) => void,
     onError: (error: LocationError) => void,

@@ -1,0 +1,147 @@
+import { DeviceEventEmitter, NativeModules } from 'react-native';
+import type { UploadRequest } from '../httpTransport';
+import { eventStream } from './eventStream';
+import { uploadFile } from './uploadFile';
+
+// Installs React Native's own XMLHttpRequest, FormData and Response. Only the native module is simulated.
+jest.requireActual('react-native/Libraries/Core/setUpXHR');
+
+const networking = NativeModules.Networking;
+let requestId = 0;
+
+function emitNativeEvent(name: string, ...args: unknown[]): void {
+  DeviceEventEmitter.emit(name, [requestId, ...args]);
+}
+
+beforeEach(() => {
+  requestId += 1;
+  networking.sendRequest.mockImplementation(
+    (_request: unknown, onCreated: (id: number) => void) =>
+      onCreated(requestId),
+  );
+});
+
+describe('uploadFile', () => {
+  function startUpload(overrides: Partial<UploadRequest> = {}) {
+    return uploadFile({
+      url: 'https://api.nightround.test/media',
+      headers: {},
+      file: {
+        uri: 'file:///photo.jpg',
+        name: 'photo.jpg',
+        mimeType: 'image/jpeg',
+      },
+      ...overrides,
+    });
+  }
+
+  it('sends the fields and the file as multipart parts', () => {
+    void startUpload({ fields: { id: 'photo-1' } });
+
+    expect(networking.sendRequest.mock.lastCall[0].data.formData).toMatchObject(
+      [
+        { fieldName: 'id', string: 'photo-1' },
+        { fieldName: 'file', uri: 'file:///photo.jpg', type: 'image/jpeg' },
+      ],
+    );
+  });
+
+  it('reports progress', () => {
+    const onProgress = jest.fn();
+    void startUpload({ onProgress });
+
+    emitNativeEvent('didSendNetworkData', 100, 400);
+
+    expect(onProgress).toHaveBeenCalledWith({
+      sentBytes: 100,
+      totalBytes: 400,
+    });
+  });
+
+  it('resolves with the status, headers and body of a refusal', async () => {
+    const upload = startUpload();
+
+    emitNativeEvent('didReceiveNetworkResponse', 429, { 'Retry-After': '30' });
+    emitNativeEvent('didReceiveNetworkData', '{"code":"rate_limited"}');
+    emitNativeEvent('didCompleteNetworkResponse');
+
+    const response = await upload;
+    expect(response.status).toBe(429);
+    expect(response.headers.get('retry-after')).toBe('30');
+    expect(await response.json()).toEqual({ code: 'rate_limited' });
+  });
+
+  it('rejects on a network failure', async () => {
+    const upload = startUpload();
+
+    emitNativeEvent('didCompleteNetworkResponse', 'connection lost');
+
+    await expect(upload).rejects.toThrow('Network request failed');
+  });
+
+  it('rejects when the signal aborts', async () => {
+    const controller = new AbortController();
+    const upload = startUpload({ signal: controller.signal });
+
+    controller.abort();
+
+    await expect(upload).rejects.toMatchObject({ name: 'AbortError' });
+  });
+});
+
+describe('eventStream', () => {
+  function openStream(status = 200) {
+    const listeners = {
+      onOpen: jest.fn(),
+      onEvent: jest.fn(),
+      onClose: jest.fn(),
+    };
+    const disconnect = eventStream.connect({
+      url: 'https://api.nightround.test/events',
+      accessToken: 'token',
+      eventTypes: ['progress'],
+      ...listeners,
+    });
+    emitNativeEvent('didReceiveNetworkResponse', status, {});
+    return { ...listeners, disconnect };
+  }
+
+  it('requests an incremental response with the bearer token', () => {
+    openStream();
+
+    expect(networking.sendRequest.mock.lastCall[0]).toMatchObject({
+      incrementalUpdates: true,
+      headers: { authorization: 'Bearer token' },
+    });
+  });
+
+  it('delivers an event that is split across chunks once', () => {
+    const { onEvent } = openStream();
+
+    emitNativeEvent('didReceiveNetworkIncrementalData', 'event: progress\nda');
+    emitNativeEvent('didReceiveNetworkIncrementalData', 'ta: 1\n\n');
+    emitNativeEvent('didReceiveNetworkIncrementalData', ': keep-alive\n\n');
+
+    expect(onEvent.mock.calls).toEqual([[{ type: 'progress', data: '1' }]]);
+  });
+
+  it('reports the status of a refused connection once', () => {
+    expect(openStream(401).onClose.mock.calls).toEqual([[401]]);
+  });
+
+  it('reports a stream that the server ended', () => {
+    const { onClose } = openStream();
+
+    emitNativeEvent('didCompleteNetworkResponse');
+
+    expect(onClose.mock.calls).toEqual([[null]]);
+  });
+
+  it('does not report its own disconnection', () => {
+    const { disconnect, onClose } = openStream();
+
+    disconnect();
+
+    expect(onClose).not.toHaveBeenCalled();
+  });
+});

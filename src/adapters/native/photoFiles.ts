@@ -1,0 +1,43 @@
+import {
+  DocumentDirectoryPath,
+  exists,
+  hash,
+  mkdir,
+  moveFile,
+  readDir,
+  unlink,
+} from '@dr.pogodin/react-native-fs';
+import type { PhotoFiles } from '../photoFiles';
+import { writeToDisk } from './writeToDisk';
+
+const resolvePath = (relativePath: string): string =>
+  `${DocumentDirectoryPath}/${relativePath}`;
+
+export const photoFiles: PhotoFiles = {
+  saveFile: (sourceUri, relativePath) =>
+    writeToDisk(async () => {
+      const path = resolvePath(relativePath);
+      await mkdir(path.slice(0, path.lastIndexOf('/')));
+      await moveFile(sourceUri, path);
+    }),
+  resolveUri: relativePath => `file://${resolvePath(relativePath)}`,
+  hasFile: relativePath => exists(resolvePath(relativePath)),
+  calculateSha256: relativePath => hash(resolvePath(relativePath), 'sha256'),
+  async listFiles(relativeDirectory) {
+    const directory = resolvePath(relativeDirectory);
+    const entries = (await exists(directory)) ? await readDir(directory) : [];
+    return entries
+      .filter(entry => entry.isFile())
+      .map(entry => `${relativeDirectory}/${entry.name}`);
+  },
+  async deleteFile(relativePath) {
+    const path = resolvePath(relativePath);
+    try {
+      await unlink(path);
+    } catch (error) {
+      if (await exists(path)) {
+        throw error;
+      }
+    }
+  },
+};
