@@ -6,12 +6,13 @@ import { getDatabaseUrl } from './databaseAdmin.ts';
 export function parseDevConfig(
   environment: Record<string, string | undefined>,
 ): Config {
+  const port = Number(environment.PORT ?? 3000);
   return parseConfig({
     DATABASE_URL: getDatabaseUrl(),
-    PUBLIC_URL: `http://localhost:${environment.PORT ?? 3000}`,
+    PUBLIC_URL: `http://localhost:${port}`,
     SIGNING_SECRET: 'development-only-signing-secret-0123456789',
     MEDIA_DIRECTORY: fileURLToPath(new URL('../.data/media', import.meta.url)),
-    SMTP_URL: 'smtp://127.0.0.1:1025',
+    SMTP_URL: `smtp://127.0.0.1:${port + 3}`,
     MAIL_FROM: 'service@summitvalet.example',
     LOG_LEVEL: 'warn',
     ...environment,

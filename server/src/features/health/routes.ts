@@ -9,10 +9,13 @@ healthRoutes.openapi(
     method: 'get',
     path: '/health',
     summary: 'Check that the database answers',
-    responses: describeJsonResponses(z.object({ status: z.literal('ok') })),
+    responses: describeJsonResponses(
+      z.object({ status: z.literal('ok'), time: z.date() }),
+    ),
   }),
   async context => {
     await checkHealth(context.var.dependencies);
-    return context.json({ status: 'ok' as const }, 200);
+    const time = context.var.dependencies.clock.now();
+    return context.json({ status: 'ok' as const, time }, 200);
   },
 );

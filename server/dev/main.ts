@@ -1,0 +1,39 @@
+import { parseArgs } from 'node:util';
+import { migrateDatabase } from '../src/database/migrate.ts';
+import { createDependencies } from '../src/dependencies.ts';
+import { startHttpServer } from '../src/httpServer.ts';
+import { startJobRunner } from '../src/jobs/runner.ts';
+import accounts from './accounts.json' with { type: 'json' };
+import {
+  createDatabaseIfMissing,
+  dropDatabase,
+  getDatabaseName,
+} from './databaseAdmin.ts';
+import { parseDevConfig } from './devConfig.ts';
+import { seedDatabase } from './seed/seedDatabase.ts';
+
+const { values: options } = parseArgs({
+  options: {
+    // Drops the database first.
+    reset: { type: 'boolean' },
+    // Starts the clock at this ISO instant, so that browser tests do not depend on the time of day.
+    'start-time': { type: 'string' },
+  },
+});
+if (options.reset) {
+  await dropDatabase(getDatabaseName());
+}
+await createDatabaseIfMissing(getDatabaseName());
+
+const dependencies = await createDependencies(parseDevConfig(process.env));
+if (options['start-time']) {
+  const offsetMs = Date.parse(options['start-time']) - Date.now();
+  dependencies.clock = { now: () => new Date(Date.now() + offsetMs) };
+}
+await migrateDatabase(dependencies.database, dependencies.logger);
+await seedDatabase(dependencies);
+await startHttpServer(dependencies);
+await startJobRunner(dependencies);
+
+console.log(`API: ${dependencies.config.publicUrl}`);
+console.table(accounts);

@@ -1,0 +1,32 @@
+import { companies } from '../../src/database/schema/accounts.ts';
+import type { Dependencies } from '../../src/dependencies.ts';
+import propertyDefinitions from './properties.json' with { type: 'json' };
+import { seedCompany } from './seedCompany.ts';
+import { seedDoorstepPhotos } from './seedPhotos.ts';
+import { listUnitNumbers, seedProperty } from './seedProperty.ts';
+import { seedServices } from './seedServices.ts';
+
+/** Fills an empty database with a sample company. Does nothing when a company exists. */
+export async function seedDatabase({
+  database,
+  mediaStore,
+  clock,
+}: Dependencies): Promise<void> {
+  if ((await database.$count(companies)) > 0) {
+    return;
+  }
+  const now = clock.now();
+  await seedDoorstepPhotos(
+    mediaStore,
+    propertyDefinitions.flatMap(listUnitNumbers),
+  );
+  await database.transaction(async transaction => {
+    await transaction.execute('select setseed(0.5)');
+    const company = await seedCompany(transaction);
+    for (const definition of propertyDefinitions) {
+      const id = await seedProperty(transaction, company, definition, now);
+      await seedServices(transaction, company, { ...definition, id }, now);
+    }
+  });
+  await database.execute('analyze');
+}
