@@ -1,0 +1,82 @@
+import { Refusal, type Router, type Schemas } from './routing';
+import type { ServerState, Session } from './serverState';
+
+export function authenticateRequest(
+  state: ServerState,
+  request: Request,
+): Schemas['CurrentUser'] {
+  const authorization = request.headers.get('authorization') ?? '';
+  const session = [...state.sessions].find(({ accessTokens }) =>
+    accessTokens.has(authorization.replace('Bearer ', '')),
+  );
+  const account = session && state.accounts.get(session.userId);
+  if (!account) {
+    throw new Refusal(401, 'invalid_token', 'the access token is not valid');
+  }
+  return account.user;
+}
+
+function issueTokens(session: Session): Schemas['TokenPair'] {
+  const accessToken = crypto.randomUUID();
+  const refreshToken = crypto.randomUUID();
+  session.accessTokens.add(accessToken);
+  session.refreshTokens.add(refreshToken);
+  return { accessToken, refreshToken };
+}
+
+export function createSession(
+  state: ServerState,
+  userId: string,
+): Schemas['TokenPair'] {
+  const session: Session = {
+    userId,
+    accessTokens: new Set(),
+    refreshTokens: new Set(),
+  };
+  state.sessions.add(session);
+  return issueTokens(session);
+}
+
+export function addAuthRoutes(router: Router, state: ServerState): void {
+  const findSession = (refreshToken: string) =>
+    [...state.sessions].find(({ refreshTokens }) =>
+      refreshTokens.has(refreshToken),
+    );
+
+  router.setRoute('post', '/auth/login', ({ body }) => {
+    const account = [...state.accounts.values()].find(
+      ({ user }) => user.email === body.email.trim().toLowerCase(),
+    );
+    if (account?.password !== body.password) {
+      throw new Refusal(
+        401,
+        'invalid_credentials',
+        'email or password is incorrect',
+      );
+    }
+    return { ...createSession(state, account.user.id), user: account.user };
+  });
+
+  router.setRoute('post', '/auth/refresh', ({ body }) => {
+    const session = findSession(body.refreshToken);
+    if (!session) {
+      throw new Refusal(
+        401,
+        'invalid_token',
+        'refreshToken is unknown or superseded',
+      );
+    }
+    // The presented token stays valid until its successor is first used.
+    session.refreshTokens = new Set([body.refreshToken]);
+    return issueTokens(session);
+  });
+
+  router.setRoute('post', '/auth/logout', ({ body }) => {
+    const session = findSession(body.refreshToken);
+    if (session) {
+      state.sessions.delete(session);
+    }
+  });
+
+  router.setRoute('get', '/me', ({ authenticate }) => authenticate());
+}
