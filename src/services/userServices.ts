@@ -1,0 +1,56 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import type { AppDependencies } from '../adapters/appDependencies';
+import type { AppStore } from '../redux/store';
+import { createApiClient, type ApiClient } from './apiClient';
+import { createQueryClient } from './queryClient';
+import { createQueryPersister } from './queryPersister';
+import type { TokenManager } from './session/tokenManager';
+
+/** Everything that belongs to one session. The next session gets new instances, so nothing passes between users. */
+export interface UserServices {
+  userId: string;
+  api: ApiClient;
+  queryClient: QueryClient;
+  getAccessToken(): Promise<string>;
+  /** Resolves when the persisted queries are on disk, and rejects when the write fails. */
+  flushQueryCache(): Promise<void>;
+  /** Ends all network and disk activity, and deletes nothing from disk. */
+  stop(): Promise<void>;
+}
+
+interface UserServicesOptions {
+  dependencies: AppDependencies;
+  store: AppStore;
+  userId: string;
+  tokenManager: TokenManager;
+}
+
+/** Resolves when the user's stored data is loaded. It needs no network. */
+export async function loadUserServices({
+  dependencies,
+  userId,
+  tokenManager,
+}: UserServicesOptions): Promise<UserServices> {
+  const api = createApiClient(dependencies, tokenManager.authorizeRequest);
+  const queryClient = createQueryClient();
+  const queryPersister = createQueryPersister(
+    dependencies.storage,
+    queryClient,
+    userId,
+  );
+  await queryPersister.start();
+
+  return {
+    userId,
+    api,
+    queryClient,
+    getAccessToken: tokenManager.getAccessToken,
+    flushQueryCache: queryPersister.flush,
+    async stop() {
+      tokenManager.close();
+      await queryPersister.stop();
+      queryClient.clear();
+    },
+  };
+}
