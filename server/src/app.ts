@@ -7,6 +7,7 @@ import { limitBodySize } from './http/bodyLimit.ts';
 import type { AppEnvironment } from './http/environment.ts';
 import { handleError } from './http/errorHandler.ts';
 import { logRequest } from './http/requestLogging.ts';
+import { pageRoutes } from './portal/pageRoutes.ts';
 
 export function createApp(
   dependencies: Dependencies,
@@ -18,7 +19,9 @@ export function createApp(
     context.set('streamRegistry', streamRegistry);
     return next();
   });
-  app.use(logRequest, limitBodySize);
+  app.use(logRequest);
+  app.route('/', pageRoutes);
+  app.use(limitBodySize);
   app.route('/', apiRoutes);
   app.notFound(context =>
     handleError(

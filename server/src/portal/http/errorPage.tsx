@@ -1,0 +1,62 @@
+import type { Context } from 'hono';
+import { ERROR_STATUSES } from '../../errors.ts';
+import type { AppEnvironment } from '../../http/environment.ts';
+import { convertToApiError } from '../../http/errorHandler.ts';
+import { PublicPage } from '../components/PublicPage.tsx';
+
+interface ErrorText {
+  title: string;
+  description: string;
+}
+
+const INVALID_REQUEST_TEXT: ErrorText = {
+  title: 'That didn’t work',
+  description:
+    'Something in the link or the form is not valid. Go back, check it and try again.',
+};
+const SERVER_ERROR_TEXT: ErrorText = {
+  title: 'Something went wrong',
+  description: 'The problem is on our side. Reload the page in a moment.',
+};
+const TEXT_BY_STATUS: Record<number, ErrorText> = {
+  403: {
+    title: 'You don’t have access',
+    description:
+      'If you think you should, ask your valet trash company to check your account.',
+  },
+  404: {
+    title: 'Page not found',
+    description: 'The link may be incomplete or out of date.',
+  },
+  413: {
+    title: 'That is too large to send',
+    description: 'Go back, and send less text or smaller photos.',
+  },
+  429: {
+    title: 'Too many attempts',
+    description: 'Wait a few minutes, then try again.',
+  },
+  500: SERVER_ERROR_TEXT,
+  503: SERVER_ERROR_TEXT,
+};
+
+export function renderErrorPage(
+  error: Error,
+  context: Context<AppEnvironment>,
+): Response | Promise<Response> {
+  const status = ERROR_STATUSES[convertToApiError(error, context).code];
+  if (status === 413) {
+    // The unread rest of the body would corrupt the next request on this connection.
+    context.header('Connection', 'close');
+  }
+  return context.html(
+    <PublicPage {...(TEXT_BY_STATUS[status] ?? INVALID_REQUEST_TEXT)}>
+      {context.req.path.startsWith('/portal') && (
+        <a class="button primary" href="/portal">
+          Back to the portal
+        </a>
+      )}
+    </PublicPage>,
+    status,
+  );
+}
