@@ -2,6 +2,9 @@ import { fileURLToPath } from 'node:url';
 import { parseConfig, type Config } from '../src/config.ts';
 import { getDatabaseUrl } from './databaseAdmin.ts';
 
+export const TOOLS_PORT_OFFSET = 2;
+export const SMTP_PORT_OFFSET = 3;
+
 /** Parses `environment` with a development default for every required variable. */
 export function parseDevConfig(
   environment: Record<string, string | undefined>,
@@ -12,7 +15,7 @@ export function parseDevConfig(
     PUBLIC_URL: `http://localhost:${port}`,
     SIGNING_SECRET: 'development-only-signing-secret-0123456789',
     MEDIA_DIRECTORY: fileURLToPath(new URL('../.data/media', import.meta.url)),
-    SMTP_URL: `smtp://127.0.0.1:${port + 3}`,
+    SMTP_URL: `smtp://127.0.0.1:${port + SMTP_PORT_OFFSET}`,
     MAIL_FROM: 'service@summitvalet.example',
     LOG_LEVEL: 'warn',
     ...environment,

@@ -11,6 +11,7 @@ import {
 } from './databaseAdmin.ts';
 import { parseDevConfig } from './devConfig.ts';
 import { seedDatabase } from './seed/seedDatabase.ts';
+import { startToolsServer } from './tools/toolsServer.ts';
 
 const { values: options } = parseArgs({
   options: {
@@ -32,8 +33,10 @@ if (options['start-time']) {
 }
 await migrateDatabase(dependencies.database, dependencies.logger);
 await seedDatabase(dependencies);
+const toolsUrl = await startToolsServer(dependencies);
 await startHttpServer(dependencies);
 await startJobRunner(dependencies);
 
 console.log(`API: ${dependencies.config.publicUrl}`);
+console.log(`Mail: ${toolsUrl}`);
 console.table(accounts);
