@@ -101,9 +101,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.sm,
+    gap: 6,
     minWidth: sizes.target,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
     borderRadius: radii.control,
     overflow: 'hidden',
@@ -112,7 +112,7 @@ const styles = StyleSheet.create({
     flexDirection: 'column',
     gap: spacing.xxs,
     minHeight: 64,
-    paddingHorizontal: spacing.sm,
+    minWidth: 76,
   },
   disabled: {
     backgroundColor: colors.surfaceRaised,
@@ -123,7 +123,7 @@ const styles = StyleSheet.create({
 });
 
 const sizeStyles = StyleSheet.create({
-  small: { minHeight: sizes.target },
+  small: { minHeight: sizes.target, paddingHorizontal: 14 },
   regular: { minHeight: sizes.porterTarget },
   large: { minHeight: 64 },
 });

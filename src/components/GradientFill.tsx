@@ -31,7 +31,7 @@ export function GradientFill({ colors }: GradientFillProps): ReactElement {
         preserveAspectRatio="none"
       >
         <Defs>
-          <LinearGradient id={gradientId} x1="0" y1="0.25" x2="1" y2="0.75">
+          <LinearGradient id={gradientId} x1="0" y1="0.38" x2="1" y2="0.62">
             <Stop offset="0" stopColor={startColor} />
             <Stop offset="1" stopColor={endColor} />
           </LinearGradient>

@@ -2,15 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PICKUP_STATUS_APPEARANCE } from '../constants/pickupStatus';
+import type { UnitCounts } from '../domain';
 import { ProgressBar } from './ProgressBar';
 
 interface PickupProgressBarProps {
-  counts: {
-    unitCount: number;
-    collectedCount: number;
-    noBinCount: number;
-    skippedCount: number;
-  };
+  counts: UnitCounts;
   height?: number;
 }
 

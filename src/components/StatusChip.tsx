@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PICKUP_STATUS_APPEARANCE } from '../constants/pickupStatus';
+import type { PickupStatus } from '../domain';
 import { Chip } from './Chip';
 
 interface StatusChipProps {
-  status: keyof typeof PICKUP_STATUS_APPEARANCE;
+  status: PickupStatus;
 }
 
 export function StatusChip({ status }: StatusChipProps): ReactElement {

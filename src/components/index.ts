@@ -1,3 +1,4 @@
+export { AnomalyChips } from './AnomalyChips';
 export { Avatar } from './Avatar';
 export { Banner } from './Banner';
 export { Button } from './Button';

@@ -1,8 +1,7 @@
 import type { IoniconsIconName } from '@react-native-vector-icons/ionicons/static';
 
+import type { PickupStatus } from '../domain';
 import type { ColorName } from './theme';
-
-type PickupStatus = 'pending' | 'collected' | 'no_bin' | 'skipped';
 
 interface PickupStatusAppearance {
   /** Filled glyph, for chips. */

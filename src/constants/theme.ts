@@ -1,10 +1,17 @@
 import type { TextStyle } from 'react-native';
 
-import { blendColors } from '../utils/color';
+import {
+  calculateContrastRatio,
+  DARK_BACKGROUND_COLOR,
+  DEFAULT_ACCENT_COLOR,
+  DEFAULT_PRIMARY_COLOR,
+  MIN_CONTRAST_RATIO,
+} from '../domain';
+import { blendColors, lightenColor } from '../utils/color';
 
 /** Colors that no company can change. `useTheme` adds `primary` and `accent`. */
 export const colors = {
-  background: '#0B0F14',
+  background: DARK_BACKGROUND_COLOR,
   surface: '#151B23',
   surfaceRaised: '#1E2630',
   border: '#2A3441',
@@ -46,6 +53,9 @@ export const sizes = {
   shutter: 92,
 } as const;
 
+/** Below this window width, headers and the tab bar use their tighter layout. */
+export const NARROW_WINDOW_WIDTH = 385;
+
 export const motion = {
   pressScale: 0.97,
   durationMs: 250,
@@ -80,8 +90,8 @@ export interface Branding {
 }
 
 export const DEFAULT_BRANDING: Branding = {
-  primaryColor: '#FFA13D',
-  accentColor: '#5AC8FA',
+  primaryColor: DEFAULT_PRIMARY_COLOR,
+  accentColor: DEFAULT_ACCENT_COLOR,
 };
 
 export type ColorName = keyof typeof colors | 'primary' | 'accent';
@@ -100,14 +110,25 @@ export function getTintColor(color: string): string {
   return blendColors(colors.surface, color, 0.14);
 }
 
+/** A brand color is validated against `background` only, so as text on a tint it may need lightening. */
+function lightenUntilLegible(color: string): string {
+  const isLegible =
+    calculateContrastRatio(color, getTintColor(color)) >= MIN_CONTRAST_RATIO;
+  return isLegible ? color : lightenUntilLegible(lightenColor(color, 0.05));
+}
+
 /** Derives the runtime theme from a company's `#RRGGBB` brand colors. */
 export function createTheme({ primaryColor, accentColor }: Branding): Theme {
   return {
-    colors: { ...colors, primary: primaryColor, accent: accentColor },
+    colors: {
+      ...colors,
+      primary: lightenUntilLegible(primaryColor),
+      accent: lightenUntilLegible(accentColor),
+    },
     selectedBackground: blendColors(colors.background, primaryColor, 0.1),
-    primaryGradient: [primaryColor, blendColors(primaryColor, '#FFFFFF', 0.34)],
+    primaryGradient: [primaryColor, lightenColor(primaryColor, 0.34)],
     headerGradient: [
-      blendColors(colors.background, primaryColor, 0.2),
+      blendColors(colors.background, primaryColor, 0.17),
       colors.surface,
     ],
   };

@@ -1,5 +1,4 @@
 import { tz } from '@date-fns/tz';
-import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
@@ -15,13 +14,6 @@ export interface DateRange {
 /** Returns the "YYYY-MM-DD" date of `instant` in `timeZone`. */
 export function getCalendarDate(instant: Instant, timeZone: string): string {
   return formatISO(instant, { representation: 'date', in: tz(timeZone) });
-}
-
-/** Adds `dayCount`, which may be negative, to a "YYYY-MM-DD" date. */
-export function addCalendarDays(date: string, dayCount: number): string {
-  return formatISO(addDays(parseISO(date), dayCount), {
-    representation: 'date',
-  });
 }
 
 /** Counts the days of a range, both ends included. */

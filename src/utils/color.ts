@@ -22,6 +22,11 @@ export function blendColors(
   return `#${channels.map(formatChannel).join('')}`;
 }
 
+/** Mixes `amount` (0–1) of white into a `#RRGGBB` color. */
+export function lightenColor(color: string, amount: number): string {
+  return blendColors(color, '#FFFFFF', amount);
+}
+
 /** Converts a `#RRGGBB` color to `#RRGGBBAA` with `opacity` (0–1). */
 export function applyOpacity(color: string, opacity: number): string {
   return `${color}${formatChannel(opacity * 255)}`;

@@ -41,3 +41,10 @@ it.each([
 ])('shortens the name "%s"', (displayName, expected) => {
   expect(english.formatShortName(displayName)).toBe(expected);
 });
+
+it.each([
+  ['nothing_at_door', 'Nothing at door'],
+  ['Wet paint: stairs', 'Wet paint: stairs'],
+])('formats the pickup reason "%s"', (reason, expected) => {
+  expect(english.formatPickupReason(reason)).toBe(expected);
+});

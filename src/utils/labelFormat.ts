@@ -6,6 +6,7 @@ import {
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import type { TFunction } from 'i18next';
 
+import { isPresetReason } from '../domain';
 import type { Instant } from './dateFormat';
 import { formatNumber } from './numberFormat';
 
@@ -19,6 +20,8 @@ export interface LabelFormatters {
   formatRelativeTime(instant: Instant, now: Instant): string;
   /** "Building 4" for a code; a name such as "North House" is unchanged. */
   formatBuildingLabel(label: string): string;
+  /** The wording of a preset reason code; free text is unchanged. */
+  formatPickupReason(reason: string): string;
   /** "Unit 418" */
   formatUnitLabel(unitNumber: string): string;
   /** "Luis O." from "Luis Ortega". */
@@ -83,6 +86,10 @@ export function createLabelFormatters(t: TFunction): LabelFormatters {
       return BUILDING_CODE_PATTERN.test(label)
         ? t('format.building', { label })
         : label;
+    },
+
+    formatPickupReason(reason) {
+      return isPresetReason(reason) ? t(`pickupReasons.${reason}`) : reason;
     },
 
     formatUnitLabel(unitNumber) {

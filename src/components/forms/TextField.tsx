@@ -45,7 +45,8 @@ export function TextField({
   const theme = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
-  const { value, maxLength, editable = true } = inputProps;
+  const { value, maxLength, keyboardType, editable = true } = inputProps;
+  const isCredential = secureTextEntry || keyboardType === 'email-address';
   return (
     <FieldFrame label={label} hideLabel={hideLabel} hint={hint} error={error}>
       <View
@@ -67,8 +68,8 @@ export function TextField({
             maxFontSizeMultiplier={MAX_FONT_SCALE.body}
             multiline={multiline}
             secureTextEntry={secureTextEntry && !isRevealed}
-            autoCapitalize={secureTextEntry ? 'none' : 'sentences'}
-            autoCorrect={!secureTextEntry}
+            autoCapitalize={isCredential ? 'none' : 'sentences'}
+            autoCorrect={!isCredential}
             onFocus={event => {
               setIsFocused(true);
               onFocus?.(event);

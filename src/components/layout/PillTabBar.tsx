@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
   colors,
   MAX_FONT_SCALE,
+  NARROW_WINDOW_WIDTH,
   radii,
   sizes,
   spacing,
@@ -82,10 +83,15 @@ export function PillTabBar({
   onSelect,
 }: PillTabBarProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   return (
     <View
       role="tablist"
-      style={[styles.bar, { paddingBottom: Math.max(insets.bottom, 10) }]}
+      style={[
+        styles.bar,
+        isNarrow && styles.narrowBar,
+        { paddingBottom: Math.max(insets.bottom, 10) },
+      ]}
     >
       {tabs.map(tab => (
         <TabButton
@@ -109,6 +115,7 @@ const styles = StyleSheet.create({
     borderTopColor: colors.border,
     backgroundColor: colors.surface,
   },
+  narrowBar: { gap: spacing.xxs, paddingHorizontal: spacing.sm },
   tab: { flexGrow: 1, flexShrink: 1, minWidth: sizes.target },
   stack: {
     alignItems: 'center',
@@ -122,7 +129,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 6,
     height: sizes.target,
-    paddingHorizontal: 10,
+    paddingHorizontal: spacing.sm,
     borderRadius: radii.control,
     overflow: 'hidden',
   },

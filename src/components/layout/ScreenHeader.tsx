@@ -1,9 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MAX_FONT_SCALE, radii, sizes, spacing } from '../../constants/theme';
+import {
+  MAX_FONT_SCALE,
+  NARROW_WINDOW_WIDTH,
+  radii,
+  sizes,
+  spacing,
+} from '../../constants/theme';
 import { GradientFill } from '../GradientFill';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
@@ -34,6 +40,8 @@ export function ScreenHeader({
   const { t } = useTranslation();
   const theme = useTheme();
   const insets = useSafeAreaInsets();
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const largeTitleVariant = isNarrow ? 'title' : 'headline';
   const isCompact = Boolean(onBack ?? onClose);
   return (
     <View style={[styles.header, { paddingTop: insets.top + spacing.sm }]}>
@@ -65,7 +73,7 @@ export function ScreenHeader({
           ) : null}
           <Text
             role="heading"
-            variant={isCompact ? 'subtitle' : 'headline'}
+            variant={isCompact ? 'subtitle' : largeTitleVariant}
             numberOfLines={2}
           >
             {title}

@@ -62,8 +62,8 @@ function DayCell({ day, isToday, onPress }: DayCellProps): ReactElement {
           day.isRangeValid && {
             backgroundColor: getTintColor(theme.colors.primary),
           },
-        day.isStartOfRange && styles.rangeStart,
-        day.isEndOfRange && styles.rangeEnd,
+        (day.isStartOfRange || day.isStartOfWeek) && styles.rangeStart,
+        (day.isEndOfRange || day.isEndOfWeek) && styles.rangeEnd,
       ]}
     >
       <Touchable
@@ -185,7 +185,10 @@ const styles = StyleSheet.create({
   calendar: { gap: spacing.xs, marginHorizontal: -spacing.sm },
   monthRow: { justifyContent: 'space-between' },
   // A constant height keeps the month buttons still when the number of weeks changes.
-  weeks: { height: MAX_WEEK_COUNT * sizes.target },
+  weeks: {
+    gap: spacing.xxs,
+    height: MAX_WEEK_COUNT * (sizes.target + spacing.xxs),
+  },
   cell: { flex: 1 },
   rangeStart: {
     borderTopLeftRadius: radii.control,

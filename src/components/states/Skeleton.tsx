@@ -7,7 +7,7 @@ import { Card } from '../Card';
 import { Row } from '../layout/Row';
 
 const PULSE_ANIMATION = {
-  animationName: { from: { opacity: 1 }, to: { opacity: 0.45 } },
+  animationName: { from: { opacity: 1 }, to: { opacity: 0.55 } },
   animationDuration: 800,
   animationDirection: 'alternate',
   animationIterationCount: 'infinite',
