@@ -1,3 +1,4 @@
 export class StorageFullError extends Error {
   override readonly name = 'StorageFullError';
+  readonly code = 'storage_full';
 }
