@@ -1,5 +1,15 @@
 import { Refusal, type Router, type Schemas } from './routing';
-import type { ServerState, Session } from './serverState';
+import type { Account, ServerState, Session } from './serverState';
+
+function assertActive({ user, isActive }: Account): void {
+  if (!isActive) {
+    throw new Refusal(
+      403,
+      'account_deactivated',
+      `user ${user.id} is deactivated`,
+    );
+  }
+}
 
 export function authenticateRequest(
   state: ServerState,
@@ -12,6 +22,10 @@ export function authenticateRequest(
   const account = session && state.accounts.get(session.userId);
   if (!account) {
     throw new Refusal(401, 'invalid_token', 'the access token is not valid');
+  }
+  // A deactivated user can still upload queued work.
+  if (request.method === 'GET') {
+    assertActive(account);
   }
   return account.user;
 }
@@ -54,6 +68,7 @@ export function addAuthRoutes(router: Router, state: ServerState): void {
         'email or password is incorrect',
       );
     }
+    assertActive(account);
     return { ...createSession(state, account.user.id), user: account.user };
   });
 

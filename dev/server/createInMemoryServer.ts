@@ -1,9 +1,11 @@
+import { createEmitter } from '../../src/adapters/subscription';
 import { addAssignmentRoutes } from './assignmentRoutes';
 import {
   addAuthRoutes,
   authenticateRequest,
   createSession,
 } from './authRoutes';
+import { addEventRoutes } from './eventRoutes';
 import {
   applyFault,
   createFaultRegistry,
@@ -27,6 +29,7 @@ export interface InMemoryServer
   /** Every request so far, those with a fault included. */
   requests: RecordedRequest[];
   addUser(user: Schemas['CurrentUser'], password?: string): void;
+  deactivateUser(userId: string): void;
   /** Admins read every property; other users need their id in `readerIds`. */
   addProperty(property: Schemas['Property'], readerIds?: string[]): void;
   /** Also stores the assignment's property and shifts. */
@@ -36,6 +39,8 @@ export interface InMemoryServer
   expireAccessTokens(): void;
   /** Invalidates every access token and refresh token. */
   endSessions(): void;
+  /** Sends `change` on every open event stream. Writes announce nothing by themselves. */
+  publishChange(change: Schemas['Change']): void;
 }
 
 async function recordRequest(request: Request): Promise<RecordedRequest> {
@@ -53,7 +58,9 @@ export function createInMemoryServer(): InMemoryServer {
   const requests: RecordedRequest[] = [];
   const faults = createFaultRegistry();
   const router = createRouter(request => authenticateRequest(state, request));
+  const changes = createEmitter<Schemas['Change']>();
   addAuthRoutes(router, state);
+  addEventRoutes(router, changes);
   addAssignmentRoutes(router, state);
   addShiftRoutes(router, state);
   addMediaRoutes(router, state);
@@ -85,7 +92,13 @@ export function createInMemoryServer(): InMemoryServer {
     injectFault: faults.injectFault,
     clearFaults: faults.clearFaults,
     addUser(user, password = DEFAULT_PASSWORD) {
-      state.accounts.set(user.id, { user, password });
+      state.accounts.set(user.id, { user, password, isActive: true });
+    },
+    deactivateUser(userId) {
+      const account = state.accounts.get(userId);
+      if (account) {
+        account.isActive = false;
+      }
     },
     addProperty,
     addAssignment(porterId, assignment) {
@@ -100,5 +113,6 @@ export function createInMemoryServer(): InMemoryServer {
       state.sessions.forEach(session => session.accessTokens.clear());
     },
     endSessions: () => state.sessions.clear(),
+    publishChange: changes.emit,
   };
 }

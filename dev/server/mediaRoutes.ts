@@ -30,7 +30,8 @@ export function assertOwnPhotos(
 export function addMediaRoutes(router: Router, state: ServerState): void {
   router.setRoute('post', '/media', async ({ request, authenticate }) => {
     const uploaderId = authenticate().id;
-    const form = await request.formData();
+    // React Native's type declarations hide the standard `FormData` that Node returns.
+    const form = (await request.formData()) as unknown as FormData;
     const file = form.get('file');
     if (!(file instanceof Blob)) {
       throw new Refusal(400, 'invalid_request', 'file is required');

@@ -21,7 +21,7 @@ type ResponseBody<Operation> = Operation extends {
   responses: { 200: JsonContent<infer Body> };
 }
   ? Body
-  : void;
+  : Response | void;
 
 type PathParams<Operation> = Operation extends {
   parameters: { path: infer Params };
@@ -110,6 +110,9 @@ export function createRouter(
     async handleRequest(request, body) {
       try {
         const responseBody = await runHandler(request, body);
+        if (responseBody instanceof Response) {
+          return responseBody;
+        }
         return responseBody === undefined
           ? new Response(null, { status: 204 })
           : Response.json(responseBody);

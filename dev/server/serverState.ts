@@ -3,6 +3,7 @@ import { Refusal, type Schemas } from './routing';
 export interface Account {
   user: Schemas['CurrentUser'];
   password: string;
+  isActive: boolean;
 }
 
 export interface Session {
