@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { ColorName } from '../constants/theme';
-import { getInitials } from '../utils/labelFormat';
+import { getInitials } from '../domain';
 import { IconCircle } from './IconCircle';
 
 interface AvatarProps {

@@ -6,12 +6,9 @@ import {
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import type { TFunction } from 'i18next';
 
-import { isPresetReason } from '../domain';
+import { formatShortName, isBuildingCode, isPresetReason } from '../domain';
 import type { Instant } from './dateFormat';
 import { formatNumber } from './numberFormat';
-
-/** Matches building codes such as "4", "B", "12A" and "C-2", but no names. */
-const BUILDING_CODE_PATTERN = /^([a-z]{1,2}|[a-z]{0,2}-?\d+-?[a-z]{0,2})$/i;
 
 export interface LabelFormatters {
   /** "1 h 52 min", rounded to minutes; "—" for null. */
@@ -26,24 +23,6 @@ export interface LabelFormatters {
   formatUnitLabel(unitNumber: string): string;
   /** "Luis O." from "Luis Ortega". */
   formatShortName(displayName: string): string;
-}
-
-function splitName(displayName: string): {
-  firstName: string;
-  lastName: string;
-} {
-  const [firstName = '', ...otherNames] = displayName.trim().split(/\s+/);
-  return { firstName, lastName: otherNames.pop() ?? '' };
-}
-
-function getInitial(name: string): string {
-  return (Array.from(name)[0] ?? '').toUpperCase();
-}
-
-/** Returns "LO" for "Luis Ortega". */
-export function getInitials(displayName: string): string {
-  const { firstName, lastName } = splitName(displayName);
-  return getInitial(firstName) + getInitial(lastName);
 }
 
 export function createLabelFormatters(t: TFunction): LabelFormatters {
@@ -83,9 +62,7 @@ export function createLabelFormatters(t: TFunction): LabelFormatters {
     },
 
     formatBuildingLabel(label) {
-      return BUILDING_CODE_PATTERN.test(label)
-        ? t('format.building', { label })
-        : label;
+      return isBuildingCode(label) ? t('format.building', { label }) : label;
     },
 
     formatPickupReason(reason) {
@@ -96,9 +73,6 @@ export function createLabelFormatters(t: TFunction): LabelFormatters {
       return t('format.unit', { number: unitNumber });
     },
 
-    formatShortName(displayName) {
-      const { firstName, lastName } = splitName(displayName);
-      return lastName ? `${firstName} ${getInitial(lastName)}.` : firstName;
-    },
+    formatShortName,
   };
 }
