@@ -2,6 +2,7 @@ import {
   focusManager,
   onlineManager,
   QueryClient,
+  type Query,
 } from '@tanstack/react-query';
 import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
 
@@ -31,16 +32,10 @@ declare module '@tanstack/react-query' {
   }
 }
 
-interface CursorPagination {
-  initialPageParam: string | undefined;
-  getNextPageParam(page: { nextCursor: string | null }): string | null;
+/** The first element of a query key is the event topic that invalidates the query. */
+export function hasTopic({ queryKey, meta }: Query, topic: string): boolean {
+  return [queryKey[0], ...(meta?.additionalTopics ?? [])].includes(topic);
 }
-
-/** The `useInfiniteQuery` options of a route that returns `{ items, nextCursor }`. */
-export const CURSOR_PAGINATION: CursorPagination = {
-  initialPageParam: undefined,
-  getNextPageParam: page => page.nextCursor,
-};
 
 function shouldRetryQuery(failureCount: number, error: Error): boolean {
   return (

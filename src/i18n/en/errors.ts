@@ -1,6 +1,42 @@
+import type { ErrorCode } from '../../types/api';
+
+/** The codes of errors that arise on the phone. */
+type LocalErrorCode =
+  | 'network_error'
+  | 'storage_full'
+  | 'timeout'
+  | 'unexpected_response'
+  | 'unknown';
+
 /** User-facing wording by error `code`. Values take no interpolation variables. */
 export const errors = {
   network_error: "Can't reach the server. Check your signal and try again.",
+  storage_full:
+    "This phone's storage is full. Free up some space and try again.",
   timeout: 'The server took too long to answer. Try again.',
+  unexpected_response:
+    "Can't reach the server. If this Wi-Fi has a sign-in page, open it or use mobile data.",
   unknown: 'Something went wrong. Try again.',
-};
+
+  account_deactivated: 'This account was deactivated. Contact your company.',
+  checksum_mismatch: 'The photo was damaged on the way. Send it again.',
+  forbidden: "You don't have access to this.",
+  id_conflict: 'This conflicts with a record that was already saved.',
+  internal_error: 'The server had a problem. Try again in a moment.',
+  invalid_credentials: 'Wrong email or password.',
+  invalid_photo: "This photo can't be read. Take it again.",
+  invalid_request:
+    "Some of these details weren't accepted. Check them and try again.",
+  invalid_signature: 'This link has expired. Refresh and try again.',
+  invalid_token: 'Your session ended. Sign in again.',
+  not_found: 'This is no longer available.',
+  payload_too_large: 'This is too large to send.',
+  photo_already_used:
+    'This photo already belongs to another pickup. Take a new one.',
+  photo_not_found: "The photo didn't reach the server. Send it again.",
+  photo_required: 'Take a photo to mark this unit collected.',
+  rate_limited: 'Too many attempts. Wait a few minutes and try again.',
+  reason_required: 'Choose a reason first.',
+  service_unavailable: 'The server is unavailable. Try again in a moment.',
+  unsupported_media_type: "This type of file isn't supported.",
+} satisfies Record<ErrorCode | LocalErrorCode, string>;

@@ -9,6 +9,7 @@ import { dashboard } from './dashboard';
 import { errors } from './errors';
 import { issues } from './issues';
 import { messages } from './messages';
+import { navigation } from './navigation';
 import { notifications } from './notifications';
 import { people } from './people';
 import { porterHome } from './porterHome';
@@ -33,6 +34,7 @@ export const es = {
   errors,
   issues,
   messages,
+  navigation,
   notifications,
   people,
   porterHome,

@@ -1,0 +1,48 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import type { ComponentType, ReactElement } from 'react';
+
+import type { Role } from '../domain';
+import { DashboardScreen } from '../screens/Dashboard/DashboardScreen';
+import { PorterHomeScreen } from '../screens/PorterHome/PorterHomeScreen';
+import type { TabParamList } from '../types/navigation';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+const navigatorProps = {
+  screenOptions: { headerShown: false },
+  tabBar: (props: BottomTabBarProps) => <TabBar {...props} />,
+};
+
+function PorterTabs(): ReactElement {
+  return (
+    <Tab.Navigator {...navigatorProps}>
+      <Tab.Screen name="Tonight" component={PorterHomeScreen} />
+    </Tab.Navigator>
+  );
+}
+
+function AdminTabs(): ReactElement {
+  return (
+    <Tab.Navigator {...navigatorProps}>
+      <Tab.Screen name="Live" component={DashboardScreen} />
+    </Tab.Navigator>
+  );
+}
+
+function ManagerTabs(): ReactElement {
+  return (
+    <Tab.Navigator {...navigatorProps}>
+      <Tab.Screen name="Live" component={DashboardScreen} />
+    </Tab.Navigator>
+  );
+}
+
+export const TABS_BY_ROLE: Record<Role, ComponentType> = {
+  porter: PorterTabs,
+  admin: AdminTabs,
+  manager: ManagerTabs,
+};

@@ -1,0 +1,19 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+
+import { SignInScreen } from '../screens/SignIn/SignInScreen';
+import type { AuthStackParamList } from '../types/navigation';
+import { navigationTheme } from './navigationTheme';
+
+const Stack = createNativeStackNavigator<AuthStackParamList>();
+
+export function SignedOutNavigator(): ReactElement {
+  return (
+    <NavigationContainer theme={navigationTheme}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="SignIn" component={SignInScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,34 @@
+import {
+  useInfiniteQuery,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import type { Property } from '../types/api';
+import { readData } from './apiClient';
+import { CURSOR_PAGINATION, type PagedQueryResult } from './pagination';
+import { useApi } from './ServicesProvider';
+
+export function useProperties(): PagedQueryResult<Property> {
+  const api = useApi();
+  return useInfiniteQuery({
+    ...CURSOR_PAGINATION,
+    queryKey: ['properties', 'list'],
+    queryFn: ({ pageParam: cursor, signal }) =>
+      readData(
+        api.GET('/properties', { params: { query: { cursor } }, signal }),
+      ),
+  });
+}
+
+export function useProperty(id: string): UseQueryResult<Property> {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['properties', 'detail', id],
+    queryFn: ({ signal }) =>
+      readData(
+        api.GET('/properties/{id}', { params: { path: { id } }, signal }),
+      ),
+    meta: { propertyId: id },
+  });
+}

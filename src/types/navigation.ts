@@ -1,0 +1,44 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type {
+  CompositeScreenProps,
+  NavigatorScreenParams,
+} from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+/** The screens of a signed-out user. */
+export type AuthStackParamList = {
+  SignIn: undefined;
+};
+
+/** The tabs of all roles. Each role's navigator has a subset. */
+export type TabParamList = {
+  Account: undefined;
+  Analytics: undefined;
+  Issues: undefined;
+  Live: undefined;
+  Messages: undefined;
+  Reports: undefined;
+  Setup: undefined;
+  Tonight: undefined;
+};
+
+/** The screens of a signed-in user. Each opens above `Tabs`. */
+export type RootStackParamList = {
+  Deactivated: undefined;
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+};
+
+export type RootScreenProps<Name extends keyof RootStackParamList> =
+  NativeStackScreenProps<RootStackParamList, Name>;
+
+export type TabScreenProps<Name extends keyof TabParamList> =
+  CompositeScreenProps<
+    BottomTabScreenProps<TabParamList, Name>,
+    RootScreenProps<'Tabs'>
+  >;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParamList {}
+  }
+}
