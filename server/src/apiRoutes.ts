@@ -1,5 +1,6 @@
 import { assignmentRoutes } from './features/assignments/routes.ts';
 import { authRoutes } from './features/auth/routes.ts';
+import { companyRoutes } from './features/company/routes.ts';
 import { eventRoutes } from './features/events/routes.ts';
 import { healthRoutes } from './features/health/routes.ts';
 import { mediaRoutes } from './features/media/routes.ts';
@@ -7,11 +8,13 @@ import { pickupRoutes } from './features/pickups/routes.ts';
 import { progressRoutes } from './features/progress/routes.ts';
 import { propertyRoutes } from './features/properties/routes.ts';
 import { shiftRoutes } from './features/shifts/routes.ts';
+import { userRoutes } from './features/users/routes.ts';
 import { createRouter } from './http/router.ts';
 
 const featureRouters = [
   assignmentRoutes,
   authRoutes,
+  companyRoutes,
   eventRoutes,
   healthRoutes,
   mediaRoutes,
@@ -19,6 +22,7 @@ const featureRouters = [
   progressRoutes,
   propertyRoutes,
   shiftRoutes,
+  userRoutes,
 ];
 
 /** Every route of the JSON API. */

@@ -11,6 +11,7 @@ const configSchema = z
     MEDIA_DIRECTORY: z.string().min(1),
     SMTP_URL: z.url({ protocol: /^smtps?$/ }),
     MAIL_FROM: z.email(),
+    TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
     LOG_LEVEL: z
       .enum(['debug', 'info', 'warn', 'error', 'silent'])
       .default('info'),
@@ -23,6 +24,7 @@ const configSchema = z
     mediaDirectory: environment.MEDIA_DIRECTORY,
     smtpUrl: environment.SMTP_URL,
     mailFrom: environment.MAIL_FROM,
+    trustedProxyCount: environment.TRUSTED_PROXY_COUNT,
     logLevel: environment.LOG_LEVEL,
   }));
 

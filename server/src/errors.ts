@@ -7,12 +7,17 @@ export const ERROR_STATUSES = {
   forbidden: 403,
   invalid_signature: 403,
   not_found: 404,
+  email_in_use: 409,
   id_conflict: 409,
+  last_admin: 409,
   photo_already_used: 409,
   payload_too_large: 413,
   unsupported_media_type: 415,
   checksum_mismatch: 422,
+  incorrect_password: 422,
+  invalid_logo: 422,
   invalid_photo: 422,
+  low_contrast: 422,
   photo_not_found: 422,
   photo_required: 422,
   reason_required: 422,
@@ -31,6 +36,19 @@ export class ApiError extends Error {
     super(message);
     this.name = 'ApiError';
     this.code = code;
+  }
+}
+
+export class RateLimitError extends ApiError {
+  readonly retryAfterSeconds: number;
+
+  constructor(limitName: string, retryAfterMs: number) {
+    const retryAfterSeconds = Math.max(1, Math.ceil(retryAfterMs / 1000));
+    super(
+      'rate_limited',
+      `rate limit "${limitName}" is exceeded; retry after ${retryAfterSeconds} s`,
+    );
+    this.retryAfterSeconds = retryAfterSeconds;
   }
 }
 

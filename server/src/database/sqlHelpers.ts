@@ -8,6 +8,15 @@ export function isAnyId(column: SQLWrapper, ids: readonly string[]): SQL {
   return sql`${column} = any(${sql.param(ids)}::uuid[])`;
 }
 
+function normalizeSearchText(text: SQLWrapper | string): SQL {
+  return sql`lower(regexp_replace(normalize(${text}, nfd), '[\\u0300-\\u036f]', '', 'g'))`;
+}
+
+/** Matches the rows whose `column` contains `searchText`, ignoring case and accents. */
+export function containsText(column: SQLWrapper, searchText: string): SQL {
+  return sql`strpos(${normalizeSearchText(column)}, ${normalizeSearchText(searchText)}) > 0`;
+}
+
 /** Returns the calendar date of `now` in the time zone that `timezoneColumn` holds. */
 export function selectLocalDate(
   now: Date,

@@ -1,15 +1,17 @@
+import { parseRgbChannels } from './hslColor.ts';
+
 export const MIN_CONTRAST_RATIO = 4.5;
 
-function getLinearChannel(color: string, offset: number): number {
-  const value = parseInt(color.slice(offset, offset + 2), 16) / 255;
+function linearizeChannel(value: number): number {
   return value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4;
 }
 
 function calculateLuminance(color: string): number {
+  const [red, green, blue] = parseRgbChannels(color);
   return (
-    0.2126 * getLinearChannel(color, 1) +
-    0.7152 * getLinearChannel(color, 3) +
-    0.0722 * getLinearChannel(color, 5)
+    0.2126 * linearizeChannel(red) +
+    0.7152 * linearizeChannel(green) +
+    0.0722 * linearizeChannel(blue)
   );
 }
 

@@ -4,6 +4,7 @@ import { ApiError } from '../errors.ts';
 import {
   assertActive,
   assertRole,
+  assertUploadRole,
   type Actor,
 } from '../features/auth/actor.ts';
 import { authenticateAccessToken } from '../features/auth/service.ts';
@@ -17,7 +18,7 @@ interface RouteAccess {
 
 function createRouteAccess(
   roles: Role[],
-  authorize?: (actor: Actor) => void,
+  authorize: (actor: Actor) => void,
 ): RouteAccess {
   return {
     security: [{ bearerAuth: roles }],
@@ -35,8 +36,7 @@ function createRouteAccess(
         context.var.dependencies,
         accessToken,
       );
-      authorize?.(actor);
-      assertRole(actor, ...roles);
+      authorize(actor);
       context.set('actor', actor);
       await next();
     },
@@ -45,13 +45,16 @@ function createRouteAccess(
 
 /** Restricts a route to active users with one of `roles`. */
 export function requireRoles(...roles: Role[]): RouteAccess {
-  return createRouteAccess(roles, assertActive);
+  return createRouteAccess(roles, actor => {
+    assertActive(actor);
+    assertRole(actor, ...roles);
+  });
 }
 
 /**
- * Like `requireRoles`, but also admits a deactivated porter during the upload grace period.
- * A service that stores a new record calls `assertRecordedWhileActive`.
+ * Like `requireRoles`, but also admits a former porter, and a deactivated one during the upload
+ * grace period. A service that stores a new record calls `assertRecordedWhileActive`.
  */
 export function requireUploadRoles(...roles: Role[]): RouteAccess {
-  return createRouteAccess(roles);
+  return createRouteAccess(roles, actor => assertUploadRole(actor, ...roles));
 }

@@ -1,6 +1,6 @@
 import type { Context } from 'hono';
 import { HTTPException } from 'hono/http-exception';
-import { ApiError, ERROR_STATUSES } from '../errors.ts';
+import { ApiError, ERROR_STATUSES, RateLimitError } from '../errors.ts';
 import type { AppEnvironment } from './environment.ts';
 
 /** Maps any thrown error to a coded one. Unexpected errors are logged and their details withheld. */
@@ -30,14 +30,23 @@ export function convertToApiError(
   );
 }
 
+/** Sets the headers that the response to `error` needs, whether its body is JSON or a page. */
+export function setErrorHeaders(context: Context, error: ApiError): void {
+  if (error.code === 'payload_too_large') {
+    // The unread rest of the body would corrupt the next request on this connection.
+    context.header('Connection', 'close');
+  }
+  if (error instanceof RateLimitError) {
+    context.header('Retry-After', String(error.retryAfterSeconds));
+  }
+}
+
 export function handleError(
   error: Error,
   context: Context<AppEnvironment>,
 ): Response {
-  const { code, message } = convertToApiError(error, context);
-  if (code === 'payload_too_large') {
-    // The unread rest of the body would corrupt the next request on this connection.
-    context.header('Connection', 'close');
-  }
+  const apiError = convertToApiError(error, context);
+  const { code, message } = apiError;
+  setErrorHeaders(context, apiError);
   return context.json({ code, message }, ERROR_STATUSES[code]);
 }

@@ -1,5 +1,5 @@
 import { z } from '@hono/zod-openapi';
-import { MAX_EMAIL_LENGTH } from '../domain/limits.ts';
+import { MAX_EMAIL_LENGTH, MAX_NAME_LENGTH } from '../domain/limits.ts';
 import { ERROR_STATUSES } from '../errors.ts';
 
 const isSupportedYear = (isoText: string): boolean =>
@@ -43,6 +43,30 @@ export function createTextSchema(maxLength: number): z.ZodString {
     .max(maxLength)
     .refine(text => !text.includes('\0'), 'must not contain the NUL character');
 }
+
+export const nameSchema = createTextSchema(MAX_NAME_LENGTH).min(1);
+
+/** `HH:mm`. */
+export const timeOfDaySchema = z.iso.time({ precision: -1 });
+
+function isSupportedTimezone(timezone: string): boolean {
+  try {
+    new Intl.DateTimeFormat('en', { timeZone: timezone });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+/** Excludes offsets and abbreviations, which Node and PostgreSQL interpret differently. */
+export const timezoneSchema = z
+  .string()
+  .refine(
+    timezone =>
+      (timezone === 'UTC' || timezone.includes('/')) &&
+      isSupportedTimezone(timezone),
+    'must be an IANA time zone such as America/Chicago',
+  );
 
 export const errorSchema = z
   .object({

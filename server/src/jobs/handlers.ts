@@ -1,8 +1,12 @@
+import { authJobHandlers } from '../features/auth/jobs.ts';
+import { rateLimitJobHandlers } from '../features/rateLimits/jobs.ts';
 import { scheduleJobHandlers } from '../features/schedule/jobs.ts';
 import { shiftJobHandlers } from '../features/shifts/jobs.ts';
 import type { JobHandler } from './jobTypes.ts';
 
 export const jobHandlers: JobHandler[] = [
+  ...authJobHandlers,
+  ...rateLimitJobHandlers,
   ...scheduleJobHandlers,
   ...shiftJobHandlers,
 ];

@@ -1,16 +1,21 @@
 import { sql } from 'drizzle-orm';
 import {
+  bigint,
   boolean,
   index,
+  integer,
   pgEnum,
   pgTable,
   text,
+  unique,
   uuid,
+  varchar,
 } from 'drizzle-orm/pg-core';
 import {
   DEFAULT_ACCENT_COLOR,
   DEFAULT_PRIMARY_COLOR,
 } from '../../domain/branding.ts';
+import { LANGUAGES } from '../../domain/languages.ts';
 import { ROLES } from '../../domain/roles.ts';
 import { instant } from '../columns.ts';
 
@@ -40,6 +45,8 @@ export const users = pgTable(
     passwordHash: text().notNull(),
     role: userRole().notNull(),
     displayName: text().notNull(),
+    /** When the role last changed from porter to another role. */
+    porterRoleEndedAt: instant(),
     deactivatedAt: instant(),
     active: boolean()
       .notNull()
@@ -73,3 +80,65 @@ export const refreshTokens = pgTable(
   },
   table => [index().on(table.sessionId)],
 );
+
+/** The columns of a token that a single-use link contains. */
+const linkTokenColumns = {
+  tokenHash: text().primaryKey(),
+  /** The admin who received the link to share it; null for a link that was emailed. */
+  issuerId: uuid().references(() => users.id),
+  expiresAt: instant().notNull(),
+};
+
+export const passwordResetTokens = pgTable(
+  'password_reset_tokens',
+  {
+    ...linkTokenColumns,
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+  },
+  table => [index().on(table.userId)],
+);
+
+/** Accepting or revoking an invitation deletes it. */
+export const invitations = pgTable(
+  'invitations',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    companyId: uuid()
+      .notNull()
+      .references(() => companies.id),
+    /** Lowercase. */
+    email: text().notNull(),
+    displayName: text().notNull(),
+    role: userRole().notNull(),
+    /** The properties that a manager is linked to on acceptance. */
+    propertyIds: uuid().array().notNull().default([]),
+    /** Language of the invitation email. */
+    language: text({ enum: LANGUAGES }).notNull().default('en'),
+    /** Expiry of the newest link. */
+    expiresAt: instant().notNull(),
+  },
+  table => [
+    unique('invitations_email_unique').on(table.companyId, table.email),
+  ],
+);
+
+/** A token cannot be read back, so each email and each shared link has its own. */
+export const invitationTokens = pgTable(
+  'invitation_tokens',
+  {
+    ...linkTokenColumns,
+    invitationId: uuid()
+      .notNull()
+      .references(() => invitations.id, { onDelete: 'cascade' }),
+  },
+  table => [index().on(table.invitationId)],
+);
+
+/** rate-limiter-flexible prescribes these columns and their order. */
+export const rateLimitCounters = pgTable('rate_limit_counters', {
+  key: varchar({ length: 255 }).primaryKey(),
+  points: integer().notNull().default(0),
+  expire: bigint({ mode: 'number' }),
+});

@@ -1,8 +1,7 @@
 import { addHours } from 'date-fns';
+import { UPLOAD_GRACE_PERIOD_HOURS } from '../../domain/accounts.ts';
 import type { Role } from '../../domain/roles.ts';
 import { ApiError } from '../../errors.ts';
-
-const UPLOAD_GRACE_PERIOD_HOURS = 72;
 
 /** The signed-in user on whose behalf a service runs. It is loaded for every request. */
 export interface Actor {
@@ -10,6 +9,7 @@ export interface Actor {
   companyId: string;
   sessionId: string;
   role: Role;
+  porterRoleEndedAt: Date | null;
   deactivatedAt: Date | null;
 }
 
@@ -40,14 +40,25 @@ export function assertRecordedWhileActive(
   }
 }
 
+/** Like `assertRole`, but a former porter counts as one, so that queued work still uploads. */
+export function assertUploadRole(actor: Actor, ...roles: Role[]): void {
+  if (!(actor.porterRoleEndedAt && roles.includes('porter'))) {
+    assertRole(actor, ...roles);
+  }
+}
+
 /** A deactivated porter keeps the session for a grace period, to upload queued work. */
 export function canKeepSession(
-  { role, deactivatedAt }: Actor,
+  user: Pick<Actor, 'role' | 'porterRoleEndedAt' | 'deactivatedAt'>,
   now: Date,
 ): boolean {
+  if (!user.deactivatedAt) {
+    return true;
+  }
+  const gracePeriodStartAt =
+    user.role === 'porter' ? user.deactivatedAt : user.porterRoleEndedAt;
   return (
-    !deactivatedAt ||
-    (role === 'porter' &&
-      now < addHours(deactivatedAt, UPLOAD_GRACE_PERIOD_HOURS))
+    gracePeriodStartAt !== null &&
+    now < addHours(gracePeriodStartAt, UPLOAD_GRACE_PERIOD_HOURS)
   );
 }

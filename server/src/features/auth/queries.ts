@@ -1,6 +1,8 @@
-import { and, eq, gt, inArray, ne, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, lte, ne, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/connection.ts';
 import {
+  invitationTokens,
+  passwordResetTokens,
   refreshTokens,
   sessions,
   users,
@@ -41,6 +43,7 @@ export async function findSessionActor(
       companyId: users.companyId,
       sessionId: sessions.id,
       role: users.role,
+      porterRoleEndedAt: users.porterRoleEndedAt,
       deactivatedAt: users.deactivatedAt,
     })
     .from(sessions)
@@ -70,17 +73,25 @@ export async function extendSession(
     .where(eq(sessions.id, sessionId));
 }
 
+function selectTokenSessionId(executor: Executor, tokenHash: string) {
+  return executor
+    .select({ id: refreshTokens.sessionId })
+    .from(refreshTokens)
+    .where(eq(refreshTokens.tokenHash, tokenHash));
+}
+
 /** Locks the session that owns a refresh token and returns its id. */
 export async function lockSessionByToken(
   transaction: Executor,
   tokenHash: string,
 ): Promise<string | undefined> {
-  const [session] = await transaction
+  await transaction
     .select({ id: sessions.id })
     .from(sessions)
-    .innerJoin(refreshTokens, eq(refreshTokens.sessionId, sessions.id))
-    .where(eq(refreshTokens.tokenHash, tokenHash))
-    .for('update', { of: sessions });
+    .where(inArray(sessions.id, selectTokenSessionId(transaction, tokenHash)))
+    .for('update');
+  // Read again: the previous holder of the lock may have superseded the token.
+  const [session] = await selectTokenSessionId(transaction, tokenHash);
   return session?.id;
 }
 
@@ -88,11 +99,44 @@ export async function deleteSessionByToken(
   executor: Executor,
   tokenHash: string,
 ): Promise<void> {
-  const sessionIds = executor
-    .select({ id: refreshTokens.sessionId })
-    .from(refreshTokens)
-    .where(eq(refreshTokens.tokenHash, tokenHash));
-  await executor.delete(sessions).where(inArray(sessions.id, sessionIds));
+  await executor
+    .delete(sessions)
+    .where(inArray(sessions.id, selectTokenSessionId(executor, tokenHash)));
+}
+
+export async function deleteUserSessions(
+  executor: Executor,
+  userId: string,
+  retainedSessionId?: string,
+): Promise<void> {
+  await executor
+    .delete(sessions)
+    .where(
+      and(
+        eq(sessions.userId, userId),
+        retainedSessionId ? ne(sessions.id, retainedSessionId) : undefined,
+      ),
+    );
+}
+
+/** Deletes the expired sessions, password reset tokens and invitation tokens. */
+export async function deleteExpiredCredentials(
+  executor: Executor,
+  now: Date,
+): Promise<void> {
+  for (const table of [sessions, passwordResetTokens, invitationTokens]) {
+    await executor.delete(table).where(lte(table.expiresAt, now));
+  }
+}
+
+/** Invalidates the invitation and reset links that an admin received. */
+export async function deleteIssuedLinkTokens(
+  executor: Executor,
+  issuerId: string,
+): Promise<void> {
+  for (const table of [passwordResetTokens, invitationTokens]) {
+    await executor.delete(table).where(eq(table.issuerId, issuerId));
+  }
 }
 
 export async function insertRefreshToken(

@@ -1,6 +1,7 @@
 import { createRoute } from '@hono/zod-openapi';
 import { ROLES } from '../../domain/roles.ts';
 import { requireRoles } from '../../http/authentication.ts';
+import { getClientAddress } from '../../http/clientAddress.ts';
 import {
   createRouter,
   describeJsonBody,
@@ -29,7 +30,11 @@ authRoutes.openapi(
   async context => {
     const credentials = context.req.valid('json');
     return context.json(
-      await signIn(context.var.dependencies, credentials),
+      await signIn(
+        context.var.dependencies,
+        credentials,
+        getClientAddress(context),
+      ),
       200,
     );
   },

@@ -3,6 +3,7 @@ import type { Executor } from '../../database/connection.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../errors.ts';
 import { getCompany } from '../company/service.ts';
+import { limitFailedAttempts, type RateLimit } from '../rateLimits/service.ts';
 import { signAccessToken, verifyAccessToken } from './accessTokens.ts';
 import { assertActive, canKeepSession, type Actor } from './actor.ts';
 import { verifyPassword } from './passwords.ts';
@@ -17,6 +18,17 @@ import type {
 
 /** A session expires this long after its last refresh. */
 const SESSION_LIFETIME_DAYS = 90;
+
+const ACCOUNT_SIGN_IN_LIMIT: RateLimit = {
+  name: 'sign_in_account',
+  maxCount: 10,
+  windowMinutes: 15,
+};
+const ADDRESS_SIGN_IN_LIMIT: RateLimit = {
+  name: 'sign_in_address',
+  maxCount: 100,
+  windowMinutes: 15,
+};
 
 async function getSessionActor(
   executor: Executor,
@@ -54,15 +66,21 @@ export async function getCurrentUser(
   return { id, companyId, email, displayName, role, company };
 }
 
-/** Returns the id of the active user that `credentials` identify. */
+/** Returns the id of the active user that `credentials` identify. Throttles failed attempts. */
 export async function verifyCredentials(
-  { database }: Dependencies,
-  credentials: Credentials,
+  dependencies: Dependencies,
+  { email, password }: Credentials,
+  clientAddress: string,
 ): Promise<string> {
-  const user = await queries.findUserByEmail(database, credentials.email);
-  const isPasswordValid = await verifyPassword(
-    credentials.password,
-    user?.passwordHash,
+  const user = await queries.findUserByEmail(dependencies.database, email);
+  // Every key contains the address, so that a caller elsewhere cannot lock a user out.
+  const isPasswordValid = await limitFailedAttempts(
+    dependencies,
+    [
+      { limit: ACCOUNT_SIGN_IN_LIMIT, key: `${clientAddress} ${email}` },
+      { limit: ADDRESS_SIGN_IN_LIMIT, key: clientAddress },
+    ],
+    () => verifyPassword(password, user?.passwordHash),
   );
   if (!user || !isPasswordValid) {
     throw new ApiError('invalid_credentials', 'email or password is incorrect');
@@ -96,8 +114,13 @@ export async function createSession(
 export async function signIn(
   dependencies: Dependencies,
   credentials: Credentials,
+  clientAddress: string,
 ): Promise<SignInResult> {
-  const userId = await verifyCredentials(dependencies, credentials);
+  const userId = await verifyCredentials(
+    dependencies,
+    credentials,
+    clientAddress,
+  );
   const tokens = await createSession(dependencies, userId);
   return { ...tokens, user: await getCurrentUser(dependencies, userId) };
 }
@@ -145,4 +168,11 @@ export async function signOut(
   refreshToken: string,
 ): Promise<void> {
   await queries.deleteSessionByToken(database, hashToken(refreshToken));
+}
+
+export async function deleteExpiredCredentials({
+  database,
+  clock,
+}: Dependencies): Promise<void> {
+  await queries.deleteExpiredCredentials(database, clock.now());
 }
