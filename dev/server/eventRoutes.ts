@@ -1,4 +1,5 @@
 import type { Emitter } from '../../src/adapters/subscription';
+import { EVENT_STREAM_PING_INTERVAL_MS } from '../../src/domain';
 import type { Router, Schemas } from './routing';
 
 export function addEventRoutes(
@@ -8,6 +9,7 @@ export function addEventRoutes(
   router.setRoute('get', '/events', ({ authenticate }) => {
     authenticate();
     let unsubscribe = () => {};
+    let pingTimer: ReturnType<typeof setInterval> | undefined;
     const body = new ReadableStream<Uint8Array>({
       start(controller) {
         function sendEvent(type: string, data: unknown): void {
@@ -15,11 +17,18 @@ export function addEventRoutes(
           controller.enqueue(new TextEncoder().encode(text));
         }
         sendEvent('ping', {});
+        pingTimer = setInterval(
+          () => sendEvent('ping', {}),
+          EVENT_STREAM_PING_INTERVAL_MS,
+        );
         unsubscribe = changes.subscribe(change =>
           sendEvent('change', [change]),
         );
       },
-      cancel: () => unsubscribe(),
+      cancel() {
+        clearInterval(pingTimer);
+        unsubscribe();
+      },
     });
     return new Response(body, {
       headers: { 'content-type': 'text/event-stream' },

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useCurrentUser } from '../hooks/useCurrentUser';
 import { useAppSelector } from '../redux/hooks';
 import { DeactivatedScreen } from '../screens/Deactivated/DeactivatedScreen';
+import { SyncScreen } from '../screens/Sync/SyncScreen';
 import type { RootStackParamList } from '../types/navigation';
 import { TABS_BY_ROLE } from './RoleTabs';
 
@@ -19,6 +20,7 @@ export function RootStack(): ReactElement {
       ) : (
         <Stack.Screen name="Tabs" component={TABS_BY_ROLE[role]} />
       )}
+      <Stack.Screen name="Sync" component={SyncScreen} />
     </Stack.Navigator>
   );
 }

@@ -6,8 +6,9 @@ import {
 
 import { authSlice } from './authSlice';
 import { preferencesSlice } from './preferencesSlice';
+import { queueSlice } from './queueSlice';
 
-const rootReducer = combineSlices(authSlice, preferencesSlice);
+const rootReducer = combineSlices(authSlice, preferencesSlice, queueSlice);
 
 export type RootState = ReturnType<typeof rootReducer>;
 export type AppStore = EnhancedStore<RootState>;

@@ -7,5 +7,8 @@ export async function runBackgroundTasks(
 ): Promise<void> {
   const { auth, restoreState } = getAppServices(dependencies);
   await restoreState();
-  await Promise.allSettled([auth.sendPendingLogouts()]);
+  await Promise.allSettled([
+    auth.getUserServices()?.syncEngine.drain(),
+    auth.sendPendingLogouts(),
+  ]);
 }

@@ -2,16 +2,19 @@ import type { QueryClient } from '@tanstack/react-query';
 
 import type { AppDependencies } from '../adapters/appDependencies';
 import type { AppStore } from '../redux/store';
+import type { SyncEngine } from '../sync/syncEngine';
 import { createApiClient, type ApiClient } from './apiClient';
 import { createQueryClient } from './queryClient';
 import { createQueryPersister } from './queryPersister';
 import type { TokenManager } from './session/tokenManager';
+import { startSyncService } from './syncService';
 
 /** Everything that belongs to one session. The next session gets new instances, so nothing passes between users. */
 export interface UserServices {
   userId: string;
   api: ApiClient;
   queryClient: QueryClient;
+  syncEngine: SyncEngine;
   getAccessToken(): Promise<string>;
   /** Resolves when the persisted queries are on disk, and rejects when the write fails. */
   flushQueryCache(): Promise<void>;
@@ -29,6 +32,7 @@ interface UserServicesOptions {
 /** Resolves when the user's stored data is loaded. It needs no network. */
 export async function loadUserServices({
   dependencies,
+  store,
   userId,
   tokenManager,
 }: UserServicesOptions): Promise<UserServices> {
@@ -40,14 +44,23 @@ export async function loadUserServices({
     userId,
   );
   await queryPersister.start();
+  const syncEngine = await startSyncService({
+    dependencies,
+    userId,
+    api,
+    store,
+    queryClient,
+  });
 
   return {
     userId,
     api,
     queryClient,
+    syncEngine,
     getAccessToken: tokenManager.getAccessToken,
     flushQueryCache: queryPersister.flush,
     async stop() {
+      syncEngine.stop();
       tokenManager.close();
       await queryPersister.stop();
       queryClient.clear();

@@ -25,6 +25,7 @@ export type TabParamList = {
 /** The screens of a signed-in user. Each opens above `Tabs`. */
 export type RootStackParamList = {
   Deactivated: undefined;
+  Sync: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 };
 

@@ -1,0 +1,84 @@
+import { getUnitKey, type QueueItem } from './queueItem';
+
+/** A lower value is sent first. Items of equal priority keep the order of recording. */
+const PRIORITIES: Record<QueueItem['type'], number> = {
+  clock_in: 0,
+  issue: 1,
+  message: 2,
+  pickup: 3,
+  clock_out: 3,
+};
+
+export function compareSendOrder(first: QueueItem, second: QueueItem): number {
+  return (
+    PRIORITIES[first.type] - PRIORITIES[second.type] ||
+    first.sequence - second.sequence
+  );
+}
+
+/** Puts the items with the fewest failures first, so that an item that always fails blocks no other. */
+export function compareRetryOrder(first: QueueItem, second: QueueItem): number {
+  return (
+    first.failureCount - second.failureCount || compareSendOrder(first, second)
+  );
+}
+
+/** Returns the id of the record that the server must have before it accepts `item`. */
+export function getDependencyId(item: QueueItem): string | null {
+  switch (item.type) {
+    case 'pickup':
+    case 'clock_out':
+      return item.shiftId;
+    case 'message':
+      return item.refPickupId;
+    default:
+      return null;
+  }
+}
+
+/** Items with one series key are sent in order: one unit's revisions, or one thread's messages. */
+function getSeriesKey(item: QueueItem): string {
+  switch (item.type) {
+    case 'pickup':
+      return getUnitKey(item.serviceDate, item.unit.id);
+    case 'message':
+      return item.property.id;
+    default:
+      return item.id;
+  }
+}
+
+/** Returns the first item by `compareItems` that can be sent now. `unsentItems` is in the order of recording. */
+export function selectNextItem(
+  unsentItems: ReadonlyMap<string, QueueItem>,
+  compareItems: (first: QueueItem, second: QueueItem) => number,
+): QueueItem | null {
+  const occupiedSeriesKeys = new Set<string>();
+  let nextItem: QueueItem | null = null;
+  for (const item of unsentItems.values()) {
+    const dependencyId = getDependencyId(item);
+    const isBlocked = dependencyId !== null && unsentItems.has(dependencyId);
+    // Neither holds back its series: a retake must not wait for the photo that was refused.
+    if (item.syncState === 'failed' || isBlocked) {
+      continue;
+    }
+    const seriesKey = getSeriesKey(item);
+    const isReady =
+      item.retryAtMs === null && !occupiedSeriesKeys.has(seriesKey);
+    occupiedSeriesKeys.add(seriesKey);
+    if (isReady && (nextItem === null || compareItems(item, nextItem) < 0)) {
+      nextItem = item;
+    }
+  }
+  return nextItem;
+}
+
+/** Returns the items that cannot be sent without `item`: a clock-in's pickups and clock-out. */
+export function listShiftDependents(
+  unsentItems: Iterable<QueueItem>,
+  item: QueueItem,
+): QueueItem[] {
+  return item.type === 'clock_in'
+    ? [...unsentItems].filter(other => getDependencyId(other) === item.id)
+    : [];
+}

@@ -1,0 +1,118 @@
+import type { AppDependencies } from '../adapters/appDependencies';
+import {
+  selectUnitResult,
+  type PickupCandidate,
+  type PickupStatus,
+} from '../domain';
+import type { AssignmentUnit, CurrentUser } from '../types/api';
+import type { PickupItem, SyncState } from './queueItem';
+
+/** The pickup that determines a unit's status. */
+export interface UnitPickup {
+  id: string;
+  /** Null when the pickup is the signed-in porter's. */
+  teammateName: string | null;
+  /** A preset code or free text. */
+  reason: string | null;
+  capturedAt: string;
+  /** A local file or a signed URL. Null without a photo, and while a synced photo's URL is not fetched. */
+  photoUri: string | null;
+  thumbnailUri: string | null;
+}
+
+export interface UnitResult {
+  status: PickupStatus;
+  /** The porter's highest revision. The queue assigns the next one. */
+  revision: number;
+  pickup: UnitPickup | null;
+  /** The state of the porter's latest record for the unit; `synced` without one on this phone. */
+  syncState: SyncState;
+}
+
+export type PhotoSources = Pick<AppDependencies, 'apiUrl' | 'photoFiles'>;
+
+interface Candidate extends PickupCandidate {
+  pickup: UnitPickup;
+}
+
+function buildServerCandidate(
+  { pickup, status, revision }: AssignmentUnit,
+  user: CurrentUser,
+  { apiUrl }: PhotoSources,
+): Candidate | null {
+  if (pickup === null) {
+    return null;
+  }
+  const { id, porterId, porterName, reason, capturedAt, photo } = pickup;
+  return {
+    id,
+    porterId,
+    revision,
+    status,
+    capturedAt: new Date(capturedAt),
+    pickup: {
+      id,
+      teammateName: porterId === user.id ? null : porterName,
+      reason,
+      capturedAt,
+      photoUri: photo && apiUrl + photo.url,
+      thumbnailUri: photo && apiUrl + photo.thumbnailUrl,
+    },
+  };
+}
+
+function buildLocalCandidate(item: PickupItem): Candidate {
+  const { id, userId, revision, status, reason, recordedAt } = item;
+  return {
+    id,
+    porterId: userId,
+    revision,
+    status,
+    capturedAt: new Date(recordedAt),
+    pickup: {
+      id,
+      teammateName: null,
+      reason,
+      capturedAt: recordedAt,
+      photoUri: null,
+      thumbnailUri: null,
+    },
+  };
+}
+
+function applyLocalPhoto(
+  pickup: UnitPickup,
+  items: readonly PickupItem[],
+  { photoFiles }: PhotoSources,
+): UnitPickup {
+  const photo = items.find(item => item.id === pickup.id)?.photos[0];
+  if (!photo) {
+    return pickup;
+  }
+  const photoUri = photoFiles.resolveUri(photo.relativePath);
+  return { ...pickup, photoUri, thumbnailUri: photoUri };
+}
+
+/** Returns the result that the server will report for `unit` once it has all of `items`. */
+export function calculateUnitResult(
+  unit: AssignmentUnit,
+  items: readonly PickupItem[],
+  user: CurrentUser,
+  photoSources: PhotoSources,
+): UnitResult {
+  const keptItems = items.filter(item => item.syncState !== 'discarded');
+  const latestItem = keptItems.at(-1);
+  // The revision, not `syncState`, tells whether `unit` was fetched before an item arrived.
+  const newerItems = keptItems.filter(item => item.revision > unit.revision);
+  const serverCandidate = buildServerCandidate(unit, user, photoSources);
+  const result = selectUnitResult([
+    ...(serverCandidate ? [serverCandidate] : []),
+    ...newerItems.map(buildLocalCandidate),
+  ]);
+  return {
+    status: result?.status ?? 'pending',
+    revision: Math.max(unit.revision, latestItem?.revision ?? 0),
+    pickup: result && applyLocalPhoto(result.pickup, items, photoSources),
+    syncState: latestItem?.syncState ?? 'synced',
+  };
+}
