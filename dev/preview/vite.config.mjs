@@ -56,6 +56,11 @@ const serverOptions = {
     '/api/': {
       target: `http://localhost:${process.env.PORT ?? 3000}`,
       rewrite: url => url.slice('/api'.length),
+      // Without this, an event stream stays open and silent after the server restarts.
+      configure: proxy =>
+        proxy.on('proxyRes', (serverResponse, _request, browserResponse) =>
+          serverResponse.on('error', () => browserResponse.destroy()),
+        ),
     },
   },
 };
