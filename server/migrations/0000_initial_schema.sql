@@ -163,6 +163,16 @@ CREATE TABLE "units" (
 	CONSTRAINT "units_number_unique" UNIQUE("building_id","number")
 );
 --> statement-breakpoint
+CREATE TABLE "return_visits" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"unit_id" uuid NOT NULL,
+	"property_id" uuid NOT NULL,
+	"requester_id" uuid NOT NULL,
+	"note" text NOT NULL,
+	"requested_at" timestamp (3) with time zone NOT NULL,
+	"pickup_id" uuid
+);
+--> statement-breakpoint
 CREATE TABLE "assignments" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"scheduled_service_id" uuid NOT NULL,
@@ -203,6 +213,12 @@ CREATE TABLE "service_routes" (
 	"window_end" text NOT NULL,
 	"generated_through_date" date,
 	"archived_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "service_alerts" (
+	"scheduled_service_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	CONSTRAINT "service_alerts_scheduled_service_id_status_pk" PRIMARY KEY("scheduled_service_id","status")
 );
 --> statement-breakpoint
 CREATE TABLE "shifts" (
@@ -248,6 +264,9 @@ ALTER TABLE "properties" ADD CONSTRAINT "properties_company_id_companies_id_fk" 
 ALTER TABLE "property_managers" ADD CONSTRAINT "property_managers_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "property_managers" ADD CONSTRAINT "property_managers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "units" ADD CONSTRAINT "units_building_id_buildings_id_fk" FOREIGN KEY ("building_id") REFERENCES "public"."buildings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "return_visits" ADD CONSTRAINT "return_visits_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "return_visits" ADD CONSTRAINT "return_visits_requester_id_users_id_fk" FOREIGN KEY ("requester_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "return_visits" ADD CONSTRAINT "return_visits_pickup_id_pickups_id_fk" FOREIGN KEY ("pickup_id") REFERENCES "public"."pickups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assignments" ADD CONSTRAINT "assignments_scheduled_service_id_scheduled_services_id_fk" FOREIGN KEY ("scheduled_service_id") REFERENCES "public"."scheduled_services"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assignments" ADD CONSTRAINT "assignments_porter_id_users_id_fk" FOREIGN KEY ("porter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "default_porters" ADD CONSTRAINT "default_porters_service_route_id_service_routes_id_fk" FOREIGN KEY ("service_route_id") REFERENCES "public"."service_routes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -255,6 +274,7 @@ ALTER TABLE "default_porters" ADD CONSTRAINT "default_porters_porter_id_users_id
 ALTER TABLE "scheduled_services" ADD CONSTRAINT "scheduled_services_service_route_id_service_routes_id_fk" FOREIGN KEY ("service_route_id") REFERENCES "public"."service_routes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "scheduled_services" ADD CONSTRAINT "scheduled_services_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "service_routes" ADD CONSTRAINT "service_routes_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "service_alerts" ADD CONSTRAINT "service_alerts_scheduled_service_id_scheduled_services_id_fk" FOREIGN KEY ("scheduled_service_id") REFERENCES "public"."scheduled_services"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shifts" ADD CONSTRAINT "shifts_assignment_id_assignments_id_fk" FOREIGN KEY ("assignment_id") REFERENCES "public"."assignments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shifts" ADD CONSTRAINT "shifts_porter_id_users_id_fk" FOREIGN KEY ("porter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shifts" ADD CONSTRAINT "shifts_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -268,8 +288,13 @@ CREATE INDEX "pickups_unit_id_service_date_index" ON "pickups" USING btree ("uni
 CREATE INDEX "unit_results_property_id_service_date_building_id_index" ON "unit_results" USING btree ("property_id","service_date","building_id");--> statement-breakpoint
 CREATE INDEX "properties_company_id_name_index" ON "properties" USING btree ("company_id","name");--> statement-breakpoint
 CREATE INDEX "property_managers_user_id_index" ON "property_managers" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "units_number_search_index" ON "units" USING gin (array_remove(regexp_split_to_array(lower("number"), '[^[:alnum:]]+|(?<=[0-9])(?=[[:alpha:]])|(?<=[[:alpha:]])(?=[0-9])'), ''));--> statement-breakpoint
+CREATE INDEX "units_active_index" ON "units" USING btree ("building_id") WHERE active;--> statement-breakpoint
+CREATE INDEX "return_visits_unit_id_index" ON "return_visits" USING btree ("unit_id");--> statement-breakpoint
+CREATE INDEX "return_visits_property_id_requested_at_index" ON "return_visits" USING btree ("property_id","requested_at");--> statement-breakpoint
 CREATE INDEX "assignments_porter_id_service_date_index" ON "assignments" USING btree ("porter_id","service_date");--> statement-breakpoint
 CREATE INDEX "scheduled_services_property_id_service_date_index" ON "scheduled_services" USING btree ("property_id","service_date");--> statement-breakpoint
+CREATE INDEX "scheduled_services_window_end_at_index" ON "scheduled_services" USING btree ("window_end_at");--> statement-breakpoint
 CREATE INDEX "scheduled_services_snapshot_due_index" ON "scheduled_services" USING btree ("window_start_at") WHERE snapshot_building_ids is null and cancelled_at is null;--> statement-breakpoint
 CREATE INDEX "service_routes_property_id_index" ON "service_routes" USING btree ("property_id");--> statement-breakpoint
 CREATE INDEX "shifts_assignment_id_index" ON "shifts" USING btree ("assignment_id");--> statement-breakpoint

@@ -1,26 +1,32 @@
+import { archiveRoutes } from './features/archive/routes.ts';
 import { assignmentRoutes } from './features/assignments/routes.ts';
 import { authRoutes } from './features/auth/routes.ts';
 import { companyRoutes } from './features/company/routes.ts';
+import { dashboardRoutes } from './features/dashboard/routes.ts';
 import { eventRoutes } from './features/events/routes.ts';
 import { healthRoutes } from './features/health/routes.ts';
 import { mediaRoutes } from './features/media/routes.ts';
 import { pickupRoutes } from './features/pickups/routes.ts';
 import { progressRoutes } from './features/progress/routes.ts';
 import { propertyRoutes } from './features/properties/routes.ts';
+import { returnVisitRoutes } from './features/returnVisits/routes.ts';
 import { shiftRoutes } from './features/shifts/routes.ts';
 import { userRoutes } from './features/users/routes.ts';
 import { createRouter } from './http/router.ts';
 
 const featureRouters = [
+  archiveRoutes,
   assignmentRoutes,
   authRoutes,
   companyRoutes,
+  dashboardRoutes,
   eventRoutes,
   healthRoutes,
   mediaRoutes,
   pickupRoutes,
   progressRoutes,
   propertyRoutes,
+  returnVisitRoutes,
   shiftRoutes,
   userRoutes,
 ];

@@ -28,7 +28,7 @@ function convertToRadians(degrees: number): number {
 }
 
 /** Returns the haversine distance between two points. */
-function calculateDistanceM(from: Coordinates, to: Coordinates): number {
+export function calculateDistanceM(from: Coordinates, to: Coordinates): number {
   const haversine =
     Math.sin(convertToRadians(to.lat - from.lat) / 2) ** 2 +
     Math.cos(convertToRadians(from.lat)) *

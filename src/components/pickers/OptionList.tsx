@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import { filterBySearchText } from '../../utils/search';
+import { filterBySearchText } from '../../domain';
 import { CheckRow } from '../forms/CheckRow';
 import { SearchField } from '../forms/SearchField';
 import type { IconName } from '../Icon';

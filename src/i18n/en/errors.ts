@@ -37,6 +37,9 @@ export const errors = {
   photo_required: 'Take a photo to mark this unit collected.',
   rate_limited: 'Too many attempts. Wait a few minutes and try again.',
   reason_required: 'Choose a reason first.',
+  return_visit_completed: 'The porter has already made this return visit.',
   service_unavailable: 'The server is unavailable. Try again in a moment.',
+  unit_not_on_route:
+    "This unit isn't on an active route, so no porter would see the request.",
   unsupported_media_type: "This type of file isn't supported.",
 } satisfies Record<ErrorCode | LocalErrorCode, string>;

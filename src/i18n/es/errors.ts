@@ -31,7 +31,10 @@ export const errors: typeof english = {
   rate_limited:
     'Demasiados intentos. Espera unos minutos e inténtalo de nuevo.',
   reason_required: 'Primero elige un motivo.',
+  return_visit_completed: 'El recolector ya hizo esta nueva visita.',
   service_unavailable:
     'El servidor no está disponible. Inténtalo en un momento.',
+  unit_not_on_route:
+    'Esta unidad no está en una ruta activa, así que ningún recolector vería la solicitud.',
   unsupported_media_type: 'Este tipo de archivo no es compatible.',
 };

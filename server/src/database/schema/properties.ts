@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import {
   boolean,
   doublePrecision,
@@ -11,6 +12,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import { DEFAULT_GEOFENCE_RADIUS_M } from '../../domain/geofence.ts';
 import { instant } from '../columns.ts';
+import { tokenizeUnitNumber } from '../unitNumberTokens.ts';
 import { companies, users } from './accounts.ts';
 
 export const properties = pgTable(
@@ -78,5 +80,14 @@ export const units = pgTable(
     sortOrder: integer().notNull(),
     active: boolean().notNull().default(true),
   },
-  table => [unique('units_number_unique').on(table.buildingId, table.number)],
+  table => [
+    unique('units_number_unique').on(table.buildingId, table.number),
+    index('units_number_search_index').using(
+      'gin',
+      tokenizeUnitNumber(table.number),
+    ),
+    index('units_active_index')
+      .on(table.buildingId)
+      .where(sql`active`),
+  ],
 );

@@ -78,6 +78,7 @@ export const scheduledServices = pgTable(
       table.serviceDate,
     ),
     index().on(table.propertyId, table.serviceDate),
+    index().on(table.windowEndAt),
     index('scheduled_services_snapshot_due_index')
       .on(table.windowStartAt)
       .where(sql`snapshot_building_ids is null and cancelled_at is null`),

@@ -1,4 +1,4 @@
-import { and, eq, isNull, ne, sql } from 'drizzle-orm';
+import { and, desc, eq, isNull, ne, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/connection.ts';
 import { users } from '../../database/schema/accounts.ts';
 import { pickups, unitResults } from '../../database/schema/pickups.ts';
@@ -7,6 +7,7 @@ import {
   properties,
   units,
 } from '../../database/schema/properties.ts';
+import { returnVisits } from '../../database/schema/returnVisits.ts';
 import {
   assignments,
   scheduledServices,
@@ -16,6 +17,7 @@ import { isAnyId } from '../../database/sqlHelpers.ts';
 import type { PropertyRow } from '../access/propertyQueries.ts';
 import { isCurrentAssignment } from '../access/queries.ts';
 import type { Pickup } from '../pickups/schemas.ts';
+import type { AssignmentUnit } from './schemas.ts';
 
 export interface AssignmentRow {
   assignment: typeof assignments.$inferSelect;
@@ -80,6 +82,7 @@ export interface AssignmentUnitRow {
     Pickup,
     'id' | 'porterId' | 'status' | 'reason' | 'capturedAt' | 'photoKey'
   > | null;
+  returnVisit: AssignmentUnit['returnVisit'] | null;
 }
 
 /** Returns the units of the snapshot in walking order; before the snapshot, the route's active units. */
@@ -91,6 +94,17 @@ export function selectAssignmentUnits(
   const isOnRoute = service.snapshotBuildingIds
     ? eq(unitResults.isScheduled, true)
     : and(eq(units.active, true), eq(buildings.active, true));
+  const latestVisits = executor
+    .selectDistinctOn([returnVisits.unitId])
+    .from(returnVisits)
+    .where(
+      and(
+        eq(returnVisits.propertyId, service.propertyId),
+        isNull(returnVisits.pickupId),
+      ),
+    )
+    .orderBy(returnVisits.unitId, desc(returnVisits.requestedAt))
+    .as('latest_visits');
   return executor
     .select({
       id: units.id,
@@ -113,6 +127,11 @@ export function selectAssignmentUnits(
         capturedAt: pickups.capturedAt,
         photoKey: pickups.photoKey,
       },
+      returnVisit: {
+        id: latestVisits.id,
+        note: latestVisits.note,
+        requestedAt: latestVisits.requestedAt,
+      },
     })
     .from(units)
     .innerJoin(buildings, eq(buildings.id, units.buildingId))
@@ -125,6 +144,7 @@ export function selectAssignmentUnits(
     )
     .leftJoin(pickups, eq(pickups.id, unitResults.pickupId))
     .leftJoin(users, eq(users.id, pickups.porterId))
+    .leftJoin(latestVisits, eq(latestVisits.unitId, units.id))
     .where(and(isAnyId(units.buildingId, buildingIds), isOnRoute))
     .orderBy(
       sql`array_position(${sql.param(buildingIds)}::uuid[], ${buildings.id})`,

@@ -28,6 +28,12 @@ const assignmentUnitSchema = z
       .describe(
         'The pickup that determines `status`; null while the unit is pending',
       ),
+    returnVisit: z
+      .object({ id: idSchema, note: z.string(), requestedAt: z.date() })
+      .optional()
+      .describe(
+        'The latest open return visit, whatever `status` is; absent without one',
+      ),
   })
   .openapi('AssignmentUnit');
 export type AssignmentUnit = z.infer<typeof assignmentUnitSchema>;

@@ -16,18 +16,18 @@ function serializeUnit(
   row: queries.AssignmentUnitRow,
 ): AssignmentUnit {
   const { id, number, revision, porterName } = row;
-  if (row.pickup === null || porterName === null) {
-    return { id, number, revision, status: 'pending', pickup: null };
-  }
-  const { status, photoKey, ...pickup } = row.pickup;
-  const photo = photoKey ? signPhotoUrls(dependencies, photoKey) : null;
-  return {
+  const unit = {
     id,
     number,
     revision,
-    status,
-    pickup: { ...pickup, porterName, photo },
+    returnVisit: row.returnVisit ?? undefined,
   };
+  if (row.pickup === null || porterName === null) {
+    return { ...unit, status: 'pending', pickup: null };
+  }
+  const { status, photoKey, ...pickup } = row.pickup;
+  const photo = photoKey ? signPhotoUrls(dependencies, photoKey) : null;
+  return { ...unit, status, pickup: { ...pickup, porterName, photo } };
 }
 
 function groupByBuilding(

@@ -16,6 +16,8 @@ export interface PickupContext {
   buildingId: string | null;
   /** True when a pickup of another unit of the company has a photo with identical content. */
   isDuplicatePhoto: boolean;
+  /** False for almost every unit, whose transaction then skips the return visit statements. */
+  hasReturnVisits: boolean;
 }
 
 /** Loads what validating `input` needs. Returns undefined unless the shift belongs to `porterId`. */
@@ -41,6 +43,7 @@ export async function findPickupContext(
         join pickups on pickups.photo_key = copies.photo_key and pickups.unit_id <> ${input.unitId}
         where photos.photo_key = ${input.photoKey ?? null}
       )`,
+      hasReturnVisits: sql<boolean>`exists (select from return_visits where unit_id = ${input.unitId})`,
     })
     .from(shifts)
     .innerJoin(properties, eq(properties.id, shifts.propertyId))

@@ -7,6 +7,8 @@ import { ApiError, requireFound } from '../../errors.ts';
 import { convertToServerTime, type DeviceInfo } from '../../http/deviceInfo.ts';
 import { assertRecordedWhileActive, type Actor } from '../auth/actor.ts';
 import { assertOwnPhotos } from '../media/service.ts';
+import { updateReturnVisits } from '../returnVisits/closingService.ts';
+import { publishReturnVisitChange } from '../returnVisits/service.ts';
 import { updateLastActivity, updateLastLocation } from '../shifts/queries.ts';
 import {
   lockSummaries,
@@ -102,7 +104,13 @@ export async function recordPickup(
   const activityAt = convertToServerTime(input.capturedAt, device, receivedAt);
   assertHasEvidence(input);
   assertRecordedWhileActive(actor, activityAt);
-  const { serviceDate, property, buildingId, isDuplicatePhoto } = requireFound(
+  const {
+    serviceDate,
+    property,
+    buildingId,
+    isDuplicatePhoto,
+    hasReturnVisits,
+  } = requireFound(
     await queries.findPickupContext(database, actor.userId, input),
     `shift ${input.shiftId}`,
   );
@@ -140,8 +148,18 @@ export async function recordPickup(
     });
     await updateUnitResult(transaction, unitDate);
     await updateShiftActivity(transaction, stored, activityAt);
+    if (hasReturnVisits) {
+      await updateReturnVisits(
+        transaction,
+        stored,
+        convertToServerTime(stored.capturedAt, device, receivedAt),
+      );
+    }
     return stored;
   });
   eventBus.publish({ topic: 'progress', propertyId: property.id });
+  if (hasReturnVisits) {
+    publishReturnVisitChange(eventBus, property.id);
+  }
   return pickup;
 }

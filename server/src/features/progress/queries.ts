@@ -1,8 +1,18 @@
 import { eq, sql, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../database/connection.ts';
-import { properties } from '../../database/schema/properties.ts';
+import { buildings, properties } from '../../database/schema/properties.ts';
 import { getSingleRow, selectLocalDate } from '../../database/sqlHelpers.ts';
+import type { UnitCounts } from '../../domain/completion.ts';
 import type { PropertyDate } from '../summaries/queries.ts';
+
+/** Matches the `properties` rows with a service of their local date that has started. */
+export function hasStartedLocalDate(now: Date): SQL<boolean> {
+  return sql<boolean>`exists (
+    select from scheduled_services
+    where property_id = properties.id and service_date = ${selectLocalDate(now, sql`properties.timezone`)}
+      and (window_start_at <= ${now} or snapshot_building_ids is not null)
+  )`;
+}
 
 /**
  * Returns the current service date of each `properties` row: its local date, or the previous
@@ -12,11 +22,7 @@ export function selectCurrentServiceDate(now: Date): SQL<string> {
   const localDate = selectLocalDate(now, sql`properties.timezone`);
   return sql<string>`(
     case
-      when exists (
-        select from scheduled_services
-        where property_id = properties.id and service_date = ${localDate}
-          and (window_start_at <= ${now} or snapshot_building_ids is not null)
-      ) then ${localDate}
+      when ${hasStartedLocalDate(now)} then ${localDate}
       when exists (
         select from scheduled_services
         where property_id = properties.id and service_date = ${localDate} - 1 and window_end_at > ${now}
@@ -41,50 +47,87 @@ export async function getCurrentServiceDate(
   return getSingleRow(rows).serviceDate;
 }
 
-export type BuildingCounts = {
-  id: string;
-  label: string;
-  unitCount: number;
-  collectedCount: number;
-  noBinCount: number;
-  skippedCount: number;
-};
+/** Returns a `targets (property_id, service_date)` relation with one row for each item. */
+export function selectTargets(propertyDates: readonly PropertyDate[]): SQL {
+  const propertyIds = propertyDates.map(({ propertyId }) => propertyId);
+  const serviceDates = propertyDates.map(({ serviceDate }) => serviceDate);
+  return sql`unnest(${sql.param(propertyIds)}::uuid[], ${sql.param(serviceDates)}::date[])
+    as targets (property_id, service_date)`;
+}
 
 /**
- * Returns the counts of each building with a service that is not cancelled. Before its
- * snapshot, a building counts its active units.
+ * Returns a `counts` relation with one row for each building whose service is not cancelled.
+ * Before its snapshot, a building counts its active units.
  */
-export async function selectBuildingCounts(
-  executor: Executor,
-  { propertyId, serviceDate }: PropertyDate,
-): Promise<BuildingCounts[]> {
-  const { rows } = await executor.execute<BuildingCounts>(sql`
+function selectCounts(propertyDates: readonly PropertyDate[]): SQL {
+  return sql`(
+    select property_id, building_id, unit_count, collected_count, no_bin_count, skipped_count
+    from ${selectTargets(propertyDates)}
+    join building_summaries using (property_id, service_date)
+    where not is_cancelled
+    union all
     select
-      buildings.id,
-      buildings.label,
-      coalesce(
-        summary.unit_count,
-        (select count(*)::int from units where units.building_id = buildings.id and units.active)
-      ) as "unitCount",
-      coalesce(summary.collected_count, 0) as "collectedCount",
-      coalesce(summary.no_bin_count, 0) as "noBinCount",
-      coalesce(summary.skipped_count, 0) as "skippedCount"
-    from buildings
-    left join building_summaries as summary
-      on (summary.property_id, summary.service_date, summary.building_id) = (${propertyId}, ${serviceDate}, buildings.id)
-    where buildings.property_id = ${propertyId}
-      and (
-        not summary.is_cancelled
-        or buildings.active and buildings.id in (
-          select unnest(service_routes.building_order)
-          from scheduled_services as service
-          join service_routes on service_routes.id = service.service_route_id
-          where (service.property_id, service.service_date) = (${propertyId}, ${serviceDate})
-            and service.snapshot_building_ids is null
-            and service.cancelled_at is null
-        )
-      )
-    order by buildings.sort_order, buildings.id
-  `);
-  return rows.filter(building => building.unitCount > 0);
+      planned.property_id,
+      planned.building_id,
+      coalesce(unit_count, (select count(*)::int from units where units.building_id = buildings.id and units.active)),
+      coalesce(collected_count, 0),
+      coalesce(no_bin_count, 0),
+      coalesce(skipped_count, 0)
+    from (
+      select distinct targets.property_id, service_date, unnest(building_order) as building_id
+      from ${selectTargets(propertyDates)}
+      join scheduled_services using (property_id, service_date)
+      join service_routes on service_routes.id = service_route_id
+      where snapshot_building_ids is null and cancelled_at is null
+    ) as planned
+    left join building_summaries using (property_id, service_date, building_id)
+    join buildings on buildings.id = planned.building_id and buildings.active
+    where is_cancelled is not false
+  ) as counts`;
+}
+
+export interface PropertyCounts extends UnitCounts {
+  propertyId: string;
+}
+
+export interface BuildingCounts extends PropertyCounts {
+  id: string;
+  label: string;
+}
+
+export function selectBuildingCounts(
+  executor: Executor,
+  propertyDates: readonly PropertyDate[],
+): Promise<BuildingCounts[]> {
+  return executor
+    .select({
+      id: buildings.id,
+      label: buildings.label,
+      propertyId: buildings.propertyId,
+      unitCount: sql<number>`unit_count`,
+      collectedCount: sql<number>`collected_count`,
+      noBinCount: sql<number>`no_bin_count`,
+      skippedCount: sql<number>`skipped_count`,
+    })
+    .from(buildings)
+    .innerJoin(selectCounts(propertyDates), sql`building_id = ${buildings.id}`)
+    .where(sql`unit_count > 0`)
+    .orderBy(buildings.sortOrder, buildings.id);
+}
+
+/** Sums the building counts of each property. A property without a service has no row. */
+export function selectPropertyCounts(
+  executor: Executor,
+  propertyDates: readonly PropertyDate[],
+): Promise<PropertyCounts[]> {
+  return executor
+    .select({
+      propertyId: sql<string>`property_id`,
+      unitCount: sql<number>`sum(unit_count)::int`,
+      collectedCount: sql<number>`sum(collected_count)::int`,
+      noBinCount: sql<number>`sum(no_bin_count)::int`,
+      skippedCount: sql<number>`sum(skipped_count)::int`,
+    })
+    .from(selectCounts(propertyDates))
+    .groupBy(sql`property_id`);
 }

@@ -8,6 +8,7 @@ export const completionSchema = z.object({
   skippedCount: z.int(),
   completionPct: z.number().nullable(),
 });
+export type Completion = z.infer<typeof completionSchema>;
 
 const buildingProgressSchema = z
   .object({ id: idSchema, label: z.string(), ...completionSchema.shape })

@@ -3,27 +3,35 @@ import type { Dependencies } from '../../dependencies.ts';
 import {
   calculateCompletionPct,
   sumUnitCounts,
+  type UnitCounts,
 } from '../../domain/completion.ts';
 import { getAccessibleProperty } from '../access/service.ts';
 import type { Actor } from '../auth/actor.ts';
 import type { PropertyDate } from '../summaries/queries.ts';
 import * as queries from './queries.ts';
-import type { PropertyProgress } from './schemas.ts';
+import type { Completion, PropertyProgress } from './schemas.ts';
+
+/** Sums `countsList` and derives the percentage from the sums. */
+export function summarizeCounts(countsList: readonly UnitCounts[]): Completion {
+  const totals = sumUnitCounts(countsList);
+  return { ...totals, completionPct: calculateCompletionPct(totals) };
+}
 
 /** Loads the figures of one property and date. The caller has checked access. */
 export async function loadProgress(
   executor: Executor,
   propertyDate: PropertyDate,
 ): Promise<PropertyProgress> {
-  const buildings = await queries.selectBuildingCounts(executor, propertyDate);
-  const totals = sumUnitCounts(buildings);
+  const buildings = await queries.selectBuildingCounts(executor, [
+    propertyDate,
+  ]);
   return {
     serviceDate: propertyDate.serviceDate,
-    ...totals,
-    completionPct: calculateCompletionPct(totals),
+    ...summarizeCounts(buildings),
     buildings: buildings.map(building => ({
-      ...building,
-      completionPct: calculateCompletionPct(building),
+      id: building.id,
+      label: building.label,
+      ...summarizeCounts([building]),
     })),
   };
 }
