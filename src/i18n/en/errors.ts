@@ -20,15 +20,21 @@ export const errors = {
 
   account_deactivated: 'This account was deactivated. Contact your company.',
   checksum_mismatch: 'The photo was damaged on the way. Send it again.',
+  email_in_use: 'Someone already uses this email.',
   forbidden: "You don't have access to this.",
   id_conflict: 'This conflicts with a record that was already saved.',
+  incorrect_password: "That isn't your current password.",
   internal_error: 'The server had a problem. Try again in a moment.',
   invalid_credentials: 'Wrong email or password.',
+  invalid_logo: "This image can't be read. Choose a PNG or JPEG.",
   invalid_photo: "This photo can't be read. Take it again.",
   invalid_request:
     "Some of these details weren't accepted. Check them and try again.",
   invalid_signature: 'This link has expired. Refresh and try again.',
   invalid_token: 'Your session ended. Sign in again.',
+  last_admin: 'The company needs an admin. Make someone else an admin first.',
+  low_contrast:
+    'This color has too little contrast with the dark background. Choose a lighter one.',
   not_found: 'This is no longer available.',
   payload_too_large: 'This is too large to send.',
   photo_already_used:

@@ -13,15 +13,22 @@ export const errors: typeof english = {
   account_deactivated:
     'Esta cuenta fue desactivada. Comunícate con tu empresa.',
   checksum_mismatch: 'La foto se dañó al enviarse. Envíala de nuevo.',
+  email_in_use: 'Alguien ya usa este correo.',
   forbidden: 'No tienes acceso a esto.',
   id_conflict: 'Esto entra en conflicto con un registro ya guardado.',
+  incorrect_password: 'Esa no es tu contraseña actual.',
   internal_error: 'El servidor tuvo un problema. Inténtalo en un momento.',
   invalid_credentials: 'Correo o contraseña incorrectos.',
+  invalid_logo: 'No se puede leer esta imagen. Elige un PNG o JPEG.',
   invalid_photo: 'No se puede leer esta foto. Tómala de nuevo.',
   invalid_request:
     'Algunos datos no se aceptaron. Revísalos e inténtalo de nuevo.',
   invalid_signature: 'Este enlace venció. Actualiza e inténtalo de nuevo.',
   invalid_token: 'Tu sesión terminó. Vuelve a iniciar sesión.',
+  last_admin:
+    'La empresa necesita un administrador. Primero asigna ese rol a otra persona.',
+  low_contrast:
+    'Este color tiene poco contraste con el fondo oscuro. Elige uno más claro.',
   not_found: 'Esto ya no está disponible.',
   payload_too_large: 'Esto es demasiado grande para enviarlo.',
   photo_already_used:
