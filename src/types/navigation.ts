@@ -25,8 +25,12 @@ export type TabParamList = {
 /** The screens of a signed-in user. Each opens above `Tabs`. */
 export type RootStackParamList = {
   Deactivated: undefined;
+  PhotoArchive: { propertyId?: string; date?: string } | undefined;
+  PickupDetail: { pickupId: string };
+  PropertyOverview: { propertyId: string; date?: string };
   Sync: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  UnitHistory: { unitId: string };
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> =
