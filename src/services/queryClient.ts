@@ -10,7 +10,10 @@ import type { AppDependencies } from '../adapters/appDependencies';
 import type { EventTopic } from '../domain';
 import { ConnectionError } from './apiErrors';
 
-/** An unused query stays this long in memory and, if it is persisted, on disk. */
+/**
+ * An unused query stays this long in memory and, if it is persisted, on disk. The queue must keep
+ * its synced items for longer, because cached data may not include them.
+ */
 export const CACHE_LIFETIME_MS = hoursToMilliseconds(48);
 /** Signed photo URLs expire after 12 hours, so data on screen must not get that old. */
 const REFETCH_INTERVAL_MS = hoursToMilliseconds(1);
@@ -18,7 +21,7 @@ const STALE_TIME_MS = 30_000;
 const RETRY_DELAY_MS = 500;
 
 type AppQueryMeta = {
-  /** Keeps the data on disk, for use offline after a restart. Its JSON must stay well under 2 MB. */
+  /** Keeps the data on disk, for use offline after a restart. */
   isPersisted?: boolean;
   /** Ignores the change events of other properties. */
   propertyId?: string;

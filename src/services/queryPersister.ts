@@ -17,6 +17,8 @@ const KEY_PREFIX = 'queryCache:';
 /** Increment it when this release cannot render the data that the previous one cached. */
 const FORMAT_VERSION = 1;
 const WRITE_DELAY_MS = 250;
+/** Android cannot read a value of 2 MB. A query above this length keeps its previous stored value. */
+const MAX_VALUE_LENGTH = 1_500_000;
 
 type DehydratedQuery = DehydratedState['queries'][number];
 
@@ -28,13 +30,11 @@ const storedQuerySchema = z.object({
 
 /**
  * Stores each query that has `meta.isPersisted` under its own key. React Query's persister
- * writes the whole cache as one value, and reports neither completion nor failure.
+ * rewrites the whole cache as one value, which could exceed `MAX_VALUE_LENGTH`.
  */
 export interface QueryPersister {
   /** Loads the stored queries, then writes each change after a short delay. */
   start(): Promise<void>;
-  /** Resolves when the current data is on disk, and rejects when the write fails. */
-  flush(): Promise<void>;
   /** Resolves when no write is in progress. */
   stop(): Promise<void>;
 }
@@ -103,16 +103,14 @@ export function createQueryPersister(
   }
 
   async function writeChanges(): Promise<void> {
-    if (!unsubscribe) {
-      throw new Error('the query persister is not running');
-    }
     const queries = dehydrateQueries();
     const removedKeys = [...storedQueries.keys()].filter(
       key => !queries.has(key),
     );
     const changedEntries = [...queries]
       .filter(([key, query]) => !isStored(key, query))
-      .map(([key, query]) => [key, serializeQuery(query)] as const);
+      .map(([key, query]) => [key, serializeQuery(query)] as const)
+      .filter(([, json]) => json.length <= MAX_VALUE_LENGTH);
     if (removedKeys.length > 0) {
       await storage.removeMany(removedKeys);
     }
@@ -122,23 +120,22 @@ export function createQueryPersister(
     storedQueries = queries;
   }
 
-  function flush(): Promise<void> {
-    clearTimeout(writeTimer);
-    writeTimer = undefined;
-    const write = lastWrite.then(writeChanges);
-    // The next write includes whatever a failed one did not store.
-    lastWrite = write.catch(ignoreError);
-    return write;
-  }
-
   function scheduleWrite(): void {
-    writeTimer ??= setTimeout(flush, WRITE_DELAY_MS);
+    writeTimer ??= setTimeout(() => {
+      writeTimer = undefined;
+      // The next write includes whatever a failed one did not store.
+      lastWrite = lastWrite.then(writeChanges).catch(ignoreError);
+    }, WRITE_DELAY_MS);
   }
 
   return {
     async start() {
       const keys = await listKeys(storage, userPrefix);
-      const queries = Object.values(await storage.getMany(keys))
+      // An unreadable value must not keep the app from opening.
+      const values = await Promise.all(
+        keys.map(key => storage.getItem(key).catch(() => null)),
+      );
+      const queries = values
         .flatMap(json => parseJson(json, storedQuerySchema) ?? [])
         .filter(entry => entry.expiresAtMs > Date.now())
         .map(entry => entry.query);
@@ -151,11 +148,9 @@ export function createQueryPersister(
         }
       });
     },
-    flush,
     stop() {
       clearTimeout(writeTimer);
       unsubscribe?.();
-      unsubscribe = null;
       return lastWrite;
     },
   };

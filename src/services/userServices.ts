@@ -16,8 +16,6 @@ export interface UserServices {
   queryClient: QueryClient;
   syncEngine: SyncEngine;
   getAccessToken(): Promise<string>;
-  /** Resolves when the persisted queries are on disk, and rejects when the write fails. */
-  flushQueryCache(): Promise<void>;
   /** Ends all network and disk activity, and deletes nothing from disk. */
   stop(): Promise<void>;
 }
@@ -58,7 +56,6 @@ export async function loadUserServices({
     queryClient,
     syncEngine,
     getAccessToken: tokenManager.getAccessToken,
-    flushQueryCache: queryPersister.flush,
     async stop() {
       syncEngine.stop();
       tokenManager.close();

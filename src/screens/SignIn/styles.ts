@@ -20,7 +20,7 @@ export const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   appName: { fontSize: 34, lineHeight: 42 },
-  illustration: { flexGrow: 2.5 },
+  illustration: { flexGrow: 2.5, minHeight: 56 },
   form: {
     gap: spacing.lg,
     paddingHorizontal: spacing.gutter,
