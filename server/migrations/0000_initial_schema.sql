@@ -1,4 +1,7 @@
 CREATE TYPE "public"."user_role" AS ENUM('porter', 'admin', 'manager');--> statement-breakpoint
+CREATE TYPE "public"."issue_outcome" AS ENUM('warned', 'fined', 'dismissed');--> statement-breakpoint
+CREATE TYPE "public"."issue_status" AS ENUM('open', 'sent', 'acknowledged', 'resolved');--> statement-breakpoint
+CREATE TYPE "public"."issue_type" AS ENUM('violation', 'debris', 'other');--> statement-breakpoint
 CREATE TYPE "public"."pickup_status" AS ENUM('collected', 'no_bin', 'skipped', 'pending');--> statement-breakpoint
 CREATE TYPE "public"."shift_status" AS ENUM('open', 'closed', 'auto_closed');--> statement-breakpoint
 CREATE TABLE "companies" (
@@ -66,6 +69,76 @@ CREATE TABLE "users" (
 	"deactivated_at" timestamp (3) with time zone,
 	"active" boolean GENERATED ALWAYS AS (deactivated_at is null) STORED NOT NULL,
 	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "issue_deliveries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"issue_id" uuid NOT NULL,
+	"manager_id" uuid NOT NULL,
+	"channel" text NOT NULL,
+	"accepted_at" timestamp (3) with time zone,
+	CONSTRAINT "issue_deliveries_channel_unique" UNIQUE("issue_id","manager_id","channel")
+);
+--> statement-breakpoint
+CREATE TABLE "issue_events" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "issue_events_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"issue_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"occurred_at" timestamp (3) with time zone NOT NULL,
+	"outcome" "issue_outcome",
+	"note" text DEFAULT '' NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "issues" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"company_id" uuid NOT NULL,
+	"property_id" uuid NOT NULL,
+	"unit_id" uuid,
+	"reporter_id" uuid NOT NULL,
+	"type" "issue_type" NOT NULL,
+	"category" text,
+	"note" text NOT NULL,
+	"photo_keys" uuid[] NOT NULL,
+	"service_date" date NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"received_at" timestamp (3) with time zone NOT NULL,
+	"status" "issue_status" DEFAULT 'open' NOT NULL,
+	"outcome" "issue_outcome",
+	"outcome_note" text DEFAULT '' NOT NULL,
+	"is_urgent" boolean GENERATED ALWAYS AS (category is not distinct from 'hazard' and status <> 'resolved') STORED NOT NULL,
+	"delivery_check_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "notifications" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"content" jsonb NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"received_at" timestamp (3) with time zone,
+	"read_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "pending_pushes" (
+	"session_id" uuid NOT NULL,
+	"notification_id" uuid NOT NULL,
+	CONSTRAINT "pending_pushes_session_id_notification_id_pk" PRIMARY KEY("session_id","notification_id")
+);
+--> statement-breakpoint
+CREATE TABLE "push_registrations" (
+	"session_id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "push_requests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"idempotency_key" text NOT NULL,
+	"content" jsonb NOT NULL,
+	"sent_at" timestamp (3) with time zone,
+	CONSTRAINT "push_requests_idempotency_key_unique" UNIQUE("user_id","idempotency_key")
 );
 --> statement-breakpoint
 CREATE TABLE "photos" (
@@ -252,6 +325,18 @@ ALTER TABLE "password_reset_tokens" ADD CONSTRAINT "password_reset_tokens_user_i
 ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "issue_deliveries" ADD CONSTRAINT "issue_deliveries_issue_id_issues_id_fk" FOREIGN KEY ("issue_id") REFERENCES "public"."issues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "issue_deliveries" ADD CONSTRAINT "issue_deliveries_manager_id_users_id_fk" FOREIGN KEY ("manager_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "issue_events" ADD CONSTRAINT "issue_events_issue_id_issues_id_fk" FOREIGN KEY ("issue_id") REFERENCES "public"."issues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "issue_events" ADD CONSTRAINT "issue_events_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "issues" ADD CONSTRAINT "issues_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "issues" ADD CONSTRAINT "issues_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "issues" ADD CONSTRAINT "issues_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pending_pushes" ADD CONSTRAINT "pending_pushes_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pending_pushes" ADD CONSTRAINT "pending_pushes_notification_id_notifications_id_fk" FOREIGN KEY ("notification_id") REFERENCES "public"."notifications"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_registrations" ADD CONSTRAINT "push_registrations_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_requests" ADD CONSTRAINT "push_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "building_summaries" ADD CONSTRAINT "building_summaries_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "building_summaries" ADD CONSTRAINT "building_summaries_building_id_buildings_id_fk" FOREIGN KEY ("building_id") REFERENCES "public"."buildings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -283,6 +368,21 @@ CREATE INDEX "password_reset_tokens_user_id_index" ON "password_reset_tokens" US
 CREATE INDEX "refresh_tokens_session_id_index" ON "refresh_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_company_id_role_index" ON "users" USING btree ("company_id","role");--> statement-breakpoint
+CREATE INDEX "issue_events_issue_id_index" ON "issue_events" USING btree ("issue_id");--> statement-breakpoint
+CREATE INDEX "issues_company_id_is_urgent_created_at_id_index" ON "issues" USING btree ("company_id","is_urgent","created_at","id");--> statement-breakpoint
+CREATE INDEX "issues_property_id_is_urgent_created_at_id_index" ON "issues" USING btree ("property_id","is_urgent","created_at","id");--> statement-breakpoint
+CREATE INDEX "issues_reporter_id_is_urgent_created_at_id_index" ON "issues" USING btree ("reporter_id","is_urgent","created_at","id");--> statement-breakpoint
+CREATE INDEX "issues_property_id_service_date_index" ON "issues" USING btree ("property_id","service_date");--> statement-breakpoint
+CREATE INDEX "issues_unit_id_created_at_index" ON "issues" USING btree ("unit_id","created_at");--> statement-breakpoint
+CREATE INDEX "issues_unresolved_index" ON "issues" USING btree ("company_id","property_id","status") WHERE status <> 'resolved';--> statement-breakpoint
+CREATE INDEX "issues_open_index" ON "issues" USING btree ("received_at") WHERE status = 'open';--> statement-breakpoint
+CREATE INDEX "issues_delivery_check_index" ON "issues" USING btree ("delivery_check_at") WHERE delivery_check_at is not null;--> statement-breakpoint
+CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "notifications_created_at_index" ON "notifications" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_id") WHERE read_at is null;--> statement-breakpoint
+CREATE INDEX "pending_pushes_notification_id_index" ON "pending_pushes" USING btree ("notification_id");--> statement-breakpoint
+CREATE INDEX "push_registrations_user_id_index" ON "push_registrations" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "push_requests_sent_at_index" ON "push_requests" USING btree ("sent_at");--> statement-breakpoint
 CREATE INDEX "photos_sha256_index" ON "photos" USING hash ("sha256");--> statement-breakpoint
 CREATE INDEX "pickups_unit_id_service_date_index" ON "pickups" USING btree ("unit_id","service_date");--> statement-breakpoint
 CREATE INDEX "unit_results_property_id_service_date_building_id_index" ON "unit_results" USING btree ("property_id","service_date","building_id");--> statement-breakpoint

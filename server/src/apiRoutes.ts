@@ -5,7 +5,9 @@ import { companyRoutes } from './features/company/routes.ts';
 import { dashboardRoutes } from './features/dashboard/routes.ts';
 import { eventRoutes } from './features/events/routes.ts';
 import { healthRoutes } from './features/health/routes.ts';
+import { issueRoutes } from './features/issues/routes.ts';
 import { mediaRoutes } from './features/media/routes.ts';
+import { notificationRoutes } from './features/notifications/routes.ts';
 import { pickupRoutes } from './features/pickups/routes.ts';
 import { progressRoutes } from './features/progress/routes.ts';
 import { propertyRoutes } from './features/properties/routes.ts';
@@ -22,7 +24,9 @@ const featureRouters = [
   dashboardRoutes,
   eventRoutes,
   healthRoutes,
+  issueRoutes,
   mediaRoutes,
+  notificationRoutes,
   pickupRoutes,
   progressRoutes,
   propertyRoutes,

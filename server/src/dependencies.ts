@@ -2,9 +2,11 @@ import type { Logger } from 'pino';
 import { systemClock, type Clock } from './adapters/clock.ts';
 import { createDiskMediaStore } from './adapters/diskMediaStore.ts';
 import type { EventBus } from './adapters/eventBus.ts';
+import { createInboxPushGateway } from './adapters/inboxPushGateway.ts';
 import type { Mailer } from './adapters/mailer.ts';
 import type { MediaStore } from './adapters/mediaStore.ts';
 import { createPostgresEventBus } from './adapters/postgresEventBus.ts';
+import type { PushGateway } from './adapters/pushGateway.ts';
 import { createSmtpMailer } from './adapters/smtpMailer.ts';
 import type { Config } from './config.ts';
 import { connectDatabase, type Database } from './database/connection.ts';
@@ -19,6 +21,7 @@ export interface Dependencies {
   eventBus: EventBus;
   mediaStore: MediaStore;
   mailer: Mailer;
+  pushGateway: PushGateway;
 }
 
 export async function createDependencies(
@@ -35,6 +38,7 @@ export async function createDependencies(
     eventBus,
     mediaStore: createDiskMediaStore(config.mediaDirectory),
     mailer: createSmtpMailer(config),
+    pushGateway: createInboxPushGateway(database, eventBus),
   };
 }
 

@@ -17,6 +17,7 @@ export const ERROR_STATUSES = {
   checksum_mismatch: 422,
   incorrect_password: 422,
   invalid_logo: 422,
+  export_too_large: 422,
   invalid_photo: 422,
   low_contrast: 422,
   photo_not_found: 422,

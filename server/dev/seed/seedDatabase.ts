@@ -2,6 +2,7 @@ import { companies } from '../../src/database/schema/accounts.ts';
 import type { Dependencies } from '../../src/dependencies.ts';
 import propertyDefinitions from './properties.json' with { type: 'json' };
 import { seedCompany } from './seedCompany.ts';
+import { seedIssues } from './seedIssues.ts';
 import { seedDoorstepPhotos } from './seedPhotos.ts';
 import { listUnitNumbers, seedProperty } from './seedProperty.ts';
 import { seedServices } from './seedServices.ts';
@@ -27,6 +28,7 @@ export async function seedDatabase({
       const id = await seedProperty(transaction, company, definition, now);
       await seedServices(transaction, company, { ...definition, id }, now);
     }
+    await seedIssues(transaction, mediaStore, company);
   });
   await database.execute('analyze');
 }

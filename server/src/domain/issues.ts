@@ -35,6 +35,20 @@ export type IssueStatus = (typeof ISSUE_STATUSES)[number];
 export const ISSUE_OUTCOMES = ['warned', 'fined', 'dismissed'] as const;
 export type IssueOutcome = (typeof ISSUE_OUTCOMES)[number];
 
+export const ISSUE_EVENT_KINDS = [
+  'reported',
+  'sent',
+  'acknowledged',
+  'outcome_recorded',
+  'resolved',
+] as const;
+export type IssueEventKind = (typeof ISSUE_EVENT_KINDS)[number];
+
+export const DELIVERY_CHANNELS = ['push', 'email'] as const;
+
+export const MAX_BULK_ISSUE_COUNT = 1000;
+export const MAX_EXPORTED_ISSUE_COUNT = 20_000;
+
 /** The period over which a unit's violations are counted. */
 export const VIOLATION_HISTORY_DAYS = 90;
 

@@ -9,6 +9,6 @@ export async function enqueueJob<Payload>(
   payload: Payload,
 ): Promise<void> {
   await transaction.execute(
-    sql`select graphile_worker.add_job(${jobType.name}, ${JSON.stringify(payload)}::json)`,
+    sql`select graphile_worker.add_job(${jobType.name}, ${JSON.stringify(payload)}::json, priority := ${jobType.priority ?? 0})`,
   );
 }

@@ -1,5 +1,7 @@
 import { authJobHandlers } from '../features/auth/jobs.ts';
 import { rateLimitJobHandlers } from '../features/rateLimits/jobs.ts';
+import { issueJobHandlers } from '../features/issues/jobs.ts';
+import { notificationJobHandlers } from '../features/notifications/jobs.ts';
 import { scheduleJobHandlers } from '../features/schedule/jobs.ts';
 import { shiftJobHandlers } from '../features/shifts/jobs.ts';
 import type { JobHandler } from './jobTypes.ts';
@@ -7,6 +9,8 @@ import type { JobHandler } from './jobTypes.ts';
 export const jobHandlers: JobHandler[] = [
   ...authJobHandlers,
   ...rateLimitJobHandlers,
+  ...issueJobHandlers,
+  ...notificationJobHandlers,
   ...scheduleJobHandlers,
   ...shiftJobHandlers,
 ];

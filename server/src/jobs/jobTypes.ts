@@ -1,9 +1,14 @@
 import type { z } from 'zod';
 import type { Dependencies } from '../dependencies.ts';
 
+/** Runs a job ahead of a backlog, such as the morning's reports. */
+export const URGENT_JOB_PRIORITY = -1;
+
 /** A kind of queued job. Services import it to enqueue; `jobs.ts` binds it to a service. */
 export interface JobType<Payload> {
   name: string;
+  /** Lower values run first; the default is 0. */
+  priority?: number;
   payloadSchema: z.ZodType<Payload>;
 }
 

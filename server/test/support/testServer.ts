@@ -10,6 +10,7 @@ import {
 import { parseDevConfig } from '../../dev/devConfig.ts';
 import { FakeClock } from '../../dev/fakeClock.ts';
 import { FakeMailer } from '../../dev/fakeMailer.ts';
+import { FakePushGateway } from '../../dev/fakePushGateway.ts';
 import type { Database } from '../../src/database/connection.ts';
 import {
   closeDependencies,
@@ -29,6 +30,7 @@ function createFakes() {
   return {
     clock: new FakeClock(START_TIME),
     mailer: new FakeMailer(),
+    pushGateway: new FakePushGateway(),
   };
 }
 

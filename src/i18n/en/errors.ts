@@ -21,6 +21,8 @@ export const errors = {
   account_deactivated: 'This account was deactivated. Contact your company.',
   checksum_mismatch: 'The photo was damaged on the way. Send it again.',
   email_in_use: 'Someone already uses this email.',
+  export_too_large:
+    'There is too much to export at once. Choose fewer days or one property.',
   forbidden: "You don't have access to this.",
   id_conflict: 'This conflicts with a record that was already saved.',
   incorrect_password: "That isn't your current password.",

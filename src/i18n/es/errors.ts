@@ -14,6 +14,8 @@ export const errors: typeof english = {
     'Esta cuenta fue desactivada. Comunícate con tu empresa.',
   checksum_mismatch: 'La foto se dañó al enviarse. Envíala de nuevo.',
   email_in_use: 'Alguien ya usa este correo.',
+  export_too_large:
+    'Son demasiados datos para exportar de una vez. Elige menos días o una sola propiedad.',
   forbidden: 'No tienes acceso a esto.',
   id_conflict: 'Esto entra en conflicto con un registro ya guardado.',
   incorrect_password: 'Esa no es tu contraseña actual.',
