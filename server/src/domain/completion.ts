@@ -6,23 +6,24 @@ export interface UnitCounts {
 }
 
 /**
- * Returns collected / (units - no_bin) as a percentage with one decimal, or null
- * when the denominator is 0. An incomplete service never rounds up to 100.
+ * Returns `count` / `totalCount` as a percentage with one decimal, or null when
+ * `totalCount` is 0. A `count` below `totalCount` never rounds up to 100.
  */
+export function calculatePct(count: number, totalCount: number): number | null {
+  if (totalCount <= 0) {
+    return null;
+  }
+  const pct = Math.round((count * 1000) / totalCount) / 10;
+  return count < totalCount ? Math.min(pct, 99.9) : pct;
+}
+
+/** Returns collected / (units - no_bin) as a percentage. */
 export function calculateCompletionPct({
   unitCount,
   collectedCount,
   noBinCount,
 }: Omit<UnitCounts, 'skippedCount'>): number | null {
-  const expectedCount = unitCount - noBinCount;
-  if (expectedCount <= 0) {
-    return null;
-  }
-  const completionPct =
-    Math.round((collectedCount * 1000) / expectedCount) / 10;
-  return collectedCount < expectedCount
-    ? Math.min(completionPct, 99.9)
-    : completionPct;
+  return calculatePct(collectedCount, unitCount - noBinCount);
 }
 
 /** Returns the number of units that are not pending. */

@@ -17,6 +17,10 @@ function getInitial(name: string): string {
   return (Array.from(name)[0] ?? '').toUpperCase();
 }
 
+export function getFirstName(displayName: string): string {
+  return splitName(displayName).firstName;
+}
+
 /** Returns "LO" for "Luis Ortega". */
 export function getInitials(displayName: string): string {
   const { firstName, lastName } = splitName(displayName);
