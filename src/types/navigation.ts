@@ -25,9 +25,12 @@ export type TabParamList = {
 /** The screens of a signed-in user. Each opens above `Tabs`. */
 export type RootStackParamList = {
   Deactivated: undefined;
+  IssueDetail: { issueId: string };
+  Notifications: undefined;
   PhotoArchive: { propertyId?: string; date?: string } | undefined;
   PickupDetail: { pickupId: string };
   PropertyOverview: { propertyId: string; date?: string };
+  ReportIssue: { propertyId?: string; unitId?: string };
   Sync: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   UnitHistory: { unitId: string };
