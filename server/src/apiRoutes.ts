@@ -1,10 +1,12 @@
 import { archiveRoutes } from './features/archive/routes.ts';
 import { assignmentRoutes } from './features/assignments/routes.ts';
+import { passwordRoutes } from './features/auth/passwordRoutes.ts';
 import { authRoutes } from './features/auth/routes.ts';
 import { companyRoutes } from './features/company/routes.ts';
 import { dashboardRoutes } from './features/dashboard/routes.ts';
 import { eventRoutes } from './features/events/routes.ts';
 import { healthRoutes } from './features/health/routes.ts';
+import { invitationRoutes } from './features/invitations/routes.ts';
 import { issueRoutes } from './features/issues/routes.ts';
 import { mediaRoutes } from './features/media/routes.ts';
 import { notificationRoutes } from './features/notifications/routes.ts';
@@ -24,9 +26,11 @@ const featureRouters = [
   dashboardRoutes,
   eventRoutes,
   healthRoutes,
+  invitationRoutes,
   issueRoutes,
   mediaRoutes,
   notificationRoutes,
+  passwordRoutes,
   pickupRoutes,
   progressRoutes,
   propertyRoutes,

@@ -1,4 +1,5 @@
 import { authJobHandlers } from '../features/auth/jobs.ts';
+import { invitationJobHandlers } from '../features/invitations/jobs.ts';
 import { rateLimitJobHandlers } from '../features/rateLimits/jobs.ts';
 import { issueJobHandlers } from '../features/issues/jobs.ts';
 import { notificationJobHandlers } from '../features/notifications/jobs.ts';
@@ -8,6 +9,7 @@ import type { JobHandler } from './jobTypes.ts';
 
 export const jobHandlers: JobHandler[] = [
   ...authJobHandlers,
+  ...invitationJobHandlers,
   ...rateLimitJobHandlers,
   ...issueJobHandlers,
   ...notificationJobHandlers,

@@ -1,5 +1,12 @@
 import type { Hono } from 'hono';
 import type { AppEnvironment } from '../http/environment.ts';
+import { forgotPasswordPageRoutes } from './accounts/forgotPasswordRoutes.tsx';
+import { invitationPageRoutes } from './accounts/invitationRoutes.tsx';
+import { resetPasswordPageRoutes } from './accounts/resetPasswordRoutes.tsx';
 
 /** The routers of the pages under /portal and /r that need no sign-in. */
-export const publicRouters: Hono<AppEnvironment>[] = [];
+export const publicRouters: Hono<AppEnvironment>[] = [
+  forgotPasswordPageRoutes,
+  invitationPageRoutes,
+  resetPasswordPageRoutes,
+];

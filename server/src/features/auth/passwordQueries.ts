@@ -38,3 +38,25 @@ export async function deleteResetTokens(
     .delete(passwordResetTokens)
     .where(eq(passwordResetTokens.userId, userId));
 }
+
+export async function lockUser(
+  transaction: Executor,
+  userId: string,
+): Promise<void> {
+  await transaction
+    .select({ id: users.id })
+    .from(users)
+    .where(eq(users.id, userId))
+    .for('no key update');
+}
+
+export async function updatePasswordHash(
+  executor: Executor,
+  userId: string,
+  passwordHash: string,
+): Promise<void> {
+  await executor
+    .update(users)
+    .set({ passwordHash })
+    .where(eq(users.id, userId));
+}

@@ -1,20 +1,47 @@
-import { and, eq, or, sql } from 'drizzle-orm';
+import { and, eq, or, sql, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../database/connection.ts';
-import { users } from '../../database/schema/accounts.ts';
+import { users, type invitations } from '../../database/schema/accounts.ts';
 import { containsText, getSingleRow } from '../../database/sqlHelpers.ts';
 import type { UserRow } from '../auth/queries.ts';
 import type { PersonSortKey, User, UserQuery } from './schemas.ts';
 
-interface UserFilter extends Omit<UserQuery, 'cursor'> {
+/** Users and invitations are filtered and sorted alike. */
+type PersonTable = typeof users | typeof invitations;
+
+export interface PersonFilter extends Pick<
+  UserQuery,
+  'role' | 'search' | 'limit'
+> {
   companyId: string;
   after: PersonSortKey | undefined;
 }
 
+export function getPersonSortColumns(table: PersonTable): SQL {
+  return sql`lower(${table.displayName}), ${table.id}`;
+}
+
+export function isMatchingPerson(
+  table: PersonTable,
+  { companyId, role, search, after }: PersonFilter,
+): SQL | undefined {
+  return and(
+    eq(table.companyId, companyId),
+    role && eq(table.role, role),
+    search
+      ? or(
+          containsText(table.displayName, search),
+          containsText(table.email, search),
+        )
+      : undefined,
+    after &&
+      sql`(${getPersonSortColumns(table)}) > (lower(${after.displayName}), ${after.id})`,
+  );
+}
+
 export function selectUsers(
   executor: Executor,
-  { companyId, role, active, search, after, limit }: UserFilter,
+  { active, ...filter }: PersonFilter & Pick<UserQuery, 'active'>,
 ): Promise<User[]> {
-  const sortName = sql`lower(${users.displayName})`;
   return executor
     .select({
       id: users.id,
@@ -26,21 +53,12 @@ export function selectUsers(
     .from(users)
     .where(
       and(
-        eq(users.companyId, companyId),
-        role && eq(users.role, role),
+        isMatchingPerson(users, filter),
         active === undefined ? undefined : eq(users.active, active),
-        search
-          ? or(
-              containsText(users.displayName, search),
-              containsText(users.email, search),
-            )
-          : undefined,
-        after &&
-          sql`(${sortName}, ${users.id}) > (lower(${after.displayName}), ${after.id})`,
       ),
     )
-    .orderBy(sortName, users.id)
-    .limit(limit);
+    .orderBy(getPersonSortColumns(users))
+    .limit(filter.limit);
 }
 
 export async function findCompanyUser(
