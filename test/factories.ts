@@ -1,7 +1,5 @@
 import type { LocationFix } from '../src/adapters/location';
-import type { components } from '../src/types/openapi.generated';
-
-type Schemas = components['schemas'];
+import type { Schemas } from '../src/types/api';
 
 const COMPANY_ID = '7c0b6f0e-3f0c-4a57-9d0a-5b1f6f0c2a11';
 

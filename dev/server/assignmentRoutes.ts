@@ -1,7 +1,12 @@
 import { selectUnitResult } from '../../src/domain';
+import type { Schemas } from '../../src/types/api';
 import { serializePhoto } from './mediaRoutes';
-import { Refusal, type Router, type Schemas } from './routing';
-import type { ServerState, StoredAssignment } from './serverState';
+import { Refusal, type Router } from './routing';
+import {
+  getProperty,
+  type ServerState,
+  type StoredAssignment,
+} from './serverState';
 
 /** Applies the stored pickups to `unit`. A unit without any keeps the values that it was added with. */
 function serializeUnit(
@@ -66,14 +71,7 @@ export function addAssignmentRoutes(router: Router, state: ServerState): void {
 
   router.setRoute('get', '/properties/{id}', ({ params, authenticate }) => {
     const user = authenticate();
-    const stored = state.properties.get(params.id);
-    if (!stored) {
-      throw new Refusal(
-        404,
-        'not_found',
-        `property ${params.id} does not exist`,
-      );
-    }
+    const stored = getProperty(state, params.id);
     if (user.role !== 'admin' && !stored.readerIds.includes(user.id)) {
       throw new Refusal(
         403,

@@ -1,4 +1,5 @@
-import { Refusal, type Router, type Schemas } from './routing';
+import type { Schemas } from '../../src/types/api';
+import { Refusal, type Router } from './routing';
 import type { Account, ServerState, Session } from './serverState';
 
 function assertActive({ user, isActive }: Account): void {

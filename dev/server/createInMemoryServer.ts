@@ -1,4 +1,5 @@
 import { createEmitter } from '../../src/adapters/subscription';
+import type { Schemas } from '../../src/types/api';
 import { addAssignmentRoutes } from './assignmentRoutes';
 import {
   addAuthRoutes,
@@ -12,9 +13,10 @@ import {
   type FaultRegistry,
   type RecordedRequest,
 } from './faults';
+import { addIssueRoutes, addMessageRoutes } from './issueAndMessageRoutes';
 import { addMediaRoutes } from './mediaRoutes';
 import { addPickupRoutes } from './pickupRoutes';
-import { createRouter, type Router, type Schemas } from './routing';
+import { createRouter, type Router } from './routing';
 import { createServerState, type ServerState } from './serverState';
 import { addShiftRoutes } from './shiftRoutes';
 
@@ -65,6 +67,8 @@ export function createInMemoryServer(): InMemoryServer {
   addShiftRoutes(router, state);
   addMediaRoutes(router, state);
   addPickupRoutes(router, state);
+  addIssueRoutes(router, state);
+  addMessageRoutes(router, state);
 
   function addProperty(
     property: Schemas['Property'],

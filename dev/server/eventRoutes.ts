@@ -1,6 +1,7 @@
 import type { Emitter } from '../../src/adapters/subscription';
 import { EVENT_STREAM_PING_INTERVAL_MS } from '../../src/domain';
-import type { Router, Schemas } from './routing';
+import type { Schemas } from '../../src/types/api';
+import type { Router } from './routing';
 
 export function addEventRoutes(
   router: Router,

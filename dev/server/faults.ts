@@ -1,4 +1,5 @@
-import { createErrorResponse, Refusal, type Schemas } from './routing';
+import type { Schemas } from '../../src/types/api';
+import { createErrorResponse, Refusal } from './routing';
 
 export interface RecordedRequest {
   method: string;

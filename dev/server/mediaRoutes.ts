@@ -1,6 +1,7 @@
 import { sha256 } from '@noble/hashes/sha2';
 import { bytesToHex } from '@noble/hashes/utils';
-import { Refusal, type Router, type Schemas } from './routing';
+import type { Schemas } from '../../src/types/api';
+import { Refusal, type Router } from './routing';
 import type { ServerState } from './serverState';
 
 export function serializePhoto(photoKey: string): Schemas['Photo'] {

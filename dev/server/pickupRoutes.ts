@@ -1,5 +1,6 @@
+import type { Schemas } from '../../src/types/api';
 import { assertOwnPhotos } from './mediaRoutes';
-import type { Router, Schemas } from './routing';
+import type { Router } from './routing';
 import { getOwnRecord, type ServerState } from './serverState';
 
 export function addPickupRoutes(router: Router, state: ServerState): void {

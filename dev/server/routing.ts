@@ -1,46 +1,30 @@
-import type { components, paths } from '../../src/types/openapi.generated';
+import type {
+  ApiMethod,
+  ApiPath,
+  PathWithMethod,
+  RequestBody,
+  RequestParams,
+  ResponseBody,
+  Schemas,
+} from '../../src/types/api';
 
-export type Schemas = components['schemas'];
-
-export type HttpMethod = 'get' | 'post' | 'put' | 'patch' | 'delete';
-
-/** The API paths that define `Method`. */
-export type PathWithMethod<Method extends HttpMethod> = {
-  [Path in keyof paths]: paths[Path][Method] extends object ? Path : never;
-}[keyof paths];
-
-type JsonContent<Body> = { content: { 'application/json': Body } };
-
-type RequestBody<Operation> = Operation extends {
-  requestBody: JsonContent<infer Body>;
-}
-  ? Body
-  : undefined;
-
-type ResponseBody<Operation> = Operation extends {
-  responses: { 200: JsonContent<infer Body> };
-}
-  ? Body
-  : Response | void;
-
-type PathParams<Operation> = Operation extends {
-  parameters: { path: infer Params };
-}
-  ? Params
-  : object;
-
-export interface RouteContext<Operation> {
+interface RouteContext<Params, Body> {
   request: Request;
-  params: PathParams<Operation>;
+  params: Params extends { path: infer PathParams } ? PathParams : object;
   query: URLSearchParams;
-  body: RequestBody<Operation>;
+  body: Body;
   /** Returns the caller. Throws a 401 refusal without a valid access token. */
   authenticate(): Schemas['CurrentUser'];
 }
 
-export type RouteHandler<Operation> = (
-  context: RouteContext<Operation>,
-) => ResponseBody<Operation> | Promise<ResponseBody<Operation>>;
+/** A route without a JSON body returns a `Response`, or nothing for status 204. */
+type RouteResult<Body> = Body extends undefined ? Response | void : Body;
+
+export type RouteHandler<Method extends ApiMethod, Path extends ApiPath> = (
+  context: RouteContext<RequestParams<Method, Path>, RequestBody<Method, Path>>,
+) =>
+  | RouteResult<ResponseBody<Method, Path>>
+  | Promise<RouteResult<ResponseBody<Method, Path>>>;
 
 /** Thrown by a route handler to answer with the API's error body. */
 export class Refusal extends Error {
@@ -63,17 +47,15 @@ export function createErrorResponse(
 
 export interface Router {
   /** Adds the handler of an API route, or replaces it. */
-  setRoute<Method extends HttpMethod, Path extends PathWithMethod<Method>>(
+  setRoute<Method extends ApiMethod, Path extends PathWithMethod<Method>>(
     method: Method,
     path: Path,
-    handler: RouteHandler<paths[Path][Method]>,
+    handler: RouteHandler<Method, Path>,
   ): void;
   handleRequest(request: Request, body: unknown): Promise<Response>;
 }
 
-type UntypedHandler = (
-  context: Omit<RouteContext<unknown>, 'body'> & { body: unknown },
-) => unknown;
+type UntypedHandler = (context: RouteContext<unknown, unknown>) => unknown;
 
 export function createRouter(
   authenticateRequest: (request: Request) => Schemas['CurrentUser'],

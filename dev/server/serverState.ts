@@ -1,4 +1,5 @@
-import { Refusal, type Schemas } from './routing';
+import type { Schemas } from '../../src/types/api';
+import { Refusal } from './routing';
 
 export interface Account {
   user: Schemas['CurrentUser'];
@@ -37,6 +38,8 @@ export interface ServerState {
   shifts: Map<string, Schemas['Shift']>;
   pickups: Map<string, Schemas['Pickup']>;
   photos: Map<string, StoredPhoto>;
+  issues: Map<string, Schemas['Issue']>;
+  messages: Map<string, Schemas['Message']>;
   heartbeats: (Schemas['HeartbeatInput'] & { shiftId: string })[];
 }
 
@@ -49,8 +52,18 @@ export function createServerState(): ServerState {
     shifts: new Map(),
     pickups: new Map(),
     photos: new Map(),
+    issues: new Map(),
+    messages: new Map(),
     heartbeats: [],
   };
+}
+
+export function getProperty(state: ServerState, id: string): StoredProperty {
+  const stored = state.properties.get(id);
+  if (!stored) {
+    throw new Refusal(404, 'not_found', `property ${id} does not exist`);
+  }
+  return stored;
 }
 
 /** Returns the record of `porterId` with `id`, or refuses with 404. */

@@ -1,4 +1,5 @@
-import type { Router, Schemas } from './routing';
+import type { Schemas } from '../../src/types/api';
+import type { Router } from './routing';
 import { getOwnRecord, type ServerState } from './serverState';
 
 export function addShiftRoutes(router: Router, state: ServerState): void {

@@ -26,6 +26,7 @@ export interface QueuePause {
 export interface Backoff {
   getPause(): QueuePause | null;
   hasLastAttemptFailed(): boolean;
+  recordAttemptStart(): void;
   /** Reports that the server acknowledged or refused an item. */
   recordResponse(): void;
   /** Returns `item` to the `local` state and schedules its retry. */
@@ -55,6 +56,7 @@ export function createBackoff({
   const itemTimers = new Map<string, Timer>();
   let consecutiveFailureCount = 0;
   let consecutivePauseCount = 0;
+  let wasResetDuringAttempt = false;
   let pause: QueuePause | null = null;
   let pauseTimer: Timer | undefined;
 
@@ -105,9 +107,19 @@ export function createBackoff({
   return {
     getPause: () => pause,
     hasLastAttemptFailed: () => consecutiveFailureCount > 0,
+    recordAttemptStart() {
+      wasResetDuringAttempt = false;
+    },
     recordResponse: resetCounts,
 
     recordFailure(item, { kind, error, retryAfterMs }) {
+      if (wasResetDuringAttempt && retryAfterMs === null) {
+        // The attempt began before the reconnect or Send now, so the next one starts at once.
+        queue.setItems([
+          { ...item, ...INITIAL_RETRY_STATE, syncState: 'local' },
+        ]);
+        return;
+      }
       consecutiveFailureCount += 1;
       const failureCount = item.failureCount + 1;
       // While the connection stays down, a failure says nothing about the item.
@@ -148,6 +160,7 @@ export function createBackoff({
     },
 
     reset() {
+      wasResetDuringAttempt = true;
       resetCounts();
       itemTimers.forEach(timer => clearTimeout(timer));
       itemTimers.clear();

@@ -1,5 +1,6 @@
 import type { AppDependencies } from '../adapters/appDependencies';
 import {
+  closesReturnVisit,
   selectUnitResult,
   type PickupCandidate,
   type PickupStatus,
@@ -27,6 +28,8 @@ export interface UnitResult {
   pickup: UnitPickup | null;
   /** The state of the porter's latest record for the unit; `synced` without one on this phone. */
   syncState: SyncState;
+  /** A request to service the unit again that no pickup has closed. */
+  returnVisit: NonNullable<AssignmentUnit['returnVisit']> | null;
 }
 
 export type PhotoSources = Pick<AppDependencies, 'apiUrl' | 'photoFiles'>;
@@ -93,6 +96,27 @@ function applyLocalPhoto(
   return { ...pickup, photoUri, thumbnailUri: photoUri };
 }
 
+function getOpenReturnVisit(
+  { returnVisit }: AssignmentUnit,
+  items: readonly PickupItem[],
+): UnitResult['returnVisit'] {
+  if (!returnVisit) {
+    return null;
+  }
+  const isClosed = items.some(({ status, photos, recordedAt }) =>
+    closesReturnVisit(
+      {
+        status,
+        // `photos` is empty once the file of a synced pickup is deleted.
+        hasPhoto: status === 'collected' || photos.length > 0,
+        capturedAt: new Date(recordedAt),
+      },
+      new Date(returnVisit.requestedAt),
+    ),
+  );
+  return isClosed ? null : returnVisit;
+}
+
 /** Returns the result that the server will report for `unit` once it has all of `items`. */
 export function calculateUnitResult(
   unit: AssignmentUnit,
@@ -114,5 +138,6 @@ export function calculateUnitResult(
     revision: Math.max(unit.revision, latestItem?.revision ?? 0),
     pickup: result && applyLocalPhoto(result.pickup, items, photoSources),
     syncState: latestItem?.syncState ?? 'synced',
+    returnVisit: getOpenReturnVisit(unit, newerItems),
   };
 }

@@ -74,6 +74,7 @@ export function createUploadWorker(options: UploadWorkerOptions): UploadWorker {
 
   async function attemptItem(readyItem: QueueItem): Promise<void> {
     const uploadingItem: QueueItem = { ...readyItem, syncState: 'uploading' };
+    backoff.recordAttemptStart();
     queue.setItems([uploadingItem]);
     const failure = await sendItem(options, uploadingItem).then(
       () => null,
