@@ -19,4 +19,5 @@ export * from '../server/src/domain/roles.ts';
 export * from '../server/src/domain/search.ts';
 export * from '../server/src/domain/serviceDates.ts';
 export * from '../server/src/domain/serviceStatus.ts';
+export * from '../server/src/domain/trend.ts';
 export * from '../server/src/domain/unitOutcomes.ts';

@@ -110,6 +110,27 @@ CREATE TABLE "issues" (
 	"delivery_check_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"property_id" uuid NOT NULL,
+	"sequence" integer NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"body" text NOT NULL,
+	"photo_keys" uuid[] NOT NULL,
+	"ref_unit_id" uuid,
+	"ref_pickup_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"received_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "messages_sequence_unique" UNIQUE("property_id","sequence")
+);
+--> statement-breakpoint
+CREATE TABLE "thread_read_positions" (
+	"user_id" uuid NOT NULL,
+	"property_id" uuid NOT NULL,
+	"last_read_sequence" integer NOT NULL,
+	CONSTRAINT "thread_read_positions_user_id_property_id_pk" PRIMARY KEY("user_id","property_id")
+);
+--> statement-breakpoint
 CREATE TABLE "notifications" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -294,6 +315,19 @@ CREATE TABLE "service_alerts" (
 	CONSTRAINT "service_alerts_scheduled_service_id_status_pk" PRIMARY KEY("scheduled_service_id","status")
 );
 --> statement-breakpoint
+CREATE TABLE "service_summaries" (
+	"scheduled_service_id" uuid PRIMARY KEY NOT NULL,
+	"property_id" uuid NOT NULL,
+	"service_date" date NOT NULL,
+	"window_end_at" timestamp (3) with time zone NOT NULL,
+	"unit_count" integer NOT NULL,
+	"collected_count" integer NOT NULL,
+	"no_bin_count" integer NOT NULL,
+	"route_unit_count" integer NOT NULL,
+	"route_collected_count" integer NOT NULL,
+	"route_no_bin_count" integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "shifts" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"assignment_id" uuid NOT NULL,
@@ -332,6 +366,12 @@ ALTER TABLE "issue_events" ADD CONSTRAINT "issue_events_user_id_users_id_fk" FOR
 ALTER TABLE "issues" ADD CONSTRAINT "issues_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "issues" ADD CONSTRAINT "issues_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "issues" ADD CONSTRAINT "issues_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_ref_unit_id_units_id_fk" FOREIGN KEY ("ref_unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_ref_pickup_id_pickups_id_fk" FOREIGN KEY ("ref_pickup_id") REFERENCES "public"."pickups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "thread_read_positions" ADD CONSTRAINT "thread_read_positions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "thread_read_positions" ADD CONSTRAINT "thread_read_positions_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pending_pushes" ADD CONSTRAINT "pending_pushes_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pending_pushes" ADD CONSTRAINT "pending_pushes_notification_id_notifications_id_fk" FOREIGN KEY ("notification_id") REFERENCES "public"."notifications"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -360,6 +400,7 @@ ALTER TABLE "scheduled_services" ADD CONSTRAINT "scheduled_services_service_rout
 ALTER TABLE "scheduled_services" ADD CONSTRAINT "scheduled_services_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "service_routes" ADD CONSTRAINT "service_routes_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "service_alerts" ADD CONSTRAINT "service_alerts_scheduled_service_id_scheduled_services_id_fk" FOREIGN KEY ("scheduled_service_id") REFERENCES "public"."scheduled_services"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "service_summaries" ADD CONSTRAINT "service_summaries_scheduled_service_id_scheduled_services_id_fk" FOREIGN KEY ("scheduled_service_id") REFERENCES "public"."scheduled_services"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shifts" ADD CONSTRAINT "shifts_assignment_id_assignments_id_fk" FOREIGN KEY ("assignment_id") REFERENCES "public"."assignments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shifts" ADD CONSTRAINT "shifts_porter_id_users_id_fk" FOREIGN KEY ("porter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shifts" ADD CONSTRAINT "shifts_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -377,6 +418,7 @@ CREATE INDEX "issues_unit_id_created_at_index" ON "issues" USING btree ("unit_id
 CREATE INDEX "issues_unresolved_index" ON "issues" USING btree ("company_id","property_id","status") WHERE status <> 'resolved';--> statement-breakpoint
 CREATE INDEX "issues_open_index" ON "issues" USING btree ("received_at") WHERE status = 'open';--> statement-breakpoint
 CREATE INDEX "issues_delivery_check_index" ON "issues" USING btree ("delivery_check_at") WHERE delivery_check_at is not null;--> statement-breakpoint
+CREATE INDEX "messages_sender_id_property_id_sequence_index" ON "messages" USING btree ("sender_id","property_id","sequence");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_created_at_index" ON "notifications" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_id") WHERE read_at is null;--> statement-breakpoint
@@ -397,7 +439,9 @@ CREATE INDEX "scheduled_services_property_id_service_date_index" ON "scheduled_s
 CREATE INDEX "scheduled_services_window_end_at_index" ON "scheduled_services" USING btree ("window_end_at");--> statement-breakpoint
 CREATE INDEX "scheduled_services_snapshot_due_index" ON "scheduled_services" USING btree ("window_start_at") WHERE snapshot_building_ids is null and cancelled_at is null;--> statement-breakpoint
 CREATE INDEX "service_routes_property_id_index" ON "service_routes" USING btree ("property_id");--> statement-breakpoint
+CREATE INDEX "service_summaries_property_id_service_date_index" ON "service_summaries" USING btree ("property_id","service_date");--> statement-breakpoint
 CREATE INDEX "shifts_assignment_id_index" ON "shifts" USING btree ("assignment_id");--> statement-breakpoint
 CREATE INDEX "shifts_property_id_service_date_index" ON "shifts" USING btree ("property_id","service_date");--> statement-breakpoint
 CREATE INDEX "shifts_porter_id_service_date_index" ON "shifts" USING btree ("porter_id","service_date");--> statement-breakpoint
+CREATE INDEX "shifts_porter_id_clock_in_at_index" ON "shifts" USING btree ("porter_id","clock_in_at");--> statement-breakpoint
 CREATE INDEX "shifts_open_index" ON "shifts" USING btree ("property_id") WHERE status = 'open';

@@ -1,3 +1,4 @@
+import { analyticsRoutes } from './features/analytics/routes.ts';
 import { archiveRoutes } from './features/archive/routes.ts';
 import { assignmentRoutes } from './features/assignments/routes.ts';
 import { passwordRoutes } from './features/auth/passwordRoutes.ts';
@@ -6,9 +7,11 @@ import { companyRoutes } from './features/company/routes.ts';
 import { dashboardRoutes } from './features/dashboard/routes.ts';
 import { eventRoutes } from './features/events/routes.ts';
 import { healthRoutes } from './features/health/routes.ts';
+import { hoursRoutes } from './features/hours/routes.ts';
 import { invitationRoutes } from './features/invitations/routes.ts';
 import { issueRoutes } from './features/issues/routes.ts';
 import { mediaRoutes } from './features/media/routes.ts';
+import { messageRoutes } from './features/messages/routes.ts';
 import { notificationRoutes } from './features/notifications/routes.ts';
 import { pickupRoutes } from './features/pickups/routes.ts';
 import { progressRoutes } from './features/progress/routes.ts';
@@ -19,6 +22,7 @@ import { userRoutes } from './features/users/routes.ts';
 import { createRouter } from './http/router.ts';
 
 const featureRouters = [
+  analyticsRoutes,
   archiveRoutes,
   assignmentRoutes,
   authRoutes,
@@ -26,9 +30,11 @@ const featureRouters = [
   dashboardRoutes,
   eventRoutes,
   healthRoutes,
+  hoursRoutes,
   invitationRoutes,
   issueRoutes,
   mediaRoutes,
+  messageRoutes,
   notificationRoutes,
   passwordRoutes,
   pickupRoutes,

@@ -3,7 +3,11 @@ import { describe, expect, it } from 'vitest';
 import { users } from '../../src/database/schema/accounts.ts';
 import { assignments } from '../../src/database/schema/schedule.ts';
 import { recordEventStream } from '../support/eventStream.ts';
-import { createProperty, createUser, type TestUser } from '../support/factories.ts';
+import {
+  createProperty,
+  createUser,
+  type TestUser,
+} from '../support/factories.ts';
 import { postMessage } from '../support/messages.ts';
 import { uploadPhoto } from '../support/photos.ts';
 import { createOpenShift, createScenario } from '../support/scenarios.ts';
@@ -30,33 +34,44 @@ async function revokeAssignments(porter: TestUser): Promise<void> {
     .where(eq(assignments.porterId, porter.id));
 }
 
-describe.each(['manager', 'porter'] as const)('a %s of other properties', role => {
-  it('is refused on every route of the thread', async () => {
-    const { company, property } = await createScenario(server);
-    const user = await createUser(server, { companyId: company.id, role });
+describe.each(['manager', 'porter'] as const)(
+  'a %s of other properties',
+  role => {
+    it('is refused on every route of the thread', async () => {
+      const { company, property } = await createScenario(server);
+      const user = await createUser(server, { companyId: company.id, role });
 
-    expect(await requestThreadRoutes(user, property)).toEqual([403, 403, 403, 403]);
-  });
+      expect(await requestThreadRoutes(user, property)).toEqual([
+        403, 403, 403, 403,
+      ]);
+    });
 
-  it('receives no thread, unread count or notification', async () => {
-    const { admin, company, property } = await createScenario(server);
-    const user = await createUser(server, { companyId: company.id, role });
+    it('receives no thread, unread count or notification', async () => {
+      const { admin, company, property } = await createScenario(server);
+      const user = await createUser(server, { companyId: company.id, role });
 
-    await postMessage(admin, property);
-    await runQueuedJobs(server);
+      await postMessage(admin, property);
+      await runQueuedJobs(server);
 
-    expect((await user.client.get('/message-threads')).body.items).toEqual([]);
-    expect((await user.client.get('/messages/unread-count')).body.unreadCount).toBe(0);
-    expect(server.pushGateway.listContents(user.id)).toEqual([]);
-  });
-});
+      expect((await user.client.get('/message-threads')).body.items).toEqual(
+        [],
+      );
+      expect(
+        (await user.client.get('/messages/unread-count')).body.unreadCount,
+      ).toBe(0);
+      expect(server.pushGateway.listContents(user.id)).toEqual([]);
+    });
+  },
+);
 
 describe('thread access', () => {
   it("does not exist for another company's admin", async () => {
     const { property } = await createScenario(server);
     const { admin } = await createScenario(server);
 
-    expect(await requestThreadRoutes(admin, property)).toEqual([404, 404, 404, 404]);
+    expect(await requestThreadRoutes(admin, property)).toEqual([
+      404, 404, 404, 404,
+    ]);
   });
 
   it('lists the admins, linked managers and assigned porters as readers', async () => {
@@ -64,7 +79,9 @@ describe('thread access', () => {
     await createUser(server, { companyId: company.id, role: 'manager' });
     await createUser(server, { companyId: company.id, role: 'porter' });
 
-    const response = await porter.client.get(`/properties/${property.id}/message-thread`);
+    const response = await porter.client.get(
+      `/properties/${property.id}/message-thread`,
+    );
 
     expect(response.body.readers).toMatchObject([
       { displayName: 'Alex Rivera', role: 'admin' },
@@ -75,7 +92,9 @@ describe('thread access', () => {
 
   it("streams only the changes of a manager's own threads", async () => {
     const { admin, company, manager, property } = await createScenario(server);
-    const otherProperty = await createProperty(server, { companyId: company.id });
+    const otherProperty = await createProperty(server, {
+      companyId: company.id,
+    });
     const stream = await recordEventStream(manager.client);
 
     await postMessage(admin, otherProperty);
@@ -90,30 +109,37 @@ describe('thread access', () => {
     const { porter, property } = await createScenario(server);
     await revokeAssignments(porter);
 
-    expect(await requestThreadRoutes(porter, property)).toEqual([200, 403, 403, 403]);
+    expect(await requestThreadRoutes(porter, property)).toEqual([
+      200, 403, 403, 403,
+    ]);
   });
 
   it.each([
     { name: 'before', createdAt: '2027-01-09T01:59:00Z', expectedStatus: 200 },
     { name: 'after', createdAt: '2027-01-09T02:01:00Z', expectedStatus: 403 },
-  ])('answers $expectedStatus to a message written $name deactivation', async ({ createdAt, expectedStatus }) => {
-    const { porter, property } = await createScenario(server);
-    await server.database
-      .update(users)
-      .set({ deactivatedAt: new Date('2027-01-09T02:00:00Z') })
-      .where(eq(users.id, porter.id));
+  ])(
+    'answers $expectedStatus to a message written $name deactivation',
+    async ({ createdAt, expectedStatus }) => {
+      const { porter, property } = await createScenario(server);
+      await server.database
+        .update(users)
+        .set({ deactivatedAt: new Date('2027-01-09T02:00:00Z') })
+        .where(eq(users.id, porter.id));
 
-    const response = await postMessage(porter, property, { createdAt });
+      const response = await postMessage(porter, property, { createdAt });
 
-    expect(response.status).toBe(expectedStatus);
-  });
+      expect(response.status).toBe(expectedStatus);
+    },
+  );
 });
 
 describe('references in a message', () => {
   it("refuses another property's pickup", async () => {
     const { admin, company, shift } = await createOpenShift(server);
     const refPickupId = (await shift.postPickup('101')).body.id;
-    const otherProperty = await createProperty(server, { companyId: company.id });
+    const otherProperty = await createProperty(server, {
+      companyId: company.id,
+    });
 
     const response = await postMessage(admin, otherProperty, { refPickupId });
 

@@ -15,14 +15,25 @@ describe('POST /messages', () => {
   it("shows a porter's text and photo to the manager", async () => {
     const { porter, manager, property } = await createScenario(server);
     const photoKeys = [await uploadPhoto(porter.client)];
-    await postMessage(porter, property, { body: 'Gate <b>stuck</b>', photoKeys });
+    await postMessage(porter, property, {
+      body: 'Gate <b>stuck</b>',
+      photoKeys,
+    });
 
-    const { body } = await manager.client.get(`/messages?propertyId=${property.id}`);
+    const { body } = await manager.client.get(
+      `/messages?propertyId=${property.id}`,
+    );
 
     expect(body.items).toMatchObject([
-      { body: 'Gate <b>stuck</b>', senderName: 'Luis Ortega', senderRole: 'porter' },
+      {
+        body: 'Gate <b>stuck</b>',
+        senderName: 'Luis Ortega',
+        senderRole: 'porter',
+      },
     ]);
-    expect((await server.client.get(body.items[0].photos[0].url)).status).toBe(200);
+    expect((await server.client.get(body.items[0].photos[0].url)).status).toBe(
+      200,
+    );
   });
 
   it('stores and notifies once when ten identical requests arrive in parallel', async () => {
@@ -34,7 +45,9 @@ describe('POST /messages', () => {
     );
     await runQueuedJobs(server);
 
-    expect(responses.map(response => response.status)).toEqual(Array(10).fill(200));
+    expect(responses.map(response => response.status)).toEqual(
+      Array(10).fill(200),
+    );
     expect(await listMessageBodies(manager, property)).toEqual(['Once']);
     expect(server.pushGateway.listContents(manager.id)).toHaveLength(1);
   });
@@ -46,7 +59,9 @@ describe('POST /messages', () => {
       Array.from({ length: 5 }, () => postMessage(admin, property)),
     );
 
-    expect(responses.map(({ body }) => body.sequence).sort()).toEqual([1, 2, 3, 4, 5]);
+    expect(responses.map(({ body }) => body.sequence).sort()).toEqual([
+      1, 2, 3, 4, 5,
+    ]);
   });
 
   it("refuses the id of another sender's message", async () => {
@@ -55,7 +70,10 @@ describe('POST /messages', () => {
 
     const response = await postMessage(porter, property, { id: body.id });
 
-    expect(response).toMatchObject({ status: 409, body: { code: 'id_conflict' } });
+    expect(response).toMatchObject({
+      status: 409,
+      body: { code: 'id_conflict' },
+    });
   });
 
   it('notifies every reader except the sender', async () => {
@@ -101,11 +119,14 @@ describe('POST /messages', () => {
     { name: '2,000 characters', body: 'a'.repeat(2000), expectedStatus: 200 },
     { name: '2,001 characters', body: 'a'.repeat(2001), expectedStatus: 400 },
     { name: 'only whitespace', body: ' \n', expectedStatus: 400 },
-  ])('answers $expectedStatus to a body of $name', async ({ body, expectedStatus }) => {
-    const { admin, property } = await createScenario(server);
+  ])(
+    'answers $expectedStatus to a body of $name',
+    async ({ body, expectedStatus }) => {
+      const { admin, property } = await createScenario(server);
 
-    const response = await postMessage(admin, property, { body });
+      const response = await postMessage(admin, property, { body });
 
-    expect(response.status).toBe(expectedStatus);
-  });
+      expect(response.status).toBe(expectedStatus);
+    },
+  );
 });

@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { createInboxPushGateway } from '../../src/adapters/inboxPushGateway.ts';
 import { createProperty, type TestUser } from '../support/factories.ts';
 import { listMessageBodies, postMessage } from '../support/messages.ts';
 import { createScenario } from '../support/scenarios.ts';
@@ -8,7 +9,9 @@ const server = await startTestServer();
 const EARLIER_TIME = '2027-01-08T02:00:00.000Z';
 
 function markRead(user: TestUser, property: { id: string }, sequence: number) {
-  return user.client.post(`/properties/${property.id}/message-thread/read`, { sequence });
+  return user.client.post(`/properties/${property.id}/message-thread/read`, {
+    sequence,
+  });
 }
 
 async function getUnreadCount(user: TestUser): Promise<number> {
@@ -23,9 +26,15 @@ describe('GET /messages', () => {
   it('lists a late message as the newest', async () => {
     const { admin, porter, property } = await createScenario(server);
     await postMessage(admin, property, { body: 'On time' });
-    await postMessage(porter, property, { body: 'Late', createdAt: EARLIER_TIME });
+    await postMessage(porter, property, {
+      body: 'Late',
+      createdAt: EARLIER_TIME,
+    });
 
-    expect(await listMessageBodies(admin, property)).toEqual(['Late', 'On time']);
+    expect(await listMessageBodies(admin, property)).toEqual([
+      'Late',
+      'On time',
+    ]);
   });
 
   it('continues at the cursor after a new message arrives', async () => {
@@ -39,7 +48,10 @@ describe('GET /messages', () => {
 
     const response = await admin.client.get(`${path}&cursor=${nextCursor}`);
 
-    expect(response.body).toMatchObject({ items: [{ body: '1' }], nextCursor: null });
+    expect(response.body).toMatchObject({
+      items: [{ body: '1' }],
+      nextCursor: null,
+    });
   });
 });
 
@@ -85,7 +97,9 @@ describe('unread messages', () => {
 
   it("marks the thread's notifications as read", async () => {
     const { admin, manager, property } = await createScenario(server);
-    USE_INBOX
+    Object.assign(server, {
+      pushGateway: createInboxPushGateway(server.database, server.eventBus),
+    });
     await postMessage(admin, property);
     await runQueuedJobs(server);
 
@@ -107,8 +121,14 @@ describe('GET /message-threads', () => {
     await postMessage(admin, await createNamedProperty('Stonegate'));
 
     const firstPage = (await admin.client.get('/message-threads?limit=1')).body;
-    const secondPage = (await admin.client.get(`/message-threads?limit=2&cursor=${firstPage.nextCursor}`)).body;
-    const thirdPage = (await admin.client.get(`/message-threads?cursor=${secondPage.nextCursor}`)).body;
+    const secondPage = (
+      await admin.client.get(
+        `/message-threads?limit=2&cursor=${firstPage.nextCursor}`,
+      )
+    ).body;
+    const thirdPage = (
+      await admin.client.get(`/message-threads?cursor=${secondPage.nextCursor}`)
+    ).body;
 
     expect([firstPage, secondPage, thirdPage].map(getPropertyNames)).toEqual([
       ['Stonegate'],
@@ -125,13 +145,19 @@ describe('GET /message-threads', () => {
     const response = await manager.client.get('/message-threads');
 
     expect(response.body.items).toMatchObject([
-      { unreadCount: 2, lastMessage: { body: 'Second', senderName: 'Alex Rivera' } },
+      {
+        unreadCount: 2,
+        lastMessage: { body: 'Second', senderName: 'Alex Rivera' },
+      },
     ]);
   });
 
   it('searches property names regardless of case and accents', async () => {
     const { admin, company } = await createScenario(server);
-    await createProperty(server, { companyId: company.id, name: 'Cañada Ridge' });
+    await createProperty(server, {
+      companyId: company.id,
+      name: 'Cañada Ridge',
+    });
 
     const response = await admin.client.get('/message-threads?search=canada');
 

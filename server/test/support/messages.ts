@@ -25,6 +25,8 @@ export async function listMessageBodies(
   reader: TestUser,
   property: { id: string },
 ): Promise<string[]> {
-  const { body } = await reader.client.get(`/messages?propertyId=${property.id}`);
+  const { body } = await reader.client.get(
+    `/messages?propertyId=${property.id}`,
+  );
   return body.items.map((message: { body: string }) => message.body);
 }

@@ -1,8 +1,8 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { countCalendarDays, type DateRange } from '../../domain';
 import { useFormatters } from '../../i18n';
-import { countCalendarDays, type DateRange } from '../../utils/calendarDate';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { ModalLayer, type ModalControlProps } from '../overlays/ModalLayer';

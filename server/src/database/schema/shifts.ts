@@ -61,6 +61,7 @@ export const shifts = pgTable(
     index().on(table.assignmentId),
     index().on(table.propertyId, table.serviceDate),
     index().on(table.porterId, table.serviceDate),
+    index().on(table.porterId, table.clockInAt),
     index('shifts_open_index')
       .on(table.propertyId)
       .where(sql`status = 'open'`),

@@ -25,7 +25,8 @@ export async function getUploadProperty(
     `property ${propertyId}`,
   );
   const canUpload =
-    isAccessible || (await hasAnyAssignment(database, actor.userId, propertyId));
+    isAccessible ||
+    (await hasAnyAssignment(database, actor.userId, propertyId));
   if (!canUpload) {
     throw new ApiError(
       'forbidden',

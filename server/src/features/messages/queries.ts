@@ -86,7 +86,10 @@ export function selectMessagesById(
 export function selectThreadMessages(
   executor: Executor,
   propertyId: string,
-  { before, limit }: { before: { sequence: number } | undefined; limit: number },
+  {
+    before,
+    limit,
+  }: { before: { sequence: number } | undefined; limit: number },
 ): Promise<MessageRow[]> {
   const condition = and(
     eq(messages.propertyId, propertyId),

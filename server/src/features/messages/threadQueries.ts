@@ -1,4 +1,13 @@
-import { and, desc, eq, isNotNull, isNull, or, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  desc,
+  eq,
+  isNotNull,
+  isNull,
+  or,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 import type { Executor } from '../../database/connection.ts';
 import { users } from '../../database/schema/accounts.ts';
 import {
@@ -55,9 +64,10 @@ export function selectThreads(
     .orderBy(desc(messages.sequence))
     .limit(1)
     .as('last_message');
-  const lastMessageAt = sql`coalesce(last_message.received_at, 'epoch')`.mapWith(
-    messages.receivedAt,
-  );
+  const lastMessageAt =
+    sql`coalesce(last_message.received_at, 'epoch')`.mapWith(
+      messages.receivedAt,
+    );
   const { id, name, timezone } = properties;
   return executor
     .select({

@@ -94,7 +94,11 @@ export async function markThreadRead(
   const { userId } = actor;
   await getAccessibleProperty(dependencies, actor, propertyId);
   if (
-    await queries.advanceReadPosition(database, { userId, propertyId }, sequence)
+    await queries.advanceReadPosition(
+      database,
+      { userId, propertyId },
+      sequence,
+    )
   ) {
     eventBus.publish({ topic: 'messages', userId });
   }

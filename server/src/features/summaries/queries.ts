@@ -21,6 +21,41 @@ export async function lockSummaries(
   );
 }
 
+async function recountServices(
+  transaction: Executor,
+  { propertyId, serviceDate }: PropertyDate,
+): Promise<void> {
+  await transaction.execute(sql`
+    insert into service_summaries (
+      scheduled_service_id, property_id, service_date, window_end_at,
+      unit_count, collected_count, no_bin_count, route_unit_count, route_collected_count, route_no_bin_count
+    )
+    select
+      id, property_id, service_date, window_end_at,
+      coalesce(sum(unit_count) filter (where is_last_service), 0),
+      coalesce(sum(collected_count) filter (where is_last_service), 0),
+      coalesce(sum(no_bin_count) filter (where is_last_service), 0),
+      sum(unit_count), sum(collected_count), sum(no_bin_count)
+    from (
+      select *, row_number() over (partition by building_id order by window_end_at desc, id) = 1 as is_last_service
+      from scheduled_services
+      join building_summaries using (property_id, service_date)
+      where property_id = ${propertyId} and service_date = ${serviceDate}
+        and cancelled_at is null and building_id = any(snapshot_building_ids)
+    ) as service_buildings
+    group by id, property_id, service_date, window_end_at
+    on conflict (scheduled_service_id) do update set
+      window_end_at = excluded.window_end_at,
+      unit_count = excluded.unit_count,
+      collected_count = excluded.collected_count,
+      no_bin_count = excluded.no_bin_count,
+      route_unit_count = excluded.route_unit_count,
+      route_collected_count = excluded.route_collected_count,
+      route_no_bin_count = excluded.route_no_bin_count
+  `);
+}
+
+/** Recounts the summaries of `buildingIds`, then those of the date's services. */
 export async function recountBuildings(
   transaction: Executor,
   { propertyId, serviceDate }: PropertyDate,
@@ -41,6 +76,7 @@ export async function recountBuildings(
     )
     where property_id = ${propertyId} and service_date = ${serviceDate} and ${isAnyId(sql`building_id`, buildingIds)}
   `);
+  await recountServices(transaction, { propertyId, serviceDate });
 }
 
 export async function recountShifts(
@@ -59,7 +95,7 @@ export async function recountShifts(
   `);
 }
 
-/** Recomputes `isCancelled` of each building. Call it after a service is cancelled or restored. */
+/** Recomputes `isCancelled` of each building, and the service summaries. Call it after a service is cancelled or restored. */
 export async function updateCancelledBuildings(
   transaction: Executor,
   { propertyId, serviceDate }: PropertyDate,
@@ -74,4 +110,8 @@ export async function updateCancelledBuildings(
     )
     where property_id = ${propertyId} and service_date = ${serviceDate}
   `);
+  await transaction.execute(
+    sql`delete from service_summaries where property_id = ${propertyId} and service_date = ${serviceDate}`,
+  );
+  await recountServices(transaction, { propertyId, serviceDate });
 }
