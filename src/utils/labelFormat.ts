@@ -21,12 +21,25 @@ export interface LabelFormatters {
   formatPickupReason(reason: string): string;
   /** "Unit 418" */
   formatUnitLabel(unitNumber: string): string;
+  /** "Building 4 · Unit 418" */
+  formatUnitLocation(unit: { buildingLabel: string; number: string }): string;
   /** "Luis O." from "Luis Ortega". */
   formatShortName(displayName: string): string;
 }
 
 export function createLabelFormatters(t: TFunction): LabelFormatters {
+  function formatBuildingLabel(label: string): string {
+    return isBuildingCode(label) ? t('format.building', { label }) : label;
+  }
+
+  function formatUnitLabel(unitNumber: string): string {
+    return t('format.unit', { number: unitNumber });
+  }
+
   return {
+    formatBuildingLabel,
+    formatUnitLabel,
+
     formatDuration(durationMs) {
       if (durationMs === null) {
         return formatNumber(null);
@@ -61,16 +74,12 @@ export function createLabelFormatters(t: TFunction): LabelFormatters {
       return t('format.daysAgo', { count: Math.floor(minutes / minutesInDay) });
     },
 
-    formatBuildingLabel(label) {
-      return isBuildingCode(label) ? t('format.building', { label }) : label;
-    },
-
     formatPickupReason(reason) {
       return isPresetReason(reason) ? t(`pickupReasons.${reason}`) : reason;
     },
 
-    formatUnitLabel(unitNumber) {
-      return t('format.unit', { number: unitNumber });
+    formatUnitLocation({ buildingLabel, number }) {
+      return `${formatBuildingLabel(buildingLabel)} · ${formatUnitLabel(number)}`;
     },
 
     formatShortName,

@@ -10,11 +10,14 @@ import { ConfirmSheet } from '../overlays/ConfirmSheet';
 
 interface UnsavedChangesGuardProps {
   enabled: boolean;
+  /** Called when the user has confirmed, before the screen closes. */
+  onDiscard?: () => void;
 }
 
 /** While `enabled`, asks for confirmation before any navigation removes the enclosing screen. */
 export function UnsavedChangesGuard({
   enabled,
+  onDiscard,
 }: UnsavedChangesGuardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -32,6 +35,7 @@ export function UnsavedChangesGuard({
 
   function dispatchConfirmedAction(): void {
     if (confirmedAction.current) {
+      onDiscard?.();
       navigation.dispatch(confirmedAction.current);
     }
   }

@@ -3,6 +3,7 @@ import { analytics } from './analytics';
 import { archive } from './archive';
 import { auth } from './auth';
 import { branding } from './branding';
+import { camera } from './camera';
 import { capture } from './capture';
 import { common } from './common';
 import { dashboard } from './dashboard';
@@ -28,6 +29,7 @@ export const en = {
   archive,
   auth,
   branding,
+  camera,
   capture,
   common,
   dashboard,

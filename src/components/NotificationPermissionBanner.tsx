@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Permission } from '../hooks/usePermission';
+import { Banner } from './Banner';
+
+export function NotificationPermissionBanner({
+  permission,
+}: {
+  permission: Permission;
+}): ReactElement {
+  const { t } = useTranslation('notifications');
+  const isBlocked = permission.status === 'blocked';
+  return (
+    <Banner
+      icon="notifications-off-outline"
+      message={t('permission.message')}
+      action={{
+        label: t(isBlocked ? 'permission.openSettings' : 'permission.allow'),
+        onPress: permission.requestAccess,
+      }}
+    />
+  );
+}
