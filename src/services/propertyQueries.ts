@@ -6,7 +6,11 @@ import {
 
 import type { Property } from '../types/api';
 import { readData } from './apiClient';
-import { CURSOR_PAGINATION, type PagedQueryResult } from './pagination';
+import {
+  CURSOR_PAGINATION,
+  fetchAllPages,
+  type PagedQueryResult,
+} from './pagination';
 import { useApi } from './ServicesProvider';
 
 export function useProperties(): PagedQueryResult<Property> {
@@ -17,6 +21,18 @@ export function useProperties(): PagedQueryResult<Property> {
     queryFn: ({ pageParam: cursor, signal }) =>
       readData(
         api.GET('/properties', { params: { query: { cursor } }, signal }),
+      ),
+  });
+}
+
+/** Returns every property that the user may read, for a picker. */
+export function useAllProperties(): UseQueryResult<Property[]> {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['properties', 'all'],
+    queryFn: ({ signal }) =>
+      fetchAllPages(query =>
+        readData(api.GET('/properties', { params: { query }, signal })),
       ),
   });
 }

@@ -17,13 +17,13 @@ const english = {
   confirmationError: 'The two passwords don’t match.',
   signIn: 'Sign in to the portal',
   backToSignIn: 'Back to sign-in',
-  formatAppInstruction: (email: string) =>
+  formatAppInstruction: (email: string): string =>
     `Open the Nightround app on your phone and sign in as ${email}.`,
-  formatPortalInstruction: (email: string) =>
+  formatPortalInstruction: (email: string): string =>
     `Sign in as ${email}, here or in the Nightround app.`,
   expiredLinkTitle: 'This link no longer works',
   invitation: {
-    formatTitle: (companyName: string) => `Join ${companyName}`,
+    formatTitle: (companyName: string): string => `Join ${companyName}`,
     descriptions: {
       porter: 'Choose a password for your porter account.',
       admin: 'Choose a password for your admin account.',
@@ -43,7 +43,7 @@ const english = {
       'Enter your email and we’ll send you a link to choose a new one.',
     submit: 'Send reset link',
     successTitle: 'Check your email',
-    formatSuccess: (email: string) =>
+    formatSuccess: (email: string): string =>
       `If ${email} has an account, a reset link is on its way. It works for ${EMAILED_RESET_LINK_LIFETIME_MINUTES} minutes.`,
     rateLimited:
       'Too many requests. Look for a link in your inbox and spam folder, or try again in an hour.',
