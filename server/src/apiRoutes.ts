@@ -4,6 +4,7 @@ import { assignmentRoutes } from './features/assignments/routes.ts';
 import { passwordRoutes } from './features/auth/passwordRoutes.ts';
 import { authRoutes } from './features/auth/routes.ts';
 import { companyRoutes } from './features/company/routes.ts';
+import { complianceRoutes } from './features/compliance/routes.ts';
 import { dashboardRoutes } from './features/dashboard/routes.ts';
 import { eventRoutes } from './features/events/routes.ts';
 import { healthRoutes } from './features/health/routes.ts';
@@ -27,6 +28,7 @@ const featureRouters = [
   assignmentRoutes,
   authRoutes,
   companyRoutes,
+  complianceRoutes,
   dashboardRoutes,
   eventRoutes,
   healthRoutes,
