@@ -10,6 +10,8 @@ import {
   setSecurityHeaders,
 } from './http/security.ts';
 import { publicRouters } from './publicRouters.ts';
+import { signedInRoutes } from './signedInRoutes.ts';
+import { signInRoutes } from './signIn/routes.tsx';
 
 const PAGE_PATH_PATTERNS = ['/portal/*', '/r/*'];
 
@@ -28,7 +30,7 @@ for (const pathPattern of PAGE_PATH_PATTERNS) {
     limitBodySize,
   );
 }
-for (const router of publicRouters) {
+for (const router of [signInRoutes, ...publicRouters, signedInRoutes]) {
   pageRoutes.route('/', router);
 }
 for (const pathPattern of PAGE_PATH_PATTERNS) {

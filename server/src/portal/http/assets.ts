@@ -6,6 +6,7 @@ import { fileURLToPath } from 'node:url';
 import { serveStatic } from '@hono/node-server/serve-static';
 import { Hono } from 'hono';
 import { z } from 'zod';
+import { HEX_COLOR_PATTERN } from '../../domain/branding.ts';
 import type { Company } from '../../features/company/schemas.ts';
 import { parseInput } from '../../http/validation.ts';
 
@@ -41,6 +42,15 @@ function listStylesheetPaths(): string[] {
 }
 
 const assets = {
+  'htmx.js': loadAsset('text/javascript', [
+    require.resolve('htmx.org/dist/htmx.min.js'),
+  ]),
+  'hx-sse.js': loadAsset('text/javascript', [
+    require.resolve('htmx.org/dist/ext/hx-sse.min.js'),
+  ]),
+  'portal.js': loadAsset('text/javascript', [
+    path.join(ASSET_DIRECTORY, 'portal.js'),
+  ]),
   'styles.css': loadAsset('text/css', listStylesheetPaths()),
   'favicon.svg': loadAsset('image/svg+xml', [
     path.join(ASSET_DIRECTORY, 'favicon.svg'),
@@ -59,7 +69,7 @@ export function getBrandStylesheetUrl({
   return `/assets/brand.css?${new URLSearchParams({ primaryColor, accentColor }).toString()}`;
 }
 
-const colorSchema = z.string().regex(/^#[0-9a-f]{6}$/i);
+const colorSchema = z.string().regex(HEX_COLOR_PATTERN);
 const brandQuerySchema = z.object({
   primaryColor: colorSchema,
   accentColor: colorSchema,

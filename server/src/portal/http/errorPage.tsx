@@ -1,8 +1,11 @@
 import type { Context } from 'hono';
 import { ERROR_STATUSES } from '../../errors.ts';
 import type { AppEnvironment } from '../../http/environment.ts';
-import { convertToApiError } from '../../http/errorHandler.ts';
+import { convertToApiError, setErrorHeaders } from '../../http/errorHandler.ts';
 import { PublicPage } from '../components/PublicPage.tsx';
+import { isHtmxRequest } from './requests.ts';
+
+const ACCESS_ERROR_STATUSES = [401, 403, 404];
 
 interface ErrorText {
   title: string;
@@ -44,10 +47,12 @@ export function renderErrorPage(
   error: Error,
   context: Context<AppEnvironment>,
 ): Response | Promise<Response> {
-  const status = ERROR_STATUSES[convertToApiError(error, context).code];
-  if (status === 413) {
-    // The unread rest of the body would corrupt the next request on this connection.
-    context.header('Connection', 'close');
+  const apiError = convertToApiError(error, context);
+  const status = ERROR_STATUSES[apiError.code];
+  setErrorHeaders(context, apiError);
+  if (isHtmxRequest(context) && ACCESS_ERROR_STATUSES.includes(status)) {
+    // The reload replaces a page that its user may no longer read.
+    context.header('HX-Refresh', 'true');
   }
   return context.html(
     <PublicPage {...(TEXT_BY_STATUS[status] ?? INVALID_REQUEST_TEXT)}>

@@ -1,0 +1,17 @@
+import type { Child, FC } from 'hono/jsx';
+
+/** Lists `details` by label and omits those without a value. */
+export const DetailList: FC<{ details: Record<string, Child> }> = ({
+  details,
+}) => (
+  <dl class="detail-list">
+    {Object.entries(details)
+      .filter(([, value]) => value)
+      .map(([label, value]) => (
+        <div>
+          <dt class="muted small">{label}</dt>
+          <dd class="user-text">{value}</dd>
+        </div>
+      ))}
+  </dl>
+);

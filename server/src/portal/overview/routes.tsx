@@ -1,0 +1,84 @@
+import { Hono } from 'hono';
+import { formatPercent } from '../../domain/numberFormat.ts';
+import { getComplianceSummary } from '../../features/compliance/service.ts';
+import { getPropertyOverview } from '../../features/dashboard/overviewService.ts';
+import { listIssues } from '../../features/issues/service.ts';
+import { listReturnVisits } from '../../features/returnVisits/service.ts';
+import type { AppEnvironment } from '../../http/environment.ts';
+import { CompletionChart } from '../components/CompletionChart.tsx';
+import { formatCompletionCounts } from '../components/completionText.ts';
+import { SectionCard } from '../components/SectionCard.tsx';
+import { getIdParam } from '../http/requests.ts';
+import { getIssueViewer, IssueRows, NoIssues } from '../issues/IssueRows.tsx';
+import { renderPortalPage } from '../layout/renderPortalPage.tsx';
+import { getPropertyPath } from '../paths.ts';
+import { ReturnVisitsCard } from '../units/ReturnVisitsCard.tsx';
+import { ServiceCard } from './ServiceCard.tsx';
+import { formatSchedule } from './serviceText.ts';
+
+const RECENT_ISSUE_COUNT = 4;
+const OPEN_RETURN_VISIT_COUNT = 20;
+
+export const overviewRoutes = new Hono<AppEnvironment>();
+
+overviewRoutes.get('/portal/properties/:id', async context => {
+  const { dependencies, actor } = context.var;
+  const propertyId = getIdParam(context);
+  const overview = await getPropertyOverview(dependencies, actor, propertyId);
+  const [issues, { completion, series }, returnVisits] = await Promise.all([
+    listIssues(dependencies, actor, { propertyId, limit: RECENT_ISSUE_COUNT }),
+    getComplianceSummary(dependencies, actor, propertyId, {}),
+    listReturnVisits(dependencies, actor, {
+      propertyId,
+      status: 'open',
+      limit: OPEN_RETURN_VISIT_COUNT,
+    }),
+  ]);
+  const { property } = overview;
+  return renderPortalPage(context, {
+    property,
+    section: 'overview',
+    title: property.name,
+    subtitle: formatSchedule(overview),
+    topics: ['progress', 'reports', 'returnVisits', 'schedule'],
+    content: (
+      <>
+        <ServiceCard overview={overview} now={dependencies.clock.now()} />
+        <div class="columns stretch">
+          <SectionCard
+            title="Recent issues"
+            viewAllUrl={getPropertyPath(propertyId, 'issues')}
+          >
+            {issues.items.length > 0 ? (
+              <IssueRows
+                issues={issues.items}
+                viewer={getIssueViewer(context)}
+              />
+            ) : (
+              <NoIssues />
+            )}
+          </SectionCard>
+          <div class="stack">
+            <SectionCard
+              title="Completion, last 4 weeks"
+              aside={
+                <strong class="section-figure">
+                  {formatPercent(completion.completionPct)}
+                </strong>
+              }
+            >
+              <CompletionChart series={series} />
+              {series.length > 0 && (
+                <p class="muted small">{formatCompletionCounts(completion)}</p>
+              )}
+            </SectionCard>
+          </div>
+        </div>
+        <ReturnVisitsCard
+          visits={returnVisits.items}
+          timezone={property.timezone}
+        />
+      </>
+    ),
+  });
+});
