@@ -4,7 +4,12 @@ import type { ReactElement } from 'react';
 import { useCurrentUser } from '../hooks/useCurrentUser';
 import { useAppSelector } from '../redux/hooks';
 import { DeactivatedScreen } from '../screens/Deactivated/DeactivatedScreen';
+import { PhotoArchiveScreen } from '../screens/PhotoArchive/PhotoArchiveScreen';
+import { PickupDetailScreen } from '../screens/PickupDetail/PickupDetailScreen';
+import { PropertyOverviewScreen } from '../screens/PropertyOverview/PropertyOverviewScreen';
 import { SyncScreen } from '../screens/Sync/SyncScreen';
+import { UnitHistoryScreen } from '../screens/UnitHistory/UnitHistoryScreen';
+import { UnitResultsScreen } from '../screens/UnitResults/UnitResultsScreen';
 import type { RootStackParamList } from '../types/navigation';
 import { TABS_BY_ROLE } from './RoleTabs';
 
@@ -20,7 +25,15 @@ export function RootStack(): ReactElement {
       ) : (
         <Stack.Screen name="Tabs" component={TABS_BY_ROLE[role]} />
       )}
+      <Stack.Screen name="PhotoArchive" component={PhotoArchiveScreen} />
+      <Stack.Screen name="PickupDetail" component={PickupDetailScreen} />
+      <Stack.Screen
+        name="PropertyOverview"
+        component={PropertyOverviewScreen}
+      />
       <Stack.Screen name="Sync" component={SyncScreen} />
+      <Stack.Screen name="UnitHistory" component={UnitHistoryScreen} />
+      <Stack.Screen name="UnitResults" component={UnitResultsScreen} />
     </Stack.Navigator>
   );
 }

@@ -26,14 +26,26 @@ export type TabParamList = {
 export type RootStackParamList = {
   Deactivated: undefined;
   IssueDetail: { issueId: string };
+  MessageThread: {
+    propertyId: string;
+    refPickupId?: string;
+    refUnitId?: string;
+  };
   Notifications: undefined;
   PhotoArchive: { propertyId?: string; date?: string } | undefined;
   PickupDetail: { pickupId: string };
   PropertyOverview: { propertyId: string; date?: string };
   ReportIssue: { propertyId?: string; unitId?: string };
+  ScheduledService: { scheduledServiceId: string };
   Sync: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   UnitHistory: { unitId: string };
+  UnitResults: {
+    propertyId: string;
+    date: string;
+    buildingId?: string;
+    filter?: 'exceptions' | 'flagged' | 'pending';
+  };
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> =

@@ -1,1 +1,110 @@
-export const archive = {};
+export const archive = {
+  title: 'Photo archive',
+  search: 'Look up a unit, such as 204',
+  property: 'Property',
+  allProperties: 'All properties',
+  allDates: 'All nights',
+  noRecord: 'No pickup recorded',
+  attachToMessage: 'Attach to a message',
+  start: {
+    title: 'Find the proof for any door',
+    message: 'Type a unit number, or choose a property to browse its photos.',
+    action: 'Choose a property',
+  },
+  noUnits: {
+    title: 'No unit “{{unitNumber}}”',
+    message: 'Type the whole unit number, without its building.',
+  },
+  noPhotos: {
+    title: 'No photos yet',
+    dateTitle: 'No photos from this night',
+    message: 'Photos appear here as porters send them.',
+    action: 'Show all nights',
+  },
+  results: {
+    all: 'Units',
+    flagged: 'Flagged pickups',
+    exceptions: 'No bin out or skipped',
+    pending: 'Pending units',
+    notStarted: {
+      title: "Service hasn't started",
+      message: 'Units appear when the window opens or a porter clocks in.',
+    },
+    noMatches: {
+      title: 'No units left here',
+      message: "Go back to see each building's units.",
+    },
+  },
+  pickup: {
+    title: 'Pickup',
+    photo: 'Doorstep photo',
+    openPhoto: 'Open the photo full screen',
+    noPhoto: 'No photo was taken',
+    reason: 'Reason',
+    taken: 'Taken',
+    recorded: 'Recorded',
+    location: 'Location',
+    coordinates: 'GPS',
+    onSite: 'On site',
+    distance: '{{distance}} away',
+    noLocation: 'Not recorded',
+    porter: 'Porter',
+    received: 'Received',
+    earlierDates: 'Earlier nights',
+    fullHistory: "This unit's full history",
+    superseded:
+      "Another record is this night's result. This one is kept as history.",
+    cleared: 'The porter cleared their earlier record for this unit.',
+  },
+  history: {
+    title: 'Unit history',
+    sections: {
+      pickups: 'Pickups',
+      issues: 'Issues',
+      returnVisits: 'Return visits',
+    },
+    dates: 'Nights',
+    latest: 'Latest',
+    cleared: 'Cleared',
+    otherPickups_one: 'Also recorded that night',
+    otherPickups_other: 'Also recorded that night',
+    unscheduled: "Not on that night's route, so it isn't counted.",
+    inactive: 'This unit is no longer serviced. Its history is kept.',
+    empty: {
+      title: 'No nights to show',
+      message: 'A night appears here once its service starts.',
+    },
+    noIssues: {
+      title: 'No issues at this unit',
+      message: 'Violations and debris that porters report appear here.',
+    },
+  },
+  returnVisit: {
+    report: 'Report a missed pickup',
+    explanation:
+      "The unit is highlighted on the porter's current or next route. You get their photo when it's done.",
+    note: 'Note for the porter',
+    notePlaceholder: 'Two bags are still at the door.',
+    submit: 'Request a return visit',
+    requested: 'Return visit requested',
+    requestedBy: 'Requested by {{name}} · {{time}}',
+    openTitle: 'Open return visits',
+    openNotice: "A return visit is on the porter's current or next route.",
+    status: {
+      open: 'Waiting for the porter',
+      completed: 'Done',
+    },
+    empty: {
+      title: 'No return visits',
+      message:
+        'If trash was left behind, report a missed pickup and the porter goes back.',
+    },
+    withdraw: {
+      action: 'Withdraw request',
+      title: 'Withdraw this request?',
+      message: 'The porter will no longer see it on their route.',
+      confirm: 'Withdraw',
+      done: 'Request withdrawn',
+    },
+  },
+};

@@ -1,9 +1,151 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Screen } from '../../components';
+import {
+  EmptyState,
+  IconButton,
+  ItemList,
+  QueryBoundary,
+  Screen,
+  SearchField,
+} from '../../components';
+import { NotificationBell } from '../../components/NotificationBell';
+import { MAX_NAME_LENGTH } from '../../domain';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useFormatters } from '../../i18n';
+import {
+  DASHBOARD_PAGE_SIZE,
+  useDashboard,
+  type Dashboard,
+  type DashboardFilter,
+} from '../../services/dashboardQueries';
+import { DashboardMap } from './components/DashboardMap';
+import {
+  DashboardToolbar,
+  type DashboardView,
+} from './components/DashboardToolbar';
+import { DashboardTotals } from './components/DashboardTotals';
+import { NoProperties } from './components/NoProperties';
+import { PropertyCard } from './components/PropertyCard';
 
 export function DashboardScreen(): ReactElement {
-  const { t } = useTranslation('navigation');
-  return <Screen title={t('tabs.Live')} />;
+  const { t } = useTranslation(['dashboard', 'common']);
+  const { formatServiceDate } = useFormatters();
+  const [view, setView] = useState<DashboardView>('list');
+  const [selection, setSelection] = useState<DashboardFilter>({});
+  const [limit, setLimit] = useState(DASHBOARD_PAGE_SIZE);
+  // Null while the search field is closed.
+  const [searchText, setSearchText] = useState<string | null>(null);
+  const filter = {
+    ...selection,
+    search: useDebouncedValue(searchText?.trim() || undefined),
+  };
+  const query = useDashboard(filter, limit);
+  const { data } = query;
+  const isSearchOpen = searchText !== null;
+  const hasNoProperties =
+    data?.totals.propertyCount === 0 &&
+    !query.isPlaceholderData &&
+    !filter.region &&
+    !filter.search;
+  const otherDate =
+    data?.serviceDate !== data?.currentServiceDate
+      ? data?.serviceDate
+      : undefined;
+
+  function clearFilters(): void {
+    setSearchText(null);
+    setSelection({ date: selection.date });
+  }
+
+  function renderHeaderContent(): ReactElement | null {
+    if (isSearchOpen) {
+      return (
+        <SearchField
+          autoFocus
+          maxLength={MAX_NAME_LENGTH}
+          placeholder={t('search')}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+      );
+    }
+    return hasNoProperties ? null : <DashboardTotals totals={data?.totals} />;
+  }
+
+  function renderProperties(dashboard: Dashboard): ReactElement {
+    const toolbar = (
+      <DashboardToolbar
+        dashboard={dashboard}
+        filter={selection}
+        onFilterChange={setSelection}
+        view={view}
+        onViewChange={setView}
+      />
+    );
+    if (view === 'map' && dashboard.items.length > 0) {
+      return <DashboardMap filter={filter} header={toolbar} />;
+    }
+    const hasMoreItems =
+      dashboard.items.length < dashboard.totals.propertyCount;
+    return (
+      <ItemList
+        data={dashboard.items}
+        keyExtractor={property => property.id}
+        renderItem={({ item }) => <PropertyCard property={item} />}
+        keyboardDismissMode="on-drag"
+        onRefresh={query.refetch}
+        onEndReached={
+          hasMoreItems
+            ? () => setLimit(dashboard.items.length + DASHBOARD_PAGE_SIZE)
+            : undefined
+        }
+        onEndReachedThreshold={2}
+        ListHeaderComponent={toolbar}
+        ListEmptyComponent={
+          <EmptyState
+            compact
+            icon="search"
+            title={t('noMatches.title')}
+            message={t('noMatches.message')}
+            action={{ label: t('noMatches.action'), onPress: clearFilters }}
+          />
+        }
+      />
+    );
+  }
+
+  return (
+    <Screen
+      layout="list"
+      overline={
+        data &&
+        formatServiceDate(data.serviceDate, otherDate ? 'withYear' : 'long')
+      }
+      title={otherDate ? formatServiceDate(otherDate, 'weekday') : t('tonight')}
+      headerContent={renderHeaderContent()}
+      actions={
+        <>
+          {!hasNoProperties && (
+            <IconButton
+              icon={isSearchOpen ? 'close' : 'search'}
+              accessibilityLabel={t(
+                isSearchOpen ? 'closeSearch' : 'common:actions.search',
+              )}
+              onPress={() => setSearchText(isSearchOpen ? null : '')}
+            />
+          )}
+          <NotificationBell />
+        </>
+      }
+    >
+      <QueryBoundary
+        query={query}
+        isEmpty={() => hasNoProperties}
+        empty={<NoProperties />}
+      >
+        {renderProperties}
+      </QueryBoundary>
+    </Screen>
+  );
 }

@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton, QueryBoundary, Screen } from '../../components';
+import { usePropertyOverview } from '../../services/dashboardQueries';
+import { useProperty } from '../../services/propertyQueries';
+import type { RootScreenProps } from '../../types/navigation';
+import { BuildingGrid } from './components/BuildingGrid';
+import { DateStepper } from './components/DateStepper';
+import { OpenReturnVisits } from './components/OpenReturnVisits';
+import { ServiceList } from './components/ServiceList';
+import { ShiftList } from './components/ShiftList';
+import { StatusCard } from './components/StatusCard';
+import { UnitFilterLinks } from './components/UnitFilterLinks';
+
+export function PropertyOverviewScreen({
+  navigation,
+  route,
+}: RootScreenProps<'PropertyOverview'>): ReactElement {
+  const { t } = useTranslation(['dashboard', 'archive']);
+  const { propertyId, date } = route.params;
+  const property = useProperty(propertyId).data;
+  const query = usePropertyOverview(propertyId, date);
+  const serviceDate = date ?? query.data?.serviceDate;
+
+  return (
+    <Screen
+      title={property?.name ?? t('overview.title')}
+      subtitle={property?.address}
+      onBack={navigation.goBack}
+      onRefresh={query.refetch}
+      actions={
+        <IconButton
+          icon="images-outline"
+          accessibilityLabel={t('archive:title')}
+          onPress={() =>
+            navigation.navigate('PhotoArchive', {
+              propertyId,
+              date: serviceDate,
+            })
+          }
+        />
+      }
+      headerContent={
+        serviceDate !== undefined && (
+          <DateStepper
+            value={serviceDate}
+            onChange={nextDate => navigation.setParams({ date: nextDate })}
+          />
+        )
+      }
+    >
+      <QueryBoundary query={query}>
+        {overview => (
+          <>
+            <StatusCard overview={overview} />
+            <UnitFilterLinks overview={overview} />
+            {overview.serviceDate === overview.currentServiceDate && (
+              <OpenReturnVisits propertyId={propertyId} />
+            )}
+            {overview.buildings.length > 0 && (
+              <BuildingGrid overview={overview} />
+            )}
+            {overview.shifts.length > 0 && <ShiftList overview={overview} />}
+            {overview.services.length > 0 && (
+              <ServiceList overview={overview} />
+            )}
+          </>
+        )}
+      </QueryBoundary>
+    </Screen>
+  );
+}

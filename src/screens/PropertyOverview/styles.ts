@@ -1,0 +1,23 @@
+import { StyleSheet } from 'react-native';
+
+import { radii, spacing } from '../../constants/theme';
+
+export const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  statusText: { flex: 1, gap: spacing.xs },
+  counts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  buildingGrid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
+  buildingCell: { width: '50%', padding: spacing.xs },
+  buildingCard: {
+    flexGrow: 1,
+    gap: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radii.control,
+  },
+  anomalies: { paddingBottom: spacing.sm },
+});
