@@ -9,11 +9,13 @@ import {
 import type { AppDependencies } from './src/adapters/appDependencies';
 import { DependenciesProvider } from './src/adapters/DependenciesProvider';
 import {
+  CompanyLogoContext,
   ErrorBoundary,
   OverlayProvider,
   ThemeProvider,
 } from './src/components';
 import { colors } from './src/constants/theme';
+import { useResolveUrl } from './src/hooks/useResolveUrl';
 import { SessionNavigator } from './src/navigation/SessionNavigator';
 import { useAppSelector } from './src/redux/hooks';
 import { getAppServices } from './src/services/appServices';
@@ -23,16 +25,20 @@ import { AppServicesProvider } from './src/services/ServicesProvider';
 
 function BrandedApp(): ReactElement {
   const company = useAppSelector(state => state.auth.user?.company);
+  const resolveUrl = useResolveUrl();
+  const logoUri = company?.logoUrl ? resolveUrl(company.logoUrl) : null;
   return (
     <ThemeProvider
       primaryColor={company?.primaryColor}
       accentColor={company?.accentColor}
     >
-      <ErrorBoundary>
-        <OverlayProvider>
-          <SessionNavigator />
-        </OverlayProvider>
-      </ErrorBoundary>
+      <CompanyLogoContext value={logoUri}>
+        <ErrorBoundary>
+          <OverlayProvider>
+            <SessionNavigator />
+          </OverlayProvider>
+        </ErrorBoundary>
+      </CompanyLogoContext>
     </ThemeProvider>
   );
 }

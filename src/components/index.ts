@@ -9,6 +9,7 @@ export { Card } from './Card';
 export { Chip } from './Chip';
 export { ChipRow } from './ChipRow';
 export { ChoiceChip, FilterChip } from './ChoiceChip';
+export { CompanyLogo, CompanyLogoContext } from './CompanyLogo';
 export { CountBadge } from './CountBadge';
 export { DetailRow } from './DetailRow';
 export { Divider } from './Divider';
@@ -17,6 +18,7 @@ export { FieldFrame } from './forms/FieldFrame';
 export { FormTextField } from './forms/FormTextField';
 export { SearchField } from './forms/SearchField';
 export { SelectField } from './forms/SelectField';
+export { Slider } from './forms/Slider';
 export { SwitchRow } from './forms/SwitchRow';
 export { TextField } from './forms/TextField';
 export { UnsavedChangesGuard } from './forms/UnsavedChangesGuard';
@@ -41,13 +43,14 @@ export { PhotoViewer, type ViewerPhoto } from './photos/PhotoViewer';
 export { DateFilterChip } from './pickers/DateFilterChip';
 export { DatePickerSheet } from './pickers/DatePickerSheet';
 export { DateRangePickerSheet } from './pickers/DateRangePickerSheet';
+export { MultiPropertyPickerSheet } from './pickers/MultiPropertyPickerSheet';
 export type { PickerOption } from './pickers/OptionList';
 export {
   MultiOptionPickerSheet,
   OptionPickerSheet,
 } from './pickers/OptionPickerSheet';
 export { TimePickerSheet } from './pickers/TimePickerSheet';
-export { TimeZoneField } from './pickers/TimeZoneField';
+export { TimeZoneField, useTimeZoneName } from './pickers/TimeZoneField';
 export { PickupProgressBar } from './PickupProgressBar';
 export { ProgressBar } from './ProgressBar';
 export { ProgressRing } from './ProgressRing';

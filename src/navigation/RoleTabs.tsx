@@ -7,6 +7,7 @@ import type { ComponentType, ReactElement } from 'react';
 import type { Role } from '../domain';
 import { DashboardScreen } from '../screens/Dashboard/DashboardScreen';
 import { PorterHomeScreen } from '../screens/PorterHome/PorterHomeScreen';
+import { SetupScreen } from '../screens/Setup/SetupScreen';
 import type { TabParamList } from '../types/navigation';
 import { TabBar } from './TabBar';
 
@@ -29,6 +30,7 @@ function AdminTabs(): ReactElement {
   return (
     <Tab.Navigator {...navigatorProps}>
       <Tab.Screen name="Live" component={DashboardScreen} />
+      <Tab.Screen name="Setup" component={SetupScreen} />
     </Tab.Navigator>
   );
 }

@@ -3,7 +3,13 @@ import type { ReactElement } from 'react';
 
 import { useCurrentUser } from '../hooks/useCurrentUser';
 import { useAppSelector } from '../redux/hooks';
+import { BrandingScreen } from '../screens/Branding/BrandingScreen';
+import { ChangePasswordScreen } from '../screens/ChangePassword/ChangePasswordScreen';
+import { CompanySettingsScreen } from '../screens/CompanySettings/CompanySettingsScreen';
 import { DeactivatedScreen } from '../screens/Deactivated/DeactivatedScreen';
+import { InviteScreen } from '../screens/Invite/InviteScreen';
+import { PeopleScreen } from '../screens/People/PeopleScreen';
+import { PersonDetailScreen } from '../screens/PersonDetail/PersonDetailScreen';
 import { PhotoArchiveScreen } from '../screens/PhotoArchive/PhotoArchiveScreen';
 import { PickupDetailScreen } from '../screens/PickupDetail/PickupDetailScreen';
 import { PropertyOverviewScreen } from '../screens/PropertyOverview/PropertyOverviewScreen';
@@ -25,6 +31,12 @@ export function RootStack(): ReactElement {
       ) : (
         <Stack.Screen name="Tabs" component={TABS_BY_ROLE[role]} />
       )}
+      <Stack.Screen name="Branding" component={BrandingScreen} />
+      <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+      <Stack.Screen name="CompanySettings" component={CompanySettingsScreen} />
+      <Stack.Screen name="Invite" component={InviteScreen} />
+      <Stack.Screen name="People" component={PeopleScreen} />
+      <Stack.Screen name="PersonDetail" component={PersonDetailScreen} />
       <Stack.Screen name="PhotoArchive" component={PhotoArchiveScreen} />
       <Stack.Screen name="PickupDetail" component={PickupDetailScreen} />
       <Stack.Screen

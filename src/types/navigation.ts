@@ -5,8 +5,11 @@ import type {
 } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { Role } from '../domain';
+
 /** The screens of a signed-out user. */
 export type AuthStackParamList = {
+  ForgotPassword: { email: string };
   SignIn: undefined;
 };
 
@@ -24,7 +27,11 @@ export type TabParamList = {
 
 /** The screens of a signed-in user. Each opens above `Tabs`. */
 export type RootStackParamList = {
+  Branding: undefined;
+  ChangePassword: undefined;
+  CompanySettings: undefined;
   Deactivated: undefined;
+  Invite: { role?: Role; propertyId?: string } | undefined;
   IssueDetail: { issueId: string };
   MessageThread: {
     propertyId: string;
@@ -32,6 +39,8 @@ export type RootStackParamList = {
     refUnitId?: string;
   };
   Notifications: undefined;
+  People: undefined;
+  PersonDetail: { userId: string };
   PhotoArchive: { propertyId?: string; date?: string } | undefined;
   PickupDetail: { pickupId: string };
   PropertyOverview: { propertyId: string; date?: string };
@@ -47,6 +56,9 @@ export type RootStackParamList = {
     filter?: 'exceptions' | 'flagged' | 'pending';
   };
 };
+
+export type AuthScreenProps<Name extends keyof AuthStackParamList> =
+  NativeStackScreenProps<AuthStackParamList, Name>;
 
 export type RootScreenProps<Name extends keyof RootStackParamList> =
   NativeStackScreenProps<RootStackParamList, Name>;

@@ -10,6 +10,7 @@ import {
   sizes,
   spacing,
 } from '../../constants/theme';
+import { CompanyLogo } from '../CompanyLogo';
 import { GradientFill } from '../GradientFill';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
@@ -71,13 +72,17 @@ export function ScreenHeader({
               {overline}
             </Text>
           ) : null}
-          <Text
-            role="heading"
-            variant={isCompact ? 'subtitle' : largeTitleVariant}
-            numberOfLines={2}
-          >
-            {title}
-          </Text>
+          <Row gap={spacing.sm}>
+            {!isCompact && <CompanyLogo size={28} />}
+            <Text
+              role="heading"
+              variant={isCompact ? 'subtitle' : largeTitleVariant}
+              numberOfLines={2}
+              style={styles.title}
+            >
+              {title}
+            </Text>
+          </Row>
           {subtitle ? (
             <Text
               variant="caption"
@@ -108,4 +113,5 @@ const styles = StyleSheet.create({
   titleRow: { minHeight: sizes.porterTarget },
   compactTitleRow: { minHeight: sizes.target, marginHorizontal: -spacing.xs },
   titles: { flex: 1 },
+  title: { flexShrink: 1 },
 });

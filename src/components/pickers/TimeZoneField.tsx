@@ -38,6 +38,18 @@ function findListedTimeZone(timeZone: string): string | undefined {
   return listedZone?.name;
 }
 
+/** Returns the name that people use for an IANA time zone, such as "Central Time". */
+export function useTimeZoneName(timeZone: string): string {
+  const { t } = useTranslation();
+  return useMemo(() => {
+    const listedTimeZone = findListedTimeZone(timeZone);
+    const option = createTimeZoneOptions(t).find(
+      ({ value }) => value === listedTimeZone,
+    );
+    return option?.label ?? timeZone;
+  }, [t, timeZone]);
+}
+
 interface TimeZoneFieldProps extends FieldFrameProps {
   /** An IANA time zone name. */
   value: string;
@@ -53,16 +65,13 @@ export function TimeZoneField({
   const { t } = useTranslation();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const options = useMemo(() => createTimeZoneOptions(t), [t]);
-  const listedTimeZone = findListedTimeZone(value);
+  const timeZoneName = useTimeZoneName(value);
   return (
     <>
       <SelectField
         {...frameProps}
         icon="globe-outline"
-        value={
-          options.find(option => option.value === listedTimeZone)?.label ??
-          value
-        }
+        value={timeZoneName}
         onPress={() => setIsPickerVisible(true)}
       />
       <OptionPickerSheet
@@ -71,7 +80,7 @@ export function TimeZoneField({
         title={t('pickers.timeZone')}
         searchPlaceholder={t('pickers.searchTimeZones')}
         options={options}
-        value={listedTimeZone}
+        value={findListedTimeZone(value)}
         onChange={onChange}
       />
     </>

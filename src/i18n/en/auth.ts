@@ -6,6 +6,7 @@ export const auth = {
     emailPlaceholder: 'name@company.com',
     password: 'Password',
     submit: 'Sign in',
+    forgotPassword: 'Forgot password?',
     invitationHint: 'New here? Ask your company for an invitation.',
     sessionExpired:
       'Your session ended. Sign in again: any unsent work is saved on this phone.',

@@ -1,1 +1,39 @@
-export const branding = {};
+export const branding = {
+  title: 'Branding',
+  subtitle: 'For the app, portal, emails and reports',
+  preview: { title: 'Colors', status: 'Active', action: 'Clock In' },
+  logo: {
+    add: 'Add your logo',
+    replace: 'Replace logo',
+    remove: 'Remove logo',
+    hint: 'PNG, JPEG or WebP, up to {{maxMegabytes}} MB',
+    tooLarge: 'This image is over {{maxMegabytes}} MB. Choose a smaller one.',
+  },
+  primaryColor: 'Primary',
+  accentColor: 'Accent',
+  presets: {
+    orange: 'Orange',
+    green: 'Green',
+    sky: 'Sky blue',
+    violet: 'Violet',
+    red: 'Red',
+    yellow: 'Yellow',
+    lime: 'Lime',
+    teal: 'Teal',
+    blue: 'Blue',
+    pink: 'Pink',
+  },
+  hue: 'Hue',
+  shade: 'Shade',
+  hex: 'Hex code',
+  invalidHex: 'Enter a six-character color code, like #34D27B.',
+  contrast: {
+    passing: 'Readable',
+    failing: 'Too dark',
+    message:
+      'Contrast is {{ratio}}:1. It needs {{minRatio}}:1 to be readable at night.',
+    useSuggestion: 'Use lighter {{suggestedColor}}',
+  },
+  saved: 'Branding saved',
+  notSaved: 'Not saved. {{reason}}',
+};

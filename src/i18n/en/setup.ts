@@ -1,1 +1,28 @@
-export const setup = {};
+export const setup = {
+  title: 'Setup',
+  signedInAs: 'Signed in as {{name}}',
+  reportTime: 'Reports at {{time}}',
+  sections: {
+    operations: 'Operations',
+    records: 'Records',
+    company: 'Company',
+  },
+  rows: {
+    People: { title: 'People', subtitle: 'Invitations, roles and access' },
+    CompanySettings: {
+      title: 'Company settings',
+      subtitle: 'Name, time zone and report time',
+    },
+    Branding: { title: 'Branding', subtitle: 'Your logo and colors' },
+  },
+  company: {
+    name: 'Company name',
+    nameHint: 'Shown in the portal, emails and reports.',
+    timezoneHint:
+      'Used for the report time and for new properties. Existing properties keep their own.',
+    reports: 'Nightly reports',
+    reportSendTime: 'Send reports at',
+    reportSendTimeHint: 'Property managers get last night’s PDF at this time.',
+    saved: 'Company settings saved',
+  },
+};

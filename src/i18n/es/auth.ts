@@ -8,6 +8,7 @@ export const auth: typeof english = {
     emailPlaceholder: 'nombre@empresa.com',
     password: 'Contraseña',
     submit: 'Iniciar sesión',
+    forgotPassword: '¿Olvidaste tu contraseña?',
     invitationHint: '¿Primera vez? Pide una invitación a tu empresa.',
     sessionExpired:
       'Tu sesión terminó. Vuelve a entrar: el trabajo sin enviar sigue guardado en este teléfono.',

@@ -1,3 +1,31 @@
 import type { setup as english } from '../en/setup';
 
-export const setup: typeof english = {};
+export const setup: typeof english = {
+  title: 'Ajustes',
+  signedInAs: 'Sesión de {{name}}',
+  reportTime: 'Informes: {{time}}',
+  sections: {
+    operations: 'Operación',
+    records: 'Registros',
+    company: 'Empresa',
+  },
+  rows: {
+    People: { title: 'Personas', subtitle: 'Invitaciones, roles y acceso' },
+    CompanySettings: {
+      title: 'Datos de la empresa',
+      subtitle: 'Nombre, zona horaria e informes',
+    },
+    Branding: { title: 'Marca', subtitle: 'Tu logo y tus colores' },
+  },
+  company: {
+    name: 'Nombre de la empresa',
+    nameHint: 'Aparece en el portal, los correos y los informes.',
+    timezoneHint:
+      'Se usa para los informes y las propiedades nuevas. Las que ya existen conservan la suya.',
+    reports: 'Informes nocturnos',
+    reportSendTime: 'Hora de envío',
+    reportSendTimeHint:
+      'A esta hora, los gerentes reciben el PDF de la noche anterior.',
+    saved: 'Datos de la empresa guardados',
+  },
+};

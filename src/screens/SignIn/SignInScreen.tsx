@@ -4,11 +4,14 @@ import { Keyboard, KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Text } from '../../components';
+import type { AuthScreenProps } from '../../types/navigation';
 import { SignInForm } from './components/SignInForm';
 import { SignInHeader } from './components/SignInHeader';
 import { styles } from './styles';
 
-export function SignInScreen(): ReactElement {
+export function SignInScreen({
+  navigation,
+}: AuthScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation('auth');
   const insets = useSafeAreaInsets();
   const scrollViewRef = useRef<ScrollView>(null);
@@ -38,7 +41,11 @@ export function SignInScreen(): ReactElement {
       >
         <SignInHeader />
         <View style={styles.form}>
-          <SignInForm />
+          <SignInForm
+            onForgotPassword={email =>
+              navigation.navigate('ForgotPassword', { email })
+            }
+          />
           <Text variant="caption" color="textMuted" align="center">
             {t('signIn.invitationHint')}
           </Text>

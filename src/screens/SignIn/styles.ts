@@ -21,6 +21,7 @@ export const styles = StyleSheet.create({
   },
   appName: { fontSize: 34, lineHeight: 42 },
   illustration: { flexGrow: 2.5, minHeight: 56 },
+  forgotPassword: { marginTop: -spacing.sm, marginBottom: -spacing.md },
   form: {
     gap: spacing.lg,
     paddingHorizontal: spacing.gutter,

@@ -4,27 +4,34 @@ import { Keyboard } from 'react-native';
 import { z } from 'zod';
 
 import { Banner, Button, FormTextField } from '../../../components';
-import { MAX_EMAIL_LENGTH, MAX_PASSWORD_LENGTH } from '../../../domain';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
 import { useErrorMessage } from '../../../i18n';
 import { useAppSelector } from '../../../redux/hooks';
 import { useAppServices } from '../../../services/ServicesProvider';
+import { emailSchema, passwordSchema } from '../../../utils/fieldSchemas';
+import { styles } from '../styles';
 
 const credentialsSchema = z.object({
-  email: z.string().trim().max(MAX_EMAIL_LENGTH).check(z.email()),
-  password: z.string().min(1).max(MAX_PASSWORD_LENGTH),
+  email: emailSchema,
+  password: passwordSchema,
 });
 
-export function SignInForm(): ReactElement {
+interface SignInFormProps {
+  onForgotPassword: (email: string) => void;
+}
+
+export function SignInForm({
+  onForgotPassword,
+}: SignInFormProps): ReactElement {
   const { t } = useTranslation('auth');
   const getErrorMessage = useErrorMessage();
   const { auth } = useAppServices();
   const signOutReason = useAppSelector(state => state.auth.signOutReason);
   const [signInError, setSignInError] = useState<unknown>(null);
-  const { control, formState, handleSubmit, setFocus } = useValidatedForm(
-    credentialsSchema,
-    { defaultValues: { email: '', password: '' } },
-  );
+  const { control, formState, getValues, handleSubmit, setFocus } =
+    useValidatedForm(credentialsSchema, {
+      defaultValues: { email: '', password: '' },
+    });
 
   const submitForm = handleSubmit(async credentials => {
     Keyboard.dismiss();
@@ -70,6 +77,13 @@ export function SignInForm(): ReactElement {
         label={t('signIn.submit')}
         loading={formState.isSubmitting}
         onPress={submitForm}
+      />
+      <Button
+        variant="ghost"
+        size="small"
+        label={t('signIn.forgotPassword')}
+        onPress={() => onForgotPassword(getValues('email'))}
+        style={styles.forgotPassword}
       />
     </>
   );

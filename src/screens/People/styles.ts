@@ -1,0 +1,13 @@
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '../../constants/theme';
+
+export const styles = StyleSheet.create({
+  personCard: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: spacing.md,
+  },
+  personText: { flex: 1, gap: spacing.xxs },
+  personName: { flex: 1 },
+});
