@@ -28,6 +28,8 @@ export type TabParamList = {
 /** The screens of a signed-in user. Each opens above `Tabs`. */
 export type RootStackParamList = {
   Branding: undefined;
+  BuildingUnits: { buildingId: string };
+  Buildings: { propertyId: string };
   ChangePassword: undefined;
   CompanySettings: undefined;
   Deactivated: undefined;
@@ -43,12 +45,17 @@ export type RootStackParamList = {
   PersonDetail: { userId: string };
   PhotoArchive: { propertyId?: string; date?: string } | undefined;
   PickupDetail: { pickupId: string };
+  Properties: undefined;
+  PropertyForm: { propertyId: string } | undefined;
   PropertyOverview: { propertyId: string; date?: string };
+  PropertySetup: { propertyId: string };
   ReportIssue: { propertyId?: string; unitId?: string };
+  Routes: { propertyId: string };
   ScheduledService: { scheduledServiceId: string };
   Sync: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   UnitHistory: { unitId: string };
+  UnitImport: { propertyId: string };
   UnitResults: {
     propertyId: string;
     date: string;
