@@ -309,12 +309,6 @@ CREATE TABLE "service_routes" (
 	"archived_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
-CREATE TABLE "service_alerts" (
-	"scheduled_service_id" uuid NOT NULL,
-	"status" text NOT NULL,
-	CONSTRAINT "service_alerts_scheduled_service_id_status_pk" PRIMARY KEY("scheduled_service_id","status")
-);
---> statement-breakpoint
 CREATE TABLE "service_summaries" (
 	"scheduled_service_id" uuid PRIMARY KEY NOT NULL,
 	"property_id" uuid NOT NULL,
@@ -399,7 +393,6 @@ ALTER TABLE "default_porters" ADD CONSTRAINT "default_porters_porter_id_users_id
 ALTER TABLE "scheduled_services" ADD CONSTRAINT "scheduled_services_service_route_id_service_routes_id_fk" FOREIGN KEY ("service_route_id") REFERENCES "public"."service_routes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "scheduled_services" ADD CONSTRAINT "scheduled_services_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "service_routes" ADD CONSTRAINT "service_routes_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "service_alerts" ADD CONSTRAINT "service_alerts_scheduled_service_id_scheduled_services_id_fk" FOREIGN KEY ("scheduled_service_id") REFERENCES "public"."scheduled_services"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "service_summaries" ADD CONSTRAINT "service_summaries_scheduled_service_id_scheduled_services_id_fk" FOREIGN KEY ("scheduled_service_id") REFERENCES "public"."scheduled_services"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shifts" ADD CONSTRAINT "shifts_assignment_id_assignments_id_fk" FOREIGN KEY ("assignment_id") REFERENCES "public"."assignments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shifts" ADD CONSTRAINT "shifts_porter_id_users_id_fk" FOREIGN KEY ("porter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint

@@ -3,6 +3,7 @@ import type { Dependencies } from '../../src/dependencies.ts';
 import propertyDefinitions from './properties.json' with { type: 'json' };
 import { seedCompany } from './seedCompany.ts';
 import { seedIssues } from './seedIssues.ts';
+import { seedOperations } from './seedOperations.ts';
 import { seedDoorstepPhotos } from './seedPhotos.ts';
 import { listUnitNumbers, seedProperty } from './seedProperty.ts';
 import { seedServices } from './seedServices.ts';
@@ -28,6 +29,7 @@ export async function seedDatabase({
       const id = await seedProperty(transaction, company, definition, now);
       await seedServices(transaction, company, { ...definition, id }, now);
     }
+    await seedOperations(transaction, company, now);
     await seedIssues(transaction, mediaStore, company);
   });
   await database.execute('analyze');

@@ -1,8 +1,10 @@
 import { authJobHandlers } from '../features/auth/jobs.ts';
+import { dashboardJobHandlers } from '../features/dashboard/jobs.ts';
 import { invitationJobHandlers } from '../features/invitations/jobs.ts';
 import { rateLimitJobHandlers } from '../features/rateLimits/jobs.ts';
 import { issueJobHandlers } from '../features/issues/jobs.ts';
 import { notificationJobHandlers } from '../features/notifications/jobs.ts';
+import { returnVisitJobHandlers } from '../features/returnVisits/jobs.ts';
 import { scheduleJobHandlers } from '../features/schedule/jobs.ts';
 import { shiftJobHandlers } from '../features/shifts/jobs.ts';
 import type { JobHandler } from './jobTypes.ts';
@@ -15,4 +17,6 @@ export const jobHandlers: JobHandler[] = [
   ...notificationJobHandlers,
   ...scheduleJobHandlers,
   ...shiftJobHandlers,
+  ...dashboardJobHandlers,
+  ...returnVisitJobHandlers,
 ];

@@ -1,12 +1,29 @@
-import { and, desc, eq, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  desc,
+  eq,
+  isNotNull,
+  isNull,
+  ne,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 import type { Executor } from '../../database/connection.ts';
 import { users } from '../../database/schema/accounts.ts';
-import { buildings, units } from '../../database/schema/properties.ts';
+import {
+  buildings,
+  properties,
+  units,
+} from '../../database/schema/properties.ts';
 import { returnVisits } from '../../database/schema/returnVisits.ts';
-import { serviceRoutes } from '../../database/schema/schedule.ts';
+import {
+  assignments,
+  scheduledServices,
+  serviceRoutes,
+} from '../../database/schema/schedule.ts';
 import { getSingleRow } from '../../database/sqlHelpers.ts';
+import { isCurrentAssignment, isPropertyReader } from '../access/queries.ts';
 import type { ArchiveUnit } from '../archive/schemas.ts';
-import type { Pickup } from '../pickups/schemas.ts';
 import type {
   ReturnVisit,
   ReturnVisitQuery,
@@ -23,15 +40,13 @@ const STATUS_CONDITIONS = {
   completed: isNotNull(returnVisits.pickupId),
 };
 
-function selectRows(
-  executor: Executor,
-  condition: SQL | undefined,
-  limit: number,
-): Promise<ReturnVisitRow[]> {
+function selectRows(executor: Executor, condition: SQL | undefined) {
   return executor
     .select({
       id: returnVisits.id,
       propertyId: returnVisits.propertyId,
+      propertyName: properties.name,
+      timezone: properties.timezone,
       unitId: returnVisits.unitId,
       unitNumber: units.number,
       buildingLabel: buildings.label,
@@ -47,23 +62,25 @@ function selectRows(
     .from(returnVisits)
     .innerJoin(units, eq(units.id, returnVisits.unitId))
     .innerJoin(buildings, eq(buildings.id, units.buildingId))
+    .innerJoin(properties, eq(properties.id, buildings.propertyId))
     .innerJoin(users, eq(users.id, returnVisits.requesterId))
     .where(condition)
-    .orderBy(desc(returnVisits.requestedAt), desc(returnVisits.id))
-    .limit(limit);
+    .orderBy(desc(returnVisits.requestedAt), desc(returnVisits.id));
 }
 
-export async function findCompanyReturnVisit(
+export async function findReturnVisit(
   executor: Executor,
-  companyId: string,
   returnVisitId: string,
 ): Promise<ReturnVisitRow | undefined> {
-  const [row] = await selectRows(
-    executor,
-    and(eq(returnVisits.id, returnVisitId), eq(users.companyId, companyId)),
-    1,
-  );
+  const [row] = await selectRows(executor, eq(returnVisits.id, returnVisitId));
   return row;
+}
+
+export function selectOpenReturnVisits(
+  executor: Executor,
+  unitId: string,
+): Promise<ReturnVisitRow[]> {
+  return selectRows(executor, and(eq(returnVisits.unitId, unitId), isOpen));
 }
 
 export function selectReturnVisits(
@@ -78,7 +95,7 @@ export function selectReturnVisits(
     after &&
       sql`(${returnVisits.requestedAt}, ${returnVisits.id}) < (${after.requestedAt}, ${after.id})`,
   );
-  return selectRows(executor, condition, limit);
+  return selectRows(executor, condition).limit(limit);
 }
 
 export async function isOnActiveRoute(
@@ -96,11 +113,11 @@ export async function isOnActiveRoute(
   return routeCount > 0;
 }
 
-/** Replaces the note of the requester's open visit at that unit, or inserts a visit. Returns its id. */
+/** Replaces the note of the requester's open visit at that unit, or inserts a visit. */
 export async function saveReturnVisit(
   executor: Executor,
   visit: typeof returnVisits.$inferInsert,
-): Promise<string> {
+): Promise<typeof returnVisits.$inferSelect> {
   const [existing] = await executor
     .update(returnVisits)
     .set({ note: visit.note })
@@ -113,9 +130,8 @@ export async function saveReturnVisit(
     )
     .returning();
   return (
-    existing?.id ??
+    existing ??
     getSingleRow(await executor.insert(returnVisits).values(visit).returning())
-      .id
   );
 }
 
@@ -130,42 +146,52 @@ export async function deleteOpenReturnVisit(
   return rowCount === 1;
 }
 
-export function lockOpenReturnVisits(
-  transaction: Executor,
-  unitId: string,
-): Promise<(typeof returnVisits.$inferSelect)[]> {
-  return transaction
-    .select()
-    .from(returnVisits)
-    .where(and(eq(returnVisits.unitId, unitId), isOpen))
-    .for('update');
+/** Returns undefined when the requester is no longer an admin or manager of the property. */
+export async function findRequesterWithAccess(
+  executor: Executor,
+  { requesterId, propertyId }: ReturnVisitRow,
+  now: Date,
+): Promise<{ email: string; companyId: string } | undefined> {
+  const [requester] = await executor
+    .select({ email: users.email, companyId: users.companyId })
+    .from(users)
+    .where(
+      and(
+        eq(users.id, requesterId),
+        ne(users.role, 'porter'),
+        isPropertyReader(users.id, propertyId, now),
+      ),
+    );
+  return requester;
 }
 
-export async function closeReturnVisit(
-  transaction: Executor,
-  returnVisitId: string,
-  pickupId: string,
-): Promise<void> {
-  await transaction
-    .update(returnVisits)
-    .set({ pickupId })
-    .where(eq(returnVisits.id, returnVisitId));
-}
-
-/** Reopens the visits whose closing pickup its porter has cleared with a higher revision. */
-export async function reopenClearedReturnVisits(
-  transaction: Executor,
-  { unitId, serviceDate }: Pickup,
-): Promise<void> {
-  await transaction.execute(sql`
-    update return_visits
-    set pickup_id = null
-    where unit_id = ${unitId} and pickup_id in (
-      select cleared.id
-      from pickups as cleared
-      join pickups as correction using (unit_id, service_date, porter_id)
-      where (unit_id, service_date) = (${unitId}, ${serviceDate})
-        and correction.status = 'pending' and correction.revision > cleared.revision
+/** Returns the current assignments whose route covers the unit's building. */
+export function selectUnitAssignments(
+  executor: Executor,
+  unit: ArchiveUnit,
+  now: Date,
+): Promise<{ porterId: string; serviceDate: string }[]> {
+  return executor
+    .select({
+      porterId: assignments.porterId,
+      serviceDate: assignments.serviceDate,
+    })
+    .from(assignments)
+    .innerJoin(
+      scheduledServices,
+      eq(scheduledServices.id, assignments.scheduledServiceId),
     )
-  `);
+    .innerJoin(properties, eq(properties.id, scheduledServices.propertyId))
+    .innerJoin(
+      serviceRoutes,
+      eq(serviceRoutes.id, scheduledServices.serviceRouteId),
+    )
+    .where(
+      and(
+        eq(properties.id, unit.propertyId),
+        isNull(scheduledServices.cancelledAt),
+        isCurrentAssignment(now),
+        sql`${unit.buildingId} = any(coalesce(snapshot_building_ids, building_order))`,
+      ),
+    );
 }

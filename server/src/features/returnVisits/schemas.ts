@@ -6,6 +6,7 @@ import {
   idSchema,
   instantInputSchema,
 } from '../../http/schemas.ts';
+import type { JobType } from '../../jobs/jobTypes.ts';
 import { optionalArchivePickupSchema } from '../archive/schemas.ts';
 
 const returnVisitStatusSchema = z.enum(['open', 'completed']);
@@ -32,6 +33,8 @@ export const returnVisitSchema = z
   .object({
     id: idSchema,
     propertyId: idSchema,
+    propertyName: z.string(),
+    timezone: z.string(),
     unitId: idSchema,
     unitNumber: z.string(),
     buildingLabel: z.string(),
@@ -46,3 +49,8 @@ export const returnVisitSchema = z
   })
   .openapi('ReturnVisit');
 export type ReturnVisit = z.infer<typeof returnVisitSchema>;
+
+export const sendReturnVisitMailJob: JobType<{ returnVisitId: string }> = {
+  name: 'send_return_visit_mail',
+  payloadSchema: z.object({ returnVisitId: idSchema }),
+};

@@ -6,6 +6,7 @@ import { buildPage, decodeCursor, type Page } from '../../http/pagination.ts';
 import { getAccessibleProperty } from '../access/service.ts';
 import { attachPickups, getUnit } from '../archive/service.ts';
 import { assertRole, type Actor } from '../auth/actor.ts';
+import { notifyUsers } from '../notifications/service.ts';
 import * as queries from './queries.ts';
 import {
   returnVisitSortKeySchema,
@@ -29,11 +30,7 @@ async function getReturnVisit(
   returnVisitId: string,
 ): Promise<ReturnVisit> {
   const row = requireFound(
-    await queries.findCompanyReturnVisit(
-      dependencies.database,
-      actor.companyId,
-      returnVisitId,
-    ),
+    await queries.findReturnVisit(dependencies.database, returnVisitId),
     `return visit ${returnVisitId}`,
   );
   await getAccessibleProperty(dependencies, actor, row.propertyId);
@@ -74,14 +71,39 @@ export async function requestReturnVisit(
       `unit ${unitId} is inactive or on no active route`,
     );
   }
-  const returnVisitId = await queries.saveReturnVisit(database, {
-    unitId,
-    note,
-    propertyId: unit.propertyId,
-    requesterId: actor.userId,
-    requestedAt: clock.now(),
+  const requestedAt = clock.now();
+  const { propertyId, propertyName } = unit;
+  const assignments = await queries.selectUnitAssignments(
+    database,
+    unit,
+    requestedAt,
+  );
+  const returnVisitId = await database.transaction(async transaction => {
+    const visit = await queries.saveReturnVisit(transaction, {
+      unitId,
+      note,
+      propertyId,
+      requesterId: actor.userId,
+      requestedAt,
+    });
+    for (const { porterId, serviceDate } of assignments) {
+      await notifyUsers(transaction, {
+        recipients: { userIds: [porterId] },
+        idempotencyKey: visit.id,
+        content: {
+          kind: 'return_visit_requested',
+          propertyId,
+          propertyName,
+          serviceDate,
+          unitId,
+          unitNumber: unit.number,
+          note: visit.note,
+        },
+      });
+    }
+    return visit.id;
   });
-  publishReturnVisitChange(eventBus, unit.propertyId);
+  publishReturnVisitChange(eventBus, propertyId);
   return getReturnVisit(dependencies, actor, returnVisitId);
 }
 
