@@ -1,6 +1,7 @@
 import { companies } from '../../src/database/schema/accounts.ts';
 import type { Dependencies } from '../../src/dependencies.ts';
 import propertyDefinitions from './properties.json' with { type: 'json' };
+import { seedAccounts } from './seedAccounts.ts';
 import { seedCompany } from './seedCompany.ts';
 import { seedIssues } from './seedIssues.ts';
 import { seedOperations } from './seedOperations.ts';
@@ -25,6 +26,7 @@ export async function seedDatabase({
   await database.transaction(async transaction => {
     await transaction.execute('select setseed(0.5)');
     const company = await seedCompany(transaction);
+    await seedAccounts(transaction, company, now);
     for (const definition of propertyDefinitions) {
       const id = await seedProperty(transaction, company, definition, now);
       await seedServices(transaction, company, { ...definition, id }, now);
