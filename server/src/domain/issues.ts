@@ -59,6 +59,6 @@ export function isCategoryOfType(
   return ISSUE_CATEGORIES_BY_TYPE[type].some(code => code === category);
 }
 
-export function isUnacknowledged(status: IssueStatus): boolean {
+export function isUnacknowledged(status: string): boolean {
   return status === 'open' || status === 'sent';
 }

@@ -95,7 +95,9 @@ export async function startTestServer(
 
 /** Runs the queued jobs until none is due. A job that fails stays queued; see `retryFailedJobs`. */
 export async function runQueuedJobs(server: TestServer): Promise<void> {
-  await runOnce(createRunnerOptions(server));
+  // Only with batching does `runOnce` wait until each job's result is stored.
+  const worker = { completeJobBatchDelay: 0, failJobBatchDelay: 0 };
+  await runOnce({ ...createRunnerOptions(server), preset: { worker } });
 }
 
 /** Runs the queued jobs without waiting for their backoff delay. */

@@ -1,12 +1,8 @@
 import type { Dependencies } from '../../dependencies.ts';
-import { ApiError, requireFound } from '../../errors.ts';
+import { ApiError } from '../../errors.ts';
 import { convertToServerTime, type DeviceInfo } from '../../http/deviceInfo.ts';
-import {
-  findCompanyProperty,
-  type PropertyRow,
-} from '../access/propertyQueries.ts';
+import { getUploadProperty } from '../access/uploadService.ts';
 import { assertRecordedWhileActive, type Actor } from '../auth/actor.ts';
-import { assertOwnPhotos } from '../media/service.ts';
 import { getLocalDate } from '../schedule/serviceWindow.ts';
 import { enqueueIssueNotices } from './deliveryService.ts';
 import { insertIssueEvents } from './lifecycleQueries.ts';
@@ -14,32 +10,6 @@ import { selectIssue } from './queries.ts';
 import * as queries from './reportingQueries.ts';
 import type { Issue, IssueInput } from './schemas.ts';
 import { publishIssueChange, serializeIssue } from './service.ts';
-
-/** Loads the property of `input` after checking each of its ids against `actor`. */
-async function getReportedProperty(
-  { database, clock }: Dependencies,
-  actor: Actor,
-  { propertyId, unitId, photoKeys }: IssueInput,
-): Promise<PropertyRow> {
-  const { property } = requireFound(
-    await findCompanyProperty(database, actor, propertyId, clock.now()),
-    `property ${propertyId}`,
-  );
-  if (!(await queries.hasAnyAssignment(database, actor.userId, propertyId))) {
-    throw new ApiError(
-      'forbidden',
-      `user ${actor.userId} has never had an assignment at property ${propertyId}`,
-    );
-  }
-  if (unitId) {
-    requireFound(
-      await queries.findPropertyUnit(database, propertyId, unitId),
-      `unit ${unitId} of property ${propertyId}`,
-    );
-  }
-  await assertOwnPhotos(database, actor, photoKeys);
-  return property;
-}
 
 /**
  * Stores an issue and enqueues its notices. Idempotent by `input.id`. The state of the
@@ -56,7 +26,7 @@ export async function reportIssue(
   const receivedAt = clock.now();
   const createdAt = convertToServerTime(input.createdAt, device, receivedAt);
   assertRecordedWhileActive(actor, createdAt);
-  const property = await getReportedProperty(dependencies, actor, input);
+  const property = await getUploadProperty(dependencies, actor, input);
   const serviceDate =
     (await queries.findServiceDateAt(database, property.id, createdAt)) ??
     getLocalDate(createdAt, property.timezone);

@@ -9,11 +9,7 @@ import {
   MAX_BULK_ISSUE_COUNT,
   VIOLATION_HISTORY_DAYS,
 } from '../../domain/issues.ts';
-import {
-  MAX_ATTACHED_PHOTO_COUNT,
-  MAX_NAME_LENGTH,
-  MAX_NOTE_LENGTH,
-} from '../../domain/limits.ts';
+import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../../domain/limits.ts';
 import { pageQuerySchema } from '../../http/pagination.ts';
 import {
   createTextSchema,
@@ -22,6 +18,7 @@ import {
   serviceDateSchema,
 } from '../../http/schemas.ts';
 import { URGENT_JOB_PRIORITY, type JobType } from '../../jobs/jobTypes.ts';
+import { photoKeysSchema } from '../media/attachmentSchemas.ts';
 import { photoSchema } from '../media/schemas.ts';
 
 const noteSchema = createTextSchema(MAX_NOTE_LENGTH).default('');
@@ -35,11 +32,7 @@ export const issueInputSchema = z
     type: z.enum(ISSUE_TYPES),
     category: z.enum(ISSUE_CATEGORIES).nullish(),
     note: noteSchema,
-    photoKeys: z
-      .array(idSchema)
-      .min(1)
-      .max(MAX_ATTACHED_PHOTO_COUNT)
-      .refine(keys => new Set(keys).size === keys.length, 'must be distinct'),
+    photoKeys: photoKeysSchema.min(1),
     createdAt: instantInputSchema,
   })
   .refine(

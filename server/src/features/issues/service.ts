@@ -3,7 +3,7 @@ import { MAX_EXPORTED_ISSUE_COUNT } from '../../domain/issues.ts';
 import { ApiError, requireFound } from '../../errors.ts';
 import { buildPage, decodeCursor, type Page } from '../../http/pagination.ts';
 import { getAccessibleProperty } from '../access/service.ts';
-import type { Actor } from '../auth/actor.ts';
+import { assertRole, type Actor } from '../auth/actor.ts';
 import { signPhotoUrls } from '../media/signedUrls.ts';
 import * as queries from './queries.ts';
 import {
@@ -81,6 +81,9 @@ export async function listIssueRows(
   actor: Actor,
   { cursor, limit, ...filter }: IssueListQuery,
 ): Promise<Page<queries.IssueRow>> {
+  if (filter.outcome) {
+    assertRole(actor, 'admin', 'manager');
+  }
   if (filter.propertyId && actor.role !== 'porter') {
     await getAccessibleProperty(dependencies, actor, filter.propertyId);
   }
