@@ -6,8 +6,11 @@ import type { ComponentType, ReactElement } from 'react';
 
 import type { Role } from '../domain';
 import { DashboardScreen } from '../screens/Dashboard/DashboardScreen';
+import { IssuesScreen } from '../screens/Issues/IssuesScreen';
+import { PorterIssuesScreen } from '../screens/Issues/PorterIssuesScreen';
 import { PorterHomeScreen } from '../screens/PorterHome/PorterHomeScreen';
 import { SetupScreen } from '../screens/Setup/SetupScreen';
+import { useIssueCounts } from '../services/issueQueries';
 import type { TabParamList } from '../types/navigation';
 import { TabBar } from './TabBar';
 
@@ -22,23 +25,36 @@ function PorterTabs(): ReactElement {
   return (
     <Tab.Navigator {...navigatorProps}>
       <Tab.Screen name="Tonight" component={PorterHomeScreen} />
+      <Tab.Screen name="Issues" component={PorterIssuesScreen} />
     </Tab.Navigator>
   );
 }
 
 function AdminTabs(): ReactElement {
+  const { data: issueCounts } = useIssueCounts();
   return (
     <Tab.Navigator {...navigatorProps}>
       <Tab.Screen name="Live" component={DashboardScreen} />
+      <Tab.Screen
+        name="Issues"
+        component={IssuesScreen}
+        options={{ tabBarBadge: issueCounts?.unresolvedCount }}
+      />
       <Tab.Screen name="Setup" component={SetupScreen} />
     </Tab.Navigator>
   );
 }
 
 function ManagerTabs(): ReactElement {
+  const { data: issueCounts } = useIssueCounts();
   return (
     <Tab.Navigator {...navigatorProps}>
       <Tab.Screen name="Live" component={DashboardScreen} />
+      <Tab.Screen
+        name="Issues"
+        component={IssuesScreen}
+        options={{ tabBarBadge: issueCounts?.unacknowledgedCount }}
+      />
     </Tab.Navigator>
   );
 }

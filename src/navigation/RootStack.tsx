@@ -8,11 +8,14 @@ import { ChangePasswordScreen } from '../screens/ChangePassword/ChangePasswordSc
 import { CompanySettingsScreen } from '../screens/CompanySettings/CompanySettingsScreen';
 import { DeactivatedScreen } from '../screens/Deactivated/DeactivatedScreen';
 import { InviteScreen } from '../screens/Invite/InviteScreen';
+import { IssueDetailScreen } from '../screens/IssueDetail/IssueDetailScreen';
+import { NotificationsScreen } from '../screens/Notifications/NotificationsScreen';
 import { PeopleScreen } from '../screens/People/PeopleScreen';
 import { PersonDetailScreen } from '../screens/PersonDetail/PersonDetailScreen';
 import { PhotoArchiveScreen } from '../screens/PhotoArchive/PhotoArchiveScreen';
 import { PickupDetailScreen } from '../screens/PickupDetail/PickupDetailScreen';
 import { PropertyOverviewScreen } from '../screens/PropertyOverview/PropertyOverviewScreen';
+import { ReportIssueScreen } from '../screens/ReportIssue/ReportIssueScreen';
 import { SyncScreen } from '../screens/Sync/SyncScreen';
 import { UnitHistoryScreen } from '../screens/UnitHistory/UnitHistoryScreen';
 import { UnitResultsScreen } from '../screens/UnitResults/UnitResultsScreen';
@@ -35,6 +38,8 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
       <Stack.Screen name="CompanySettings" component={CompanySettingsScreen} />
       <Stack.Screen name="Invite" component={InviteScreen} />
+      <Stack.Screen name="IssueDetail" component={IssueDetailScreen} />
+      <Stack.Screen name="Notifications" component={NotificationsScreen} />
       <Stack.Screen name="People" component={PeopleScreen} />
       <Stack.Screen name="PersonDetail" component={PersonDetailScreen} />
       <Stack.Screen name="PhotoArchive" component={PhotoArchiveScreen} />
@@ -43,6 +48,7 @@ export function RootStack(): ReactElement {
         name="PropertyOverview"
         component={PropertyOverviewScreen}
       />
+      <Stack.Screen name="ReportIssue" component={ReportIssueScreen} />
       <Stack.Screen name="Sync" component={SyncScreen} />
       <Stack.Screen name="UnitHistory" component={UnitHistoryScreen} />
       <Stack.Screen name="UnitResults" component={UnitResultsScreen} />

@@ -5,6 +5,7 @@ import {
 import type { ReactElement } from 'react';
 
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
+import { useSystemNotifications } from '../hooks/useSystemNotifications';
 import { useCurrentUserUpdates } from '../services/currentUserQueries';
 import type { RootStackParamList } from '../types/navigation';
 import { navigationTheme } from './navigationTheme';
@@ -15,6 +16,7 @@ export function SignedInNavigator(): ReactElement {
   const navigationRef = useNavigationContainerRef<RootStackParamList>();
   useCurrentUserUpdates();
   useLiveUpdates();
+  useSystemNotifications(navigationRef);
   return (
     <NavigationContainer ref={navigationRef} theme={navigationTheme}>
       <RootStack />

@@ -5,10 +5,11 @@ import { getAppServices } from './appServices';
 export async function runBackgroundTasks(
   dependencies: AppDependencies,
 ): Promise<void> {
-  const { auth, restoreState } = getAppServices(dependencies);
+  const { auth, i18n, restoreState } = getAppServices(dependencies);
   await restoreState();
   await Promise.allSettled([
     auth.getUserServices()?.syncEngine.drain(),
+    auth.getUserServices()?.pushReceiver.showPendingPushes(i18n),
     auth.sendPendingLogouts(),
   ]);
 }

@@ -4,6 +4,7 @@ import type { AppDependencies } from '../adapters/appDependencies';
 import type { AppStore } from '../redux/store';
 import type { SyncEngine } from '../sync/syncEngine';
 import { createApiClient, type ApiClient } from './apiClient';
+import { createPushReceiver, type PushReceiver } from './pushReceiver';
 import { createQueryClient } from './queryClient';
 import { createQueryPersister } from './queryPersister';
 import type { TokenManager } from './session/tokenManager';
@@ -15,6 +16,7 @@ export interface UserServices {
   api: ApiClient;
   queryClient: QueryClient;
   syncEngine: SyncEngine;
+  pushReceiver: PushReceiver;
   getAccessToken(): Promise<string>;
   /** Ends all network and disk activity, and deletes nothing from disk. */
   stop(): Promise<void>;
@@ -49,15 +51,18 @@ export async function loadUserServices({
     store,
     queryClient,
   });
+  const pushReceiver = createPushReceiver(dependencies, api);
 
   return {
     userId,
     api,
     queryClient,
     syncEngine,
+    pushReceiver,
     getAccessToken: tokenManager.getAccessToken,
     async stop() {
       syncEngine.stop();
+      pushReceiver.stop();
       tokenManager.close();
       await queryPersister.stop();
       queryClient.clear();

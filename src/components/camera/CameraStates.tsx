@@ -7,19 +7,26 @@ import { EmptyState } from '../states/EmptyState';
 interface CameraAccessStateProps {
   permission: Permission;
   message?: string;
+  compact?: boolean;
 }
 
 /** Shown while the camera permission is not granted. */
 export function CameraAccessState({
   permission,
   message,
+  compact,
 }: CameraAccessStateProps): ReactElement {
   const { t } = useTranslation('camera');
   const isBlocked = permission.status === 'blocked';
   return (
     <EmptyState
+      compact={compact}
       icon="camera-outline"
-      title={t('access.title')}
+      title={t(
+        permission.status === 'undetermined'
+          ? 'access.requestTitle'
+          : 'access.title',
+      )}
       message={message ?? t('access.message')}
       action={{
         label: t(isBlocked ? 'access.openSettings' : 'access.allow'),
@@ -31,12 +38,15 @@ export function CameraAccessState({
 
 export function CameraErrorState({
   onRetry,
+  compact,
 }: {
   onRetry: () => void;
+  compact?: boolean;
 }): ReactElement {
   const { t } = useTranslation(['camera', 'common']);
   return (
     <EmptyState
+      compact={compact}
       icon="camera-outline"
       color="error"
       title={t('error.title')}

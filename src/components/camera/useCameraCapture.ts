@@ -1,7 +1,9 @@
 import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import type { CameraHandle, CameraViewProps } from '../../adapters/camera';
 import { useDependencies } from '../../adapters/DependenciesProvider';
+import { StorageFullError } from '../../adapters/storageFullError';
 import { useIsForeground } from '../../hooks/useIsForeground';
 import { usePreference } from '../../hooks/usePreference';
 import { useToast } from '../overlays/ToastProvider';
@@ -16,10 +18,12 @@ interface CameraCapture {
   capturePhoto: (savePhoto: (uri: string) => Promise<void>) => Promise<void>;
 }
 
-export function useCameraCapture(): CameraCapture {
+/** `isFocused` is false while another screen covers the viewfinder. */
+export function useCameraCapture(isFocused = true): CameraCapture {
+  const { t } = useTranslation('camera');
   const { haptics } = useDependencies();
-  const { showErrorToast } = useToast();
-  const isForeground = useIsForeground();
+  const { showToast, showErrorToast } = useToast();
+  const isActive = useIsForeground() && isFocused;
   const [isTorchOn] = usePreference('isTorchOn');
   const [state, setState] = useState<'starting' | 'ready' | 'failed'>(
     'starting',
@@ -29,10 +33,14 @@ export function useCameraCapture(): CameraCapture {
   const isCapturingRef = useRef(false);
   const cameraRef = useRef<CameraHandle>(null);
 
+  if (!isActive && state !== 'starting') {
+    setState('starting');
+  }
+
   return {
     viewProps: {
       ref: cameraRef,
-      isActive: isForeground,
+      isActive,
       isTorchOn,
       onReady: () => setState('ready'),
       onError: () => setState('failed'),
@@ -51,7 +59,11 @@ export function useCameraCapture(): CameraCapture {
         haptics.playEffect('success');
       } catch (error) {
         haptics.playEffect('error');
-        showErrorToast(error);
+        if (error instanceof StorageFullError) {
+          showErrorToast(error);
+        } else {
+          showToast(t('captureFailed'), 'error');
+        }
       } finally {
         isCapturingRef.current = false;
         setIsCapturing(false);

@@ -3,7 +3,9 @@ export const camera = {
   takePhoto: 'Take photo',
   torchOn: 'Turn flashlight on',
   torchOff: 'Turn flashlight off',
+  captureFailed: "The camera couldn't take the photo. Try again.",
   access: {
+    requestTitle: 'Allow the camera',
     title: 'Camera access is off',
     message: 'Photos have to be taken in the app, so they can serve as proof.',
     allow: 'Allow camera',

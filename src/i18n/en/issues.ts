@@ -110,7 +110,6 @@ export const issues = {
     timeline: 'Timeline',
     recordOutcome: 'Record outcome',
     changeOutcome: 'Change outcome',
-    outcomeRequired: 'Choose an outcome or write a note.',
     outcomeNoteHint: "Porters don't see the outcome or this note.",
     outcomeSaved: 'Outcome saved',
     resolveTitle: 'Resolve this issue?',

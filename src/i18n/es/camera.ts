@@ -5,7 +5,9 @@ export const camera: typeof english = {
   takePhoto: 'Tomar foto',
   torchOn: 'Encender la linterna',
   torchOff: 'Apagar la linterna',
+  captureFailed: 'La cámara no pudo tomar la foto. Inténtalo de nuevo.',
   access: {
+    requestTitle: 'Permite el uso de la cámara',
     title: 'Sin acceso a la cámara',
     message: 'Las fotos se toman en la app para que sirvan como prueba.',
     allow: 'Permitir la cámara',

@@ -113,7 +113,6 @@ export const issues: typeof english = {
     timeline: 'Historial',
     recordOutcome: 'Anotar resultado',
     changeOutcome: 'Cambiar resultado',
-    outcomeRequired: 'Elige un resultado o escribe una nota.',
     outcomeNoteHint: 'Los recolectores no ven el resultado ni esta nota.',
     outcomeSaved: 'Resultado guardado',
     resolveTitle: '¿Resolver esta incidencia?',
