@@ -5,6 +5,7 @@ import {
 import type { ComponentType, ReactElement } from 'react';
 
 import type { Role } from '../domain';
+import { AccountScreen } from '../screens/Account/AccountScreen';
 import { DashboardScreen } from '../screens/Dashboard/DashboardScreen';
 import { IssuesScreen } from '../screens/Issues/IssuesScreen';
 import { PorterIssuesScreen } from '../screens/Issues/PorterIssuesScreen';
@@ -26,6 +27,7 @@ function PorterTabs(): ReactElement {
     <Tab.Navigator {...navigatorProps}>
       <Tab.Screen name="Tonight" component={PorterHomeScreen} />
       <Tab.Screen name="Issues" component={PorterIssuesScreen} />
+      <Tab.Screen name="Account" component={AccountScreen} />
     </Tab.Navigator>
   );
 }
@@ -55,6 +57,7 @@ function ManagerTabs(): ReactElement {
         component={IssuesScreen}
         options={{ tabBarBadge: issueCounts?.unacknowledgedCount }}
       />
+      <Tab.Screen name="Account" component={AccountScreen} />
     </Tab.Navigator>
   );
 }

@@ -3,19 +3,24 @@ import type { ReactElement } from 'react';
 
 import { useCurrentUser } from '../hooks/useCurrentUser';
 import { useAppSelector } from '../redux/hooks';
+import { AccountScreen } from '../screens/Account/AccountScreen';
 import { BrandingScreen } from '../screens/Branding/BrandingScreen';
+import { CaptureScreen } from '../screens/Capture/CaptureScreen';
 import { ChangePasswordScreen } from '../screens/ChangePassword/ChangePasswordScreen';
 import { CompanySettingsScreen } from '../screens/CompanySettings/CompanySettingsScreen';
 import { DeactivatedScreen } from '../screens/Deactivated/DeactivatedScreen';
 import { InviteScreen } from '../screens/Invite/InviteScreen';
 import { IssueDetailScreen } from '../screens/IssueDetail/IssueDetailScreen';
 import { NotificationsScreen } from '../screens/Notifications/NotificationsScreen';
+import { OwnShiftsScreen } from '../screens/OwnShifts/OwnShiftsScreen';
 import { PeopleScreen } from '../screens/People/PeopleScreen';
 import { PersonDetailScreen } from '../screens/PersonDetail/PersonDetailScreen';
 import { PhotoArchiveScreen } from '../screens/PhotoArchive/PhotoArchiveScreen';
 import { PickupDetailScreen } from '../screens/PickupDetail/PickupDetailScreen';
 import { PropertyOverviewScreen } from '../screens/PropertyOverview/PropertyOverviewScreen';
 import { ReportIssueScreen } from '../screens/ReportIssue/ReportIssueScreen';
+import { RouteRunScreen } from '../screens/RouteRun/RouteRunScreen';
+import { ShiftSummaryScreen } from '../screens/ShiftSummary/ShiftSummaryScreen';
 import { SyncScreen } from '../screens/Sync/SyncScreen';
 import { UnitHistoryScreen } from '../screens/UnitHistory/UnitHistoryScreen';
 import { UnitResultsScreen } from '../screens/UnitResults/UnitResultsScreen';
@@ -34,12 +39,15 @@ export function RootStack(): ReactElement {
       ) : (
         <Stack.Screen name="Tabs" component={TABS_BY_ROLE[role]} />
       )}
+      <Stack.Screen name="AccountSettings" component={AccountScreen} />
       <Stack.Screen name="Branding" component={BrandingScreen} />
+      <Stack.Screen name="Capture" component={CaptureScreen} />
       <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
       <Stack.Screen name="CompanySettings" component={CompanySettingsScreen} />
       <Stack.Screen name="Invite" component={InviteScreen} />
       <Stack.Screen name="IssueDetail" component={IssueDetailScreen} />
       <Stack.Screen name="Notifications" component={NotificationsScreen} />
+      <Stack.Screen name="OwnShifts" component={OwnShiftsScreen} />
       <Stack.Screen name="People" component={PeopleScreen} />
       <Stack.Screen name="PersonDetail" component={PersonDetailScreen} />
       <Stack.Screen name="PhotoArchive" component={PhotoArchiveScreen} />
@@ -49,6 +57,8 @@ export function RootStack(): ReactElement {
         component={PropertyOverviewScreen}
       />
       <Stack.Screen name="ReportIssue" component={ReportIssueScreen} />
+      <Stack.Screen name="RouteRun" component={RouteRunScreen} />
+      <Stack.Screen name="ShiftSummary" component={ShiftSummaryScreen} />
       <Stack.Screen name="Sync" component={SyncScreen} />
       <Stack.Screen name="UnitHistory" component={UnitHistoryScreen} />
       <Stack.Screen name="UnitResults" component={UnitResultsScreen} />

@@ -5,10 +5,16 @@ import {
 } from '@reduxjs/toolkit';
 
 import { authSlice } from './authSlice';
+import { locationSlice } from './locationSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { queueSlice } from './queueSlice';
 
-const rootReducer = combineSlices(authSlice, preferencesSlice, queueSlice);
+const rootReducer = combineSlices(
+  authSlice,
+  locationSlice,
+  preferencesSlice,
+  queueSlice,
+);
 
 export type RootState = ReturnType<typeof rootReducer>;
 export type AppStore = EnhancedStore<RootState>;

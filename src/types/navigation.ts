@@ -5,7 +5,12 @@ import type {
 } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { Role } from '../domain';
+import type { ExceptionStatus, Role, UnitCounts } from '../domain';
+
+export interface PickupException {
+  status: ExceptionStatus;
+  reason: string;
+}
 
 /** The screens of a signed-out user. */
 export type AuthStackParamList = {
@@ -27,9 +32,15 @@ export type TabParamList = {
 
 /** The screens of a signed-in user. Each opens above `Tabs`. */
 export type RootStackParamList = {
+  AccountSettings: undefined;
   Branding: undefined;
   BuildingUnits: { buildingId: string };
   Buildings: { propertyId: string };
+  Capture: {
+    assignmentId: string;
+    unitId: string;
+    exception?: PickupException;
+  };
   ChangePassword: undefined;
   CompanySettings: undefined;
   Deactivated: undefined;
@@ -41,6 +52,7 @@ export type RootStackParamList = {
     refUnitId?: string;
   };
   Notifications: undefined;
+  OwnShifts: undefined;
   People: undefined;
   PersonDetail: { userId: string };
   PhotoArchive: { propertyId?: string; date?: string } | undefined;
@@ -50,8 +62,17 @@ export type RootStackParamList = {
   PropertyOverview: { propertyId: string; date?: string };
   PropertySetup: { propertyId: string };
   ReportIssue: { propertyId?: string; unitId?: string };
+  RouteRun: { assignmentId: string };
   Routes: { propertyId: string };
   ScheduledService: { scheduledServiceId: string };
+  /** Takes figures, because the assignment may stop being current at clock-out. */
+  ShiftSummary: {
+    propertyName: string;
+    timezone: string;
+    clockInAt: string;
+    clockOutAt: string;
+    counts: UnitCounts;
+  };
   Sync: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   UnitHistory: { unitId: string };

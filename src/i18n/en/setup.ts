@@ -14,6 +14,10 @@ export const setup = {
       subtitle: 'Name, time zone and report time',
     },
     Branding: { title: 'Branding', subtitle: 'Your logo and colors' },
+    AccountSettings: {
+      title: 'Account',
+      subtitle: 'Language, password and sign-out',
+    },
   },
   company: {
     name: 'Company name',

@@ -16,6 +16,10 @@ export const setup: typeof english = {
       subtitle: 'Nombre, zona horaria e informes',
     },
     Branding: { title: 'Marca', subtitle: 'Tu logo y tus colores' },
+    AccountSettings: {
+      title: 'Cuenta',
+      subtitle: 'Idioma, contraseña y cerrar sesión',
+    },
   },
   company: {
     name: 'Nombre de la empresa',

@@ -18,6 +18,7 @@ export const SETUP_SECTIONS: SetupSection[] = [
     rows: [
       { route: 'CompanySettings', icon: 'briefcase', color: 'primary' },
       { route: 'Branding', icon: 'color-palette', color: 'skipped' },
+      { route: 'AccountSettings', icon: 'person', color: 'success' },
     ],
   },
 ];
