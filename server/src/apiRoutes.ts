@@ -19,6 +19,9 @@ import { progressRoutes } from './features/progress/routes.ts';
 import { propertyRoutes } from './features/properties/routes.ts';
 import { returnVisitRoutes } from './features/returnVisits/routes.ts';
 import { shiftRoutes } from './features/shifts/routes.ts';
+import { unitImportRoutes } from './features/unitImports/routes.ts';
+import { buildingRoutes } from './features/units/buildingRoutes.ts';
+import { unitRoutes } from './features/units/unitRoutes.ts';
 import { userRoutes } from './features/users/routes.ts';
 import { createRouter } from './http/router.ts';
 
@@ -27,6 +30,7 @@ const featureRouters = [
   archiveRoutes,
   assignmentRoutes,
   authRoutes,
+  buildingRoutes,
   companyRoutes,
   complianceRoutes,
   dashboardRoutes,
@@ -44,6 +48,8 @@ const featureRouters = [
   propertyRoutes,
   returnVisitRoutes,
   shiftRoutes,
+  unitImportRoutes,
+  unitRoutes,
   userRoutes,
 ];
 

@@ -12,6 +12,7 @@ export const errors: typeof english = {
 
   account_deactivated:
     'Esta cuenta fue desactivada. Comunícate con tu empresa.',
+  building_label_in_use: 'Esta propiedad ya tiene un edificio con este nombre.',
   checksum_mismatch: 'La foto se dañó al enviarse. Envíala de nuevo.',
   email_in_use: 'Alguien ya usa este correo.',
   export_too_large:
@@ -37,13 +38,31 @@ export const errors: typeof english = {
     'Esta foto ya pertenece a otra recolección. Toma una nueva.',
   photo_not_found: 'La foto no llegó al servidor. Envíala de nuevo.',
   photo_required: 'Toma una foto para marcar esta unidad como recolectada.',
+  property_has_history:
+    'Esta propiedad tiene historial de servicio, así que no se puede eliminar nada. Archiva o desactiva en su lugar.',
   rate_limited:
     'Demasiados intentos. Espera unos minutos e inténtalo de nuevo.',
   reason_required: 'Primero elige un motivo.',
   return_visit_completed: 'El recolector ya hizo esta nueva visita.',
   service_unavailable:
     'El servidor no está disponible. Inténtalo en un momento.',
+  unit_column_not_found:
+    'Ninguna columna se llama “Unidad”, “Unit” o “Apt”. Elige la columna que tiene los números de unidad.',
+  unit_list_damaged:
+    'Este archivo está dañado o no es un libro de Excel. Expórtalo de nuevo como .xlsx o CSV.',
+  unit_list_empty: 'Este archivo está vacío.',
+  unit_list_invalid_quotes:
+    'Hay unas comillas sin cerrar en este archivo. Quítalas o exporta el archivo de nuevo.',
+  unit_list_not_utf8:
+    'El texto de este archivo no está en UTF-8. Guárdalo de nuevo como “CSV UTF-8” o como libro de Excel (.xlsx).',
+  unit_list_too_large:
+    'Este libro supera el límite de 100 MB descomprimido o 10 millones de celdas. Copia las unidades a un archivo nuevo.',
+  unit_list_too_long:
+    'Esta lista supera el límite de 20,000 unidades o 200,000 filas. Divídela en archivos más pequeños.',
+  unit_list_unsupported:
+    'No se pueden leer PDF, archivos antiguos de Excel (.xls) ni archivos con contraseña. Exporta la lista como .xlsx o CSV.',
   unit_not_on_route:
     'Esta unidad no está en una ruta activa, así que ningún recolector vería la solicitud.',
+  unit_number_in_use: 'Este edificio ya tiene una unidad con este número.',
   unsupported_media_type: 'Este tipo de archivo no es compatible.',
 };

@@ -1,4 +1,4 @@
-import { and, isNull, sql } from 'drizzle-orm';
+import { and, isNull, sql, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../database/connection.ts';
 import { properties } from '../../database/schema/properties.ts';
 import type { PropertyRow } from '../access/propertyQueries.ts';
@@ -12,6 +12,15 @@ interface PropertyFilter {
   limit: number;
 }
 
+export function isAfterProperty(
+  sortKey: PropertySortKey | undefined,
+): SQL | undefined {
+  return (
+    sortKey &&
+    sql`(${properties.name}, ${properties.id}) > (${sortKey.name}, ${sortKey.id})`
+  );
+}
+
 export function selectProperties(
   executor: Executor,
   { userId, now, after, limit }: PropertyFilter,
@@ -23,8 +32,7 @@ export function selectProperties(
       and(
         isAccessibleProperty(properties.id, userId, now),
         isNull(properties.archivedAt),
-        after &&
-          sql`(${properties.name}, ${properties.id}) > (${after.name}, ${after.id})`,
+        isAfterProperty(after),
       ),
     )
     .orderBy(properties.name, properties.id)

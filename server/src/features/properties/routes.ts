@@ -4,10 +4,15 @@ import { requireRoles } from '../../http/authentication.ts';
 import { createPageSchema, pageQuerySchema } from '../../http/pagination.ts';
 import { createRouter, describeJsonResponses } from '../../http/router.ts';
 import { idParamsSchema } from '../../http/schemas.ts';
+import { lifecycleRoutes } from './lifecycleRoutes.ts';
 import { propertySchema } from './schemas.ts';
 import { getProperty, listProperties } from './service.ts';
+import { setupRoutes } from './setupRoutes.ts';
 
 export const propertyRoutes = createRouter();
+
+propertyRoutes.route('/', lifecycleRoutes);
+propertyRoutes.route('/', setupRoutes);
 
 propertyRoutes.openapi(
   createRoute({
