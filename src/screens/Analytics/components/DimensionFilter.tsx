@@ -1,0 +1,46 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FilterChip, OptionPickerSheet } from '../../../components';
+import { useAnalyticsFilterOptions } from '../../../services/analyticsQueries';
+import type { Dimension } from '../dimensions';
+
+function useOptions(dimension: Dimension): { value: string; label: string }[] {
+  const { properties = [], porters = [] } = useAnalyticsFilterOptions().data ?? {};
+  if (dimension === 'region') {
+    const regions = new Set(properties.flatMap(({ region }) => region ?? []));
+    return [...regions].sort().map(region => ({ value: region, label: region }));
+  }
+  const entities = dimension === 'property' ? properties : porters;
+  return entities.map(({ id, name }) => ({ value: id, label: name }));
+}
+
+interface DimensionFilterProps {
+  dimension: Dimension;
+  value: string | undefined;
+  onChange: (value: string | undefined) => void;
+}
+
+export function DimensionFilter({ dimension, value, onChange }: DimensionFilterProps): ReactElement {
+  const { t } = useTranslation('analytics');
+  const [isOpen, setIsOpen] = useState(false);
+  const options = useOptions(dimension);
+  const title = t(`dimensions.${dimension}.plural`);
+  return (
+    <>
+      <FilterChip
+        label={options.find(option => option.value === value)?.label ?? title}
+        selected={value !== undefined}
+        onPress={() => setIsOpen(true)}
+      />
+      <OptionPickerSheet
+        visible={isOpen}
+        title={title}
+        options={[{ value: null, label: t(`dimensions.${dimension}.all`) }, ...options]}
+        value={value ?? null}
+        onChange={selectedValue => onChange(selectedValue ?? undefined)}
+        onClose={() => setIsOpen(false)}
+      />
+    </>
+  );
+}

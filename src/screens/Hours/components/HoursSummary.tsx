@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner, Row, StatCard } from '../../../components';
+import { useFormatters } from '../../../i18n';
+import type { PorterHours } from '../../../services/hoursQueries';
+
+const MS_PER_HOUR = 3_600_000;
+
+export function HoursSummary({ porters }: { porters: PorterHours[] }): ReactElement {
+  const { t } = useTranslation('analytics');
+  const { formatNumber } = useFormatters();
+  const sumField = (field: 'durationMs' | 'shiftCount' | 'autoClosedCount'): number =>
+    porters.reduce((sum, porter) => sum + porter[field], 0);
+  const autoClosedCount = sumField('autoClosedCount');
+  return (
+    <>
+      <Row>
+        <StatCard label={t('hours.totalHours')} value={formatNumber(sumField('durationMs') / MS_PER_HOUR)} />
+        <StatCard label={t('hours.totalShifts')} value={formatNumber(sumField('shiftCount'))} />
+      </Row>
+      {autoClosedCount > 0 && <Banner tone="warning" message={t('hours.autoClosedNotice', { count: autoClosedCount })} />}
+    </>
+  );
+}
