@@ -12,7 +12,11 @@ interface CsvExportButtonProps {
   isExporting: boolean;
 }
 
-export function CsvExportButton({ subtitle, actions, isExporting }: CsvExportButtonProps): ReactElement {
+export function CsvExportButton({
+  subtitle,
+  actions,
+  isExporting,
+}: CsvExportButtonProps): ReactElement {
   const { t } = useTranslation('analytics');
   const [isOpen, setIsOpen] = useState(false);
   return (

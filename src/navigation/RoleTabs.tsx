@@ -6,12 +6,18 @@ import type { ComponentType, ReactElement } from 'react';
 
 import type { Role } from '../domain';
 import { AccountScreen } from '../screens/Account/AccountScreen';
+import { AnalyticsScreen } from '../screens/Analytics/AnalyticsScreen';
 import { DashboardScreen } from '../screens/Dashboard/DashboardScreen';
 import { IssuesScreen } from '../screens/Issues/IssuesScreen';
 import { PorterIssuesScreen } from '../screens/Issues/PorterIssuesScreen';
+import { MessagesScreen } from '../screens/Messages/MessagesScreen';
 import { PorterHomeScreen } from '../screens/PorterHome/PorterHomeScreen';
 import { SetupScreen } from '../screens/Setup/SetupScreen';
 import { useIssueCounts } from '../services/issueQueries';
+import {
+  usePorterUnreadMessageCount,
+  useUnreadMessageCount,
+} from '../services/messageQueries';
 import type { TabParamList } from '../types/navigation';
 import { TabBar } from './TabBar';
 
@@ -23,10 +29,16 @@ const navigatorProps = {
 };
 
 function PorterTabs(): ReactElement {
+  const unreadMessageCount = usePorterUnreadMessageCount();
   return (
     <Tab.Navigator {...navigatorProps}>
       <Tab.Screen name="Tonight" component={PorterHomeScreen} />
       <Tab.Screen name="Issues" component={PorterIssuesScreen} />
+      <Tab.Screen
+        name="Messages"
+        component={MessagesScreen}
+        options={{ tabBarBadge: unreadMessageCount }}
+      />
       <Tab.Screen name="Account" component={AccountScreen} />
     </Tab.Navigator>
   );
@@ -34,6 +46,7 @@ function PorterTabs(): ReactElement {
 
 function AdminTabs(): ReactElement {
   const { data: issueCounts } = useIssueCounts();
+  const unreadMessageCount = useUnreadMessageCount();
   return (
     <Tab.Navigator {...navigatorProps}>
       <Tab.Screen name="Live" component={DashboardScreen} />
@@ -42,6 +55,12 @@ function AdminTabs(): ReactElement {
         component={IssuesScreen}
         options={{ tabBarBadge: issueCounts?.unresolvedCount }}
       />
+      <Tab.Screen name="Analytics" component={AnalyticsScreen} />
+      <Tab.Screen
+        name="Messages"
+        component={MessagesScreen}
+        options={{ tabBarBadge: unreadMessageCount }}
+      />
       <Tab.Screen name="Setup" component={SetupScreen} />
     </Tab.Navigator>
   );
@@ -49,6 +68,7 @@ function AdminTabs(): ReactElement {
 
 function ManagerTabs(): ReactElement {
   const { data: issueCounts } = useIssueCounts();
+  const unreadMessageCount = useUnreadMessageCount();
   return (
     <Tab.Navigator {...navigatorProps}>
       <Tab.Screen name="Live" component={DashboardScreen} />
@@ -56,6 +76,11 @@ function ManagerTabs(): ReactElement {
         name="Issues"
         component={IssuesScreen}
         options={{ tabBarBadge: issueCounts?.unacknowledgedCount }}
+      />
+      <Tab.Screen
+        name="Messages"
+        component={MessagesScreen}
+        options={{ tabBarBadge: unreadMessageCount }}
       />
       <Tab.Screen name="Account" component={AccountScreen} />
     </Tab.Navigator>

@@ -9,8 +9,10 @@ import { CaptureScreen } from '../screens/Capture/CaptureScreen';
 import { ChangePasswordScreen } from '../screens/ChangePassword/ChangePasswordScreen';
 import { CompanySettingsScreen } from '../screens/CompanySettings/CompanySettingsScreen';
 import { DeactivatedScreen } from '../screens/Deactivated/DeactivatedScreen';
+import { HoursScreen } from '../screens/Hours/HoursScreen';
 import { InviteScreen } from '../screens/Invite/InviteScreen';
 import { IssueDetailScreen } from '../screens/IssueDetail/IssueDetailScreen';
+import { MessageThreadScreen } from '../screens/MessageThread/MessageThreadScreen';
 import { NotificationsScreen } from '../screens/Notifications/NotificationsScreen';
 import { OwnShiftsScreen } from '../screens/OwnShifts/OwnShiftsScreen';
 import { PeopleScreen } from '../screens/People/PeopleScreen';
@@ -44,8 +46,10 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="Capture" component={CaptureScreen} />
       <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
       <Stack.Screen name="CompanySettings" component={CompanySettingsScreen} />
+      <Stack.Screen name="Hours" component={HoursScreen} />
       <Stack.Screen name="Invite" component={InviteScreen} />
       <Stack.Screen name="IssueDetail" component={IssueDetailScreen} />
+      <Stack.Screen name="MessageThread" component={MessageThreadScreen} />
       <Stack.Screen name="Notifications" component={NotificationsScreen} />
       <Stack.Screen name="OwnShifts" component={OwnShiftsScreen} />
       <Stack.Screen name="People" component={PeopleScreen} />

@@ -1,4 +1,8 @@
-import { useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import type { Schemas } from '../types/api';
 import { readData } from './apiClient';
@@ -8,28 +12,39 @@ import { useApiMutation } from './useApiMutation';
 export type PorterHours = Schemas['PorterHours'];
 export type TimesheetShift = Schemas['TimesheetShift'];
 
-export interface HoursExportQuery {
+type HoursExportQuery = {
   date: string;
   groupBy: 'shift' | 'porter';
-}
+};
 
-export function useWeeklyHours(date: string): UseQueryResult<Schemas['WeeklyHours']> {
+export function useWeeklyHours(
+  date: string,
+): UseQueryResult<Schemas['WeeklyHours']> {
   const api = useApi();
   return useQuery({
     queryKey: ['hours', 'porters', date],
-    queryFn: ({ signal }) => readData(api.GET('/hours', { params: { query: { date } }, signal })),
+    queryFn: ({ signal }) =>
+      readData(api.GET('/hours', { params: { query: { date } }, signal })),
   });
 }
 
-export function useTimesheet(query: { date: string; porterId: string }): UseQueryResult<Schemas['Timesheet']> {
+export function useTimesheet(query: {
+  date: string;
+  porterId: string;
+}): UseQueryResult<Schemas['Timesheet']> {
   const api = useApi();
   return useQuery({
     queryKey: ['hours', 'shifts', query],
-    queryFn: ({ signal }) => readData(api.GET('/hours/shifts', { params: { query }, signal })),
+    queryFn: ({ signal }) =>
+      readData(api.GET('/hours/shifts', { params: { query }, signal })),
   });
 }
 
-export function useShareHoursCsv(): UseMutationResult<void, Error, HoursExportQuery> {
+export function useShareHoursCsv(): UseMutationResult<
+  void,
+  Error,
+  HoursExportQuery
+> {
   return useApiMutation([], (api, query) =>
     api.shareFile('/hours/export', {
       params: { query },

@@ -44,6 +44,7 @@ export type RootStackParamList = {
   ChangePassword: undefined;
   CompanySettings: undefined;
   Deactivated: undefined;
+  Hours: undefined;
   Invite: { role?: Role; propertyId?: string } | undefined;
   IssueDetail: { issueId: string };
   MessageThread: {

@@ -4,6 +4,7 @@ import propertyDefinitions from './properties.json' with { type: 'json' };
 import { seedAccounts } from './seedAccounts.ts';
 import { seedCompany } from './seedCompany.ts';
 import { seedIssues } from './seedIssues.ts';
+import { seedMessages } from './seedMessages.ts';
 import { seedOperations } from './seedOperations.ts';
 import { seedDoorstepPhotos } from './seedPhotos.ts';
 import { listUnitNumbers, seedProperty } from './seedProperty.ts';
@@ -33,6 +34,7 @@ export async function seedDatabase({
     }
     await seedOperations(transaction, company, now);
     await seedIssues(transaction, mediaStore, company);
+    await seedMessages(transaction, company, now);
   });
   await database.execute('analyze');
 }

@@ -4,7 +4,11 @@ import { and, desc, eq, lt } from 'drizzle-orm';
 import type { Executor } from '../../src/database/connection.ts';
 import { photos } from '../../src/database/schema/photos.ts';
 import { pickups } from '../../src/database/schema/pickups.ts';
-import { buildings, properties, units } from '../../src/database/schema/properties.ts';
+import {
+  buildings,
+  properties,
+  units,
+} from '../../src/database/schema/properties.ts';
 import { getSingleRow } from '../../src/database/sqlHelpers.ts';
 import { appendMessage } from '../../src/features/messages/queries.ts';
 import { advanceReadPosition } from '../../src/features/messages/threadQueries.ts';
@@ -29,20 +33,62 @@ const THUY = 'thuy@trinityliving.example';
 
 const SAMPLES_BY_PROPERTY: Record<string, MessageSample[]> = {
   'Alder Creek': [
-    { senderEmail: MORGAN, ageMinutes: 2090, body: 'The resident in 204, Building 1 says their trash was missed. Can you check?' },
-    { senderEmail: ALEX, ageMinutes: 2078, body: 'We collected it. Here is the record, with the photo.', unitNumber: '204' },
-    { senderEmail: MORGAN, ageMinutes: 2061, body: 'Thanks! They put a second bag out afterward.' },
-    { senderEmail: LUIS, ageMinutes: 1425, body: 'Moving boxes again in Building 2. I flattened what I could.', storageKey: 'seed/boxes_not_flattened-0.jpg' },
-    { senderEmail: MORGAN, ageMinutes: 215, body: 'The east gate is being repaired. Please use the main entrance tonight.' },
+    {
+      senderEmail: MORGAN,
+      ageMinutes: 2090,
+      body: 'The resident in 204, Building 1 says their trash was missed. Can you check?',
+    },
+    {
+      senderEmail: ALEX,
+      ageMinutes: 2078,
+      body: 'We collected it. Here is the record, with the photo.',
+      unitNumber: '204',
+    },
+    {
+      senderEmail: MORGAN,
+      ageMinutes: 2061,
+      body: 'Thanks! They put a second bag out afterward.',
+    },
+    {
+      senderEmail: LUIS,
+      ageMinutes: 1425,
+      body: 'Moving boxes again in Building 2. I flattened what I could.',
+      storageKey: 'seed/boxes_not_flattened-0.jpg',
+    },
+    {
+      senderEmail: MORGAN,
+      ageMinutes: 215,
+      body: 'The east gate is being repaired. Please use the main entrance tonight.',
+    },
   ],
   'Harbor Point': [
-    { senderEmail: PRIYA, ageMinutes: 320, body: 'Three move-ins in Building 5 today, so expect extra cardboard.' },
-    { senderEmail: ALEX, ageMinutes: 301, body: 'Thanks for the heads-up. Dana will bring the big cart.' },
-    { senderEmail: DANA, ageMinutes: 14, body: 'The compactor is almost full.' },
-    { senderEmail: DANA, ageMinutes: 13, body: "I'll use the overflow dumpster for the last building." },
+    {
+      senderEmail: PRIYA,
+      ageMinutes: 320,
+      body: 'Three move-ins in Building 5 today, so expect extra cardboard.',
+    },
+    {
+      senderEmail: ALEX,
+      ageMinutes: 301,
+      body: 'Thanks for the heads-up. Dana will bring the big cart.',
+    },
+    {
+      senderEmail: DANA,
+      ageMinutes: 14,
+      body: 'The compactor is almost full.',
+    },
+    {
+      senderEmail: DANA,
+      ageMinutes: 13,
+      body: "I'll use the overflow dumpster for the last building.",
+    },
   ],
   Stonegate: [
-    { senderEmail: THUY, ageMinutes: 4660, body: 'Will you run on the next holiday? Residents are asking.' },
+    {
+      senderEmail: THUY,
+      ageMinutes: 4660,
+      body: 'Will you run on the next holiday? Residents are asking.',
+    },
     { senderEmail: ALEX, ageMinutes: 4625, body: 'Yes, at the usual time.' },
   ],
 };
@@ -109,7 +155,10 @@ export async function seedMessages(
 ): Promise<void> {
   for (const [name, samples] of Object.entries(SAMPLES_BY_PROPERTY)) {
     const { id: propertyId } = getSingleRow(
-      await transaction.select().from(properties).where(eq(properties.name, name)),
+      await transaction
+        .select()
+        .from(properties)
+        .where(eq(properties.name, name)),
     );
     for (const [index, sample] of samples.entries()) {
       const userId = company.getUserId(sample.senderEmail);

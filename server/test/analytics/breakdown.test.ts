@@ -13,7 +13,11 @@ import { createScenario } from '../support/scenarios.ts';
 import { runScheduler, startTestServer } from '../support/testServer.ts';
 
 const server = await startTestServer();
-const FIGURE_PATHS = ['/analytics', '/analytics/breakdown', '/analytics/export'];
+const FIGURE_PATHS = [
+  '/analytics',
+  '/analytics/breakdown',
+  '/analytics/export',
+];
 
 /** Requests `path` at noon after the first service date. */
 async function getAfterService(user: TestUser, path: string) {
@@ -26,8 +30,16 @@ async function getAfterService(user: TestUser, path: string) {
 async function createSharedRoute() {
   const { id: companyId } = await createCompany(server);
   const admin = await createUser(server, { companyId, role: 'admin' });
-  const dana = await createUser(server, { companyId, role: 'porter', displayName: 'Dana' });
-  const luis = await createUser(server, { companyId, role: 'porter', displayName: 'Luis' });
+  const dana = await createUser(server, {
+    companyId,
+    role: 'porter',
+    displayName: 'Dana',
+  });
+  const luis = await createUser(server, {
+    companyId,
+    role: 'porter',
+    displayName: 'Luis',
+  });
   const property = await createProperty(server, {
     companyId,
     unitNumbersByBuilding: { A: ['1', '2', '3', '4', '5'] },
@@ -41,8 +53,18 @@ async function createSharedRoute() {
 describe('two porters on one route', () => {
   it("counts each unit once and both porters' time", async () => {
     const { admin, dana, luis, property } = await createSharedRoute();
-    await recordShift(server, { porter: dana, property, collected: ['1', '2', '3'], durationMinutes: 90 });
-    await recordShift(server, { porter: luis, property, collected: ['3', '4'], durationMinutes: 30 });
+    await recordShift(server, {
+      porter: dana,
+      property,
+      collected: ['1', '2', '3'],
+      durationMinutes: 90,
+    });
+    await recordShift(server, {
+      porter: luis,
+      property,
+      collected: ['3', '4'],
+      durationMinutes: 30,
+    });
 
     expect((await getAfterService(admin, '/analytics')).totals).toMatchObject({
       completionPct: 80,
@@ -53,8 +75,18 @@ describe('two porters on one route', () => {
 
   it("charges each porter with the uncollected units and credits no teammate's work", async () => {
     const { dana, luis, property, listPorters } = await createSharedRoute();
-    await recordShift(server, { porter: dana, property, collected: ['1', '2', '3'], durationMinutes: 60 });
-    await recordShift(server, { porter: luis, property, collected: ['4'], durationMinutes: 30 });
+    await recordShift(server, {
+      porter: dana,
+      property,
+      collected: ['1', '2', '3'],
+      durationMinutes: 60,
+    });
+    await recordShift(server, {
+      porter: luis,
+      property,
+      collected: ['4'],
+      durationMinutes: 30,
+    });
 
     expect(await listPorters()).toMatchObject([
       { name: 'Dana', figures: { completionPct: 75, unitsPerHour: 3 } }, // 3 / (3 + 1)
@@ -64,11 +96,23 @@ describe('two porters on one route', () => {
 
   it('gives 0% to the porter who never clocked in on a completed route', async () => {
     const { admin, dana, luis, property } = await createSharedRoute();
-    await recordShift(server, { porter: dana, property, collected: ['1', '2', '3', '4', '5'], durationMinutes: 60 });
+    await recordShift(server, {
+      porter: dana,
+      property,
+      collected: ['1', '2', '3', '4', '5'],
+      durationMinutes: 60,
+    });
 
-    const { totals } = await getAfterService(admin, `/analytics?porterId=${luis.id}`);
+    const { totals } = await getAfterService(
+      admin,
+      `/analytics?porterId=${luis.id}`,
+    );
 
-    expect(totals).toMatchObject({ unitCount: 5, completionPct: 0, unitsPerHour: null });
+    expect(totals).toMatchObject({
+      unitCount: 5,
+      completionPct: 0,
+      unitsPerHour: null,
+    });
   });
 
   it('gives 0% to both porters of a missed service', async () => {
@@ -94,17 +138,29 @@ describe('two porters on one route', () => {
 describe('properties and regions', () => {
   /** Alder Creek in Dallas has 2 of 3 collected; the other property has no region and no shift. */
   async function createTwoProperties(otherName = 'Stonegate') {
-    const scenario = await createScenario(server, { property: { region: 'Dallas' } });
-    const otherProperty = await createProperty(server, { companyId: scenario.company.id, name: otherName });
+    const scenario = await createScenario(server, {
+      property: { region: 'Dallas' },
+    });
+    const otherProperty = await createProperty(server, {
+      companyId: scenario.company.id,
+      name: otherName,
+    });
     await createServiceRoute(server, otherProperty);
-    await recordShift(server, { ...scenario, collected: ['101', '102'], durationMinutes: 45 });
+    await recordShift(server, {
+      ...scenario,
+      collected: ['101', '102'],
+      durationMinutes: 45,
+    });
     return { ...scenario, otherProperty };
   }
 
   it('groups the properties without a region', async () => {
     const { admin } = await createTwoProperties();
 
-    expect((await getAfterService(admin, '/analytics/breakdown?groupBy=region')).items).toMatchObject([
+    expect(
+      (await getAfterService(admin, '/analytics/breakdown?groupBy=region'))
+        .items,
+    ).toMatchObject([
       { key: 'Dallas', figures: { completionPct: 66.7, unitsPerHour: 2.7 } },
       { key: null, figures: { completionPct: 0, unitsPerHour: null } },
     ]);
@@ -113,21 +169,34 @@ describe('properties and regions', () => {
   it('filters by region', async () => {
     const { admin } = await createTwoProperties();
 
-    expect((await getAfterService(admin, '/analytics?region=Dallas')).totals.completionPct).toBe(66.7);
+    expect(
+      (await getAfterService(admin, '/analytics?region=Dallas')).totals
+        .completionPct,
+    ).toBe(66.7);
   });
 
   it('filters by property', async () => {
     const { admin, otherProperty } = await createTwoProperties();
 
-    const { totals } = await getAfterService(admin, `/analytics?propertyId=${otherProperty.id}`);
+    const { totals } = await getAfterService(
+      admin,
+      `/analytics?propertyId=${otherProperty.id}`,
+    );
 
-    expect(totals).toMatchObject({ unitCount: 3, collectedCount: 0, timedRouteCount: 0 });
+    expect(totals).toMatchObject({
+      unitCount: 3,
+      collectedCount: 0,
+      timedRouteCount: 0,
+    });
   });
 
   it('exports CSV in which a name stays text', async () => {
     const { admin } = await createTwoProperties('=SUM(A1)');
 
-    const csv = await getAfterService(admin, '/analytics/export?groupBy=property');
+    const csv = await getAfterService(
+      admin,
+      '/analytics/export?groupBy=property',
+    );
 
     expect(csv).toContain('\n"Alder Creek",3,2,0,66.7,1,0.75,2,45,2.7\n');
     expect(csv).toContain(`\n"'=SUM(A1)",3,0,0,0,0,0,0,,\n`);
@@ -138,7 +207,10 @@ describe('properties and regions', () => {
     const { id: companyId } = await createCompany(server);
     const admin = await createUser(server, { companyId, role: 'admin' });
 
-    const csv = await getAfterService(admin, '/analytics/export?groupBy=property');
+    const csv = await getAfterService(
+      admin,
+      '/analytics/export?groupBy=property',
+    );
 
     expect(csv.trim().split('\n')).toHaveLength(1);
   });
@@ -146,7 +218,9 @@ describe('properties and regions', () => {
 
 describe('access and limits', () => {
   async function listStatuses(user: TestUser, paths: string[], query = '') {
-    const responses = await Promise.all(paths.map(path => user.client.get(`${path}?${query}`)));
+    const responses = await Promise.all(
+      paths.map(path => user.client.get(`${path}?${query}`)),
+    );
     return responses.map(response => response.status);
   }
 
@@ -154,21 +228,30 @@ describe('access and limits', () => {
     const scenario = await createScenario(server);
     const paths = [...FIGURE_PATHS, '/analytics/filter-options'];
 
-    expect(await listStatuses(scenario[role], paths)).toEqual([403, 403, 403, 403]);
+    expect(await listStatuses(scenario[role], paths)).toEqual([
+      403, 403, 403, 403,
+    ]);
   });
 
-  it.each(['property', 'porter'] as const)("refuses another company's %s", async name => {
-    const { admin } = await createScenario(server);
-    const { id } = (await createScenario(server))[name];
+  it.each(['property', 'porter'] as const)(
+    "refuses another company's %s",
+    async name => {
+      const { admin } = await createScenario(server);
+      const { id } = (await createScenario(server))[name];
 
-    expect(await listStatuses(admin, FIGURE_PATHS, `${name}Id=${id}`)).toEqual([404, 404, 404]);
-  });
+      expect(
+        await listStatuses(admin, FIGURE_PATHS, `${name}Id=${id}`),
+      ).toEqual([404, 404, 404]);
+    },
+  );
 
   it("offers only the company's own filter options", async () => {
     const { admin, porter, property } = await createScenario(server);
     await createScenario(server);
 
-    expect((await admin.client.get('/analytics/filter-options')).body).toMatchObject({
+    expect(
+      (await admin.client.get('/analytics/filter-options')).body,
+    ).toMatchObject({
       properties: [{ id: property.id }],
       porters: [{ id: porter.id }],
     });
@@ -178,11 +261,16 @@ describe('access and limits', () => {
     { startDate: '2026-01-01', expectedStatus: 200 },
     { startDate: '2025-12-31', expectedStatus: 400 },
     { startDate: '2027-01-02', expectedStatus: 400 },
-  ])('answers $expectedStatus to $startDate through 2027-01-01', async ({ startDate, expectedStatus }) => {
-    const { admin } = await createScenario(server);
+  ])(
+    'answers $expectedStatus to $startDate through 2027-01-01',
+    async ({ startDate, expectedStatus }) => {
+      const { admin } = await createScenario(server);
 
-    const response = await admin.client.get(`/analytics?startDate=${startDate}&endDate=2027-01-01`);
+      const response = await admin.client.get(
+        `/analytics?startDate=${startDate}&endDate=2027-01-01`,
+      );
 
-    expect(response.status).toBe(expectedStatus);
-  });
+      expect(response.status).toBe(expectedStatus);
+    },
+  );
 });

@@ -5,7 +5,11 @@ import { updateCancelledBuildings } from '../../src/features/summaries/queries.t
 import { recordShift, type ShiftPlan } from '../support/analytics.ts';
 import { createServiceRoute } from '../support/factories.ts';
 import { createScenario } from '../support/scenarios.ts';
-import { runScheduler, SERVICE_DATE, startTestServer } from '../support/testServer.ts';
+import {
+  runScheduler,
+  SERVICE_DATE,
+  startTestServer,
+} from '../support/testServer.ts';
 
 const server = await startTestServer();
 let scenario: Awaited<ReturnType<typeof createScenario>>;
@@ -31,8 +35,16 @@ async function getAnalytics(query = '') {
 
 describe('totals', () => {
   it('derives each measure from summed counts, not from nightly rates', async () => {
-    await recordWork({ collected: ['1'], noBin: ['2', '3', '4', '5'], durationMinutes: 30 });
-    await recordWork({ serviceDate: '2027-01-10', collected: ['1', '2'], durationMinutes: 90 });
+    await recordWork({
+      collected: ['1'],
+      noBin: ['2', '3', '4', '5'],
+      durationMinutes: 30,
+    });
+    await recordWork({
+      serviceDate: '2027-01-10',
+      collected: ['1', '2'],
+      durationMinutes: 90,
+    });
 
     expect((await getAnalytics()).totals).toMatchObject({
       completionPct: 50, // 3 / (10 - 4)
@@ -78,7 +90,11 @@ describe('totals', () => {
 
   it('counts an auto-closed shift in completion only', async () => {
     await recordWork({ collected: ['1', '2', '3'], durationMinutes: null });
-    await recordWork({ serviceDate: '2027-01-10', collected: ['1'], durationMinutes: 30 });
+    await recordWork({
+      serviceDate: '2027-01-10',
+      collected: ['1'],
+      durationMinutes: 30,
+    });
 
     expect((await getAnalytics()).totals).toMatchObject({
       completionPct: 40,
@@ -110,24 +126,37 @@ describe('totals', () => {
 
     await shift.postPickup('1', { capturedAt: '2027-01-09T02:10:00Z' });
 
-    expect((await getAnalytics('endDate=2027-01-08')).totals.completionPct).toBe(20);
+    expect(
+      (await getAnalytics('endDate=2027-01-08')).totals.completionPct,
+    ).toBe(20);
   });
 
   it.each([
-    { time: '2027-01-09T04:59:00Z', query: 'endDate=2027-01-08', expectedCount: 0 },
+    {
+      time: '2027-01-09T04:59:00Z',
+      query: 'endDate=2027-01-08',
+      expectedCount: 0,
+    },
     { time: '2027-01-09T05:00:00Z', query: '', expectedCount: 5 },
-  ])('counts $expectedCount units at $time, for a window that ends at 05:00', async ({ time, query, expectedCount }) => {
-    await recordWork({ durationMinutes: 30 });
-    server.clock.setTime(time);
+  ])(
+    'counts $expectedCount units at $time, for a window that ends at 05:00',
+    async ({ time, query, expectedCount }) => {
+      await recordWork({ durationMinutes: 30 });
+      server.clock.setTime(time);
 
-    const { body } = await scenario.admin.client.get(`/analytics?${query}`);
+      const { body } = await scenario.admin.client.get(`/analytics?${query}`);
 
-    expect(body.totals.unitCount).toBe(expectedCount);
-  });
+      expect(body.totals.unitCount).toBe(expectedCount);
+    },
+  );
 
   it('compares with the equally long range before', async () => {
     await recordWork({ collected: ['1'], durationMinutes: 30 });
-    await recordWork({ serviceDate: '2027-01-10', collected: ['1', '2'], durationMinutes: 30 });
+    await recordWork({
+      serviceDate: '2027-01-10',
+      collected: ['1', '2'],
+      durationMinutes: 30,
+    });
 
     expect(await getAnalytics('dayCount=2')).toMatchObject({
       startDate: '2027-01-09',
@@ -138,11 +167,16 @@ describe('totals', () => {
 });
 
 describe('series', () => {
-  const getValues = (points: { value: number }[]) => points.map(({ value }) => value);
+  const getValues = (points: { value: number }[]) =>
+    points.map(({ value }) => value);
 
   beforeEach(async () => {
     await recordWork({ collected: ['1'], durationMinutes: 60 });
-    await recordWork({ serviceDate: '2027-01-10', collected: ['1', '2'], durationMinutes: 30 });
+    await recordWork({
+      serviceDate: '2027-01-10',
+      collected: ['1', '2'],
+      durationMinutes: 30,
+    });
   });
 
   it('has no point for a date without service', async () => {
@@ -165,7 +199,8 @@ describe('series', () => {
   });
 
   it('fits 28 dates when the range is shorter', async () => {
-    const { projected } = (await getAnalytics('dayCount=1')).series.unitsPerHour;
+    const { projected } = (await getAnalytics('dayCount=1')).series
+      .unitsPerHour;
 
     expect(projected[0]).toEqual({ date: '2027-01-11', value: 5.5 }); // 1, then 4 two days later
   });

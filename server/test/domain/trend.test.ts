@@ -9,7 +9,11 @@ function buildSamples(valuesByDate: Record<string, number>) {
 
 it('fits by date, so a gap is not closed', () => {
   // Days 0, 1, 5: mean day 2, mean value 84, slope (8 - 2 + 6) / 14 = 6/7.
-  const samples = buildSamples({ '2027-01-01': 80, '2027-01-02': 86, '2027-01-06': 86 });
+  const samples = buildSamples({
+    '2027-01-01': 80,
+    '2027-01-02': 86,
+    '2027-01-06': 86,
+  });
 
   const trend = calculateTrend(samples, '2027-01-06', roundValue);
 
@@ -18,7 +22,11 @@ it('fits by date, so a gap is not closed', () => {
 });
 
 it('uses only the 28 dates through endDate', () => {
-  const samples = buildSamples({ '2026-12-31': 0, '2027-01-01': 90, '2027-01-28': 90 });
+  const samples = buildSamples({
+    '2026-12-31': 0,
+    '2027-01-01': 90,
+    '2027-01-28': 90,
+  });
 
   const trend = calculateTrend(samples, '2027-01-28', roundValue);
 
@@ -26,5 +34,11 @@ it('uses only the 28 dates through endDate', () => {
 });
 
 it('returns null for one sample', () => {
-  expect(calculateTrend(buildSamples({ '2027-01-01': 90 }), '2027-01-01', roundValue)).toBeNull();
+  expect(
+    calculateTrend(
+      buildSamples({ '2027-01-01': 90 }),
+      '2027-01-01',
+      roundValue,
+    ),
+  ).toBeNull();
 });

@@ -1,6 +1,10 @@
 import { describe, expect, it } from 'vitest';
 import { recordShift } from '../support/analytics.ts';
-import { createOpenShift, createScenario, openShift } from '../support/scenarios.ts';
+import {
+  createOpenShift,
+  createScenario,
+  openShift,
+} from '../support/scenarios.ts';
 import { runScheduler, startTestServer } from '../support/testServer.ts';
 
 const server = await startTestServer();
@@ -18,28 +22,47 @@ async function createAutoClosedShift() {
 describe('GET /hours', () => {
   it("sums a porter's shifts from Sunday through Saturday", async () => {
     const scenario = await createScenario(server);
-    await recordShift(server, { ...scenario, serviceDate: '2027-01-08', durationMinutes: 90 });
-    await recordShift(server, { ...scenario, serviceDate: '2027-01-09', durationMinutes: 30 });
-    await recordShift(server, { ...scenario, serviceDate: '2027-01-10', durationMinutes: 45 });
+    await recordShift(server, {
+      ...scenario,
+      serviceDate: '2027-01-08',
+      durationMinutes: 90,
+    });
+    await recordShift(server, {
+      ...scenario,
+      serviceDate: '2027-01-09',
+      durationMinutes: 30,
+    });
+    await recordShift(server, {
+      ...scenario,
+      serviceDate: '2027-01-10',
+      durationMinutes: 45,
+    });
 
     const response = await scenario.admin.client.get('/hours?date=2027-01-06');
 
     expect(response.body).toMatchObject({
       startDate: '2027-01-03',
       endDate: '2027-01-09',
-      items: [{ porterName: 'Luis Ortega', shiftCount: 2, durationMs: 7_200_000 }],
+      items: [
+        { porterName: 'Luis Ortega', shiftCount: 2, durationMs: 7_200_000 },
+      ],
     });
   });
 
   it('assigns a shift to the week of its clock-in in company time', async () => {
-    const scenario = await createScenario(server, { property: { timezone: 'America/Los_Angeles' } });
+    const scenario = await createScenario(server, {
+      property: { timezone: 'America/Los_Angeles' },
+    });
     // Saturday 10:30 PM at the property is Sunday 12:30 AM in Chicago.
     server.clock.setTime('2027-01-10T06:30:00Z');
     await openShift(server, { ...scenario, serviceDate: '2027-01-09' });
 
     const response = await scenario.admin.client.get('/hours');
 
-    expect(response.body).toMatchObject({ startDate: '2027-01-10', items: [{ openCount: 1 }] });
+    expect(response.body).toMatchObject({
+      startDate: '2027-01-10',
+      items: [{ openCount: 1 }],
+    });
   });
 
   it('measures elapsed time across a daylight-saving change', async () => {
@@ -66,7 +89,9 @@ describe('GET /hours', () => {
     const { admin, shift } = await createOpenShift(server);
     await shift.clockOut({ clockOutLat: 33 });
 
-    expect((await admin.client.get('/hours')).body.items[0].flaggedCount).toBe(1);
+    expect((await admin.client.get('/hours')).body.items[0].flaggedCount).toBe(
+      1,
+    );
   });
 });
 
@@ -74,10 +99,16 @@ describe('GET /hours/shifts', () => {
   it('returns the last activity of an auto-closed shift', async () => {
     const { admin, porter } = await createAutoClosedShift();
 
-    const response = await admin.client.get(`/hours/shifts?porterId=${porter.id}`);
+    const response = await admin.client.get(
+      `/hours/shifts?porterId=${porter.id}`,
+    );
 
     expect(response.body.items).toMatchObject([
-      { status: 'auto_closed', durationMs: null, lastActivityAt: '2027-01-09T03:10:00.000Z' },
+      {
+        status: 'auto_closed',
+        durationMs: null,
+        lastActivityAt: '2027-01-09T03:10:00.000Z',
+      },
     ]);
   });
 
@@ -85,7 +116,9 @@ describe('GET /hours/shifts', () => {
     const { porter } = await createOpenShift(server);
     const { admin } = await createScenario(server);
 
-    expect((await admin.client.get(`/hours/shifts?porterId=${porter.id}`)).status).toBe(404);
+    expect(
+      (await admin.client.get(`/hours/shifts?porterId=${porter.id}`)).status,
+    ).toBe(404);
   });
 });
 
@@ -104,26 +137,42 @@ describe('GET /hours/export', () => {
     const scenario = await createScenario(server);
     await recordShift(server, { ...scenario, durationMinutes: 100 });
 
-    const { body } = await scenario.admin.client.get('/hours/export?groupBy=porter');
+    const { body } = await scenario.admin.client.get(
+      '/hours/export?groupBy=porter',
+    );
 
     expect(body).toContain('"2027-01-03","2027-01-09",1.67,1,0,0,0');
   });
 
-  it.each(['shift', 'porter'])("holds no other company's rows by %s", async groupBy => {
-    await createOpenShift(server);
-    const { admin } = await createScenario(server);
+  it.each(['shift', 'porter'])(
+    "holds no other company's rows by %s",
+    async groupBy => {
+      await createOpenShift(server);
+      const { admin } = await createScenario(server);
 
-    const { body } = await admin.client.get(`/hours/export?groupBy=${groupBy}`);
+      const { body } = await admin.client.get(
+        `/hours/export?groupBy=${groupBy}`,
+      );
 
-    expect(body.trim().split('\n')).toHaveLength(1);
-  });
+      expect(body.trim().split('\n')).toHaveLength(1);
+    },
+  );
 });
 
-it.each(['manager', 'porter'] as const)('refuses a %s on every route', async role => {
-  const scenario = await createScenario(server);
-  const paths = ['/hours', `/hours/shifts?porterId=${scenario.porter.id}`, '/hours/export'];
+it.each(['manager', 'porter'] as const)(
+  'refuses a %s on every route',
+  async role => {
+    const scenario = await createScenario(server);
+    const paths = [
+      '/hours',
+      `/hours/shifts?porterId=${scenario.porter.id}`,
+      '/hours/export',
+    ];
 
-  const responses = await Promise.all(paths.map(path => scenario[role].client.get(path)));
+    const responses = await Promise.all(
+      paths.map(path => scenario[role].client.get(path)),
+    );
 
-  expect(responses.map(response => response.status)).toEqual([403, 403, 403]);
-});
+    expect(responses.map(response => response.status)).toEqual([403, 403, 403]);
+  },
+);

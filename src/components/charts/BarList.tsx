@@ -23,15 +23,28 @@ interface BarListProps {
   maxValue?: number;
 }
 
-function BarRow({ bar, maxValue }: { bar: Bar; maxValue: number }): ReactElement {
+function BarRow({
+  bar,
+  maxValue,
+}: {
+  bar: Bar;
+  maxValue: number;
+}): ReactElement {
   const { label, value, valueLabel, detail, onPress } = bar;
-  const accessibilityLabel = [label, valueLabel, detail].filter(Boolean).join(', ');
+  const accessibilityLabel = [label, valueLabel, detail]
+    .filter(Boolean)
+    .join(', ');
   const content = (
     <View aria-hidden style={styles.content}>
       <Row gap={spacing.sm}>
         <Text style={styles.label}>{label}</Text>
         {detail ? (
-          <Text variant="footnote" color="textMuted" align="right" style={styles.detail}>
+          <Text
+            variant="footnote"
+            color="textMuted"
+            align="right"
+            style={styles.detail}
+          >
             {detail}
           </Text>
         ) : null}

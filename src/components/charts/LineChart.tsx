@@ -16,7 +16,12 @@ import {
 } from '../../domain';
 import { useFormatters } from '../../i18n';
 import { Text } from '../Text';
-import { calculateTicks, createChartScale, findNearestPoint, type ChartScale } from './chartGeometry';
+import {
+  calculateTicks,
+  createChartScale,
+  findNearestPoint,
+  type ChartScale,
+} from './chartGeometry';
 import { LinePlot, type ChartSeries } from './LinePlot';
 
 const PLOT_HEIGHT = 132;
@@ -24,16 +29,25 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 function AxisLabel({ text }: { text: string }): ReactElement {
   return (
-    <Text variant="footnote" color="textMuted" maxFontSizeMultiplier={MAX_FONT_SCALE.compact}>
+    <Text
+      variant="footnote"
+      color="textMuted"
+      maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
+    >
       {text}
     </Text>
   );
 }
 
 /** Puts the tooltip on the side of the selected date that has more room. */
-function getTooltipPosition(scale: ChartScale, date: string): { left: number } | { right: number } {
+function getTooltipPosition(
+  scale: ChartScale,
+  date: string,
+): { left: number } | { right: number } {
   const x = scale.getX(date);
-  return x < scale.width / 2 ? { left: x + spacing.md } : { right: scale.width - x + spacing.md };
+  return x < scale.width / 2
+    ? { left: x + spacing.md }
+    : { right: scale.width - x + spacing.md };
 }
 
 interface LineChartProps {
@@ -68,12 +82,13 @@ export function LineChart({
   const endDate = projected.at(-1)?.date ?? range.endDate;
   const dayCount = countCalendarDays({ startDate, endDate });
   const middleDate = addServiceDays(startDate, Math.floor(dayCount / 2));
-  const ticks = calculateTicks([...points, ...fitted].map(({ value }) => value / tickUnit)).map(tick => tick * tickUnit);
-  const scale = createChartScale(
-    { startDate, endDate },
-    ticks,
-    { width, height: PLOT_HEIGHT },
-  );
+  const ticks = calculateTicks(
+    [...points, ...fitted].map(({ value }) => value / tickUnit),
+  ).map(tick => tick * tickUnit);
+  const scale = createChartScale({ startDate, endDate }, ticks, {
+    width,
+    height: PLOT_HEIGHT,
+  });
   const selectedIndex = points.findIndex(({ date }) => date === selectedDate);
   const selectedPoint = points[selectedIndex];
 
@@ -84,10 +99,14 @@ export function LineChart({
   }
 
   function selectTouchedPoint({ nativeEvent }: GestureResponderEvent): void {
-    setSelectedDate(findNearestPoint(points, scale, nativeEvent.locationX)?.date);
+    setSelectedDate(
+      findNearestPoint(points, scale, nativeEvent.locationX)?.date,
+    );
   }
 
-  function selectAdjacentPoint({ nativeEvent }: AccessibilityActionEvent): void {
+  function selectAdjacentPoint({
+    nativeEvent,
+  }: AccessibilityActionEvent): void {
     const indexOffset = nativeEvent.actionName === 'increment' ? 1 : -1;
     setSelectedDate(points[selectedIndex + indexOffset]?.date ?? selectedDate);
   }
@@ -126,9 +145,17 @@ export function LineChart({
           ))}
         </View>
         {selectedPoint && (
-          <View style={[styles.tooltip, getTooltipPosition(scale, selectedPoint.date)]}>
+          <View
+            style={[
+              styles.tooltip,
+              getTooltipPosition(scale, selectedPoint.date),
+            ]}
+          >
             <AxisLabel text={formatPointDate(selectedPoint)} />
-            <Text variant="bodyStrong" maxFontSizeMultiplier={MAX_FONT_SCALE.compact}>
+            <Text
+              variant="bodyStrong"
+              maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
+            >
               {formatValue(selectedPoint.value)}
             </Text>
           </View>

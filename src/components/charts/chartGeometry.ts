@@ -54,13 +54,17 @@ export function createChartScale(
   { width, height }: { width: number; height: number },
 ): ChartScale {
   const maxValue = Math.max(...ticks);
-  const valueHeight = (height - 2 * PLOT_INSET) / (maxValue - Math.min(...ticks));
-  const dayWidth = (width - 2 * PLOT_INSET) / Math.max(countCalendarDays(range) - 1, 1);
+  const valueHeight =
+    (height - 2 * PLOT_INSET) / (maxValue - Math.min(...ticks));
+  const dayWidth =
+    (width - 2 * PLOT_INSET) / Math.max(countCalendarDays(range) - 1, 1);
   return {
     width,
     height,
     ticks,
-    getX: date => PLOT_INSET + (countCalendarDays({ ...range, endDate: date }) - 1) * dayWidth,
+    getX: date =>
+      PLOT_INSET +
+      (countCalendarDays({ ...range, endDate: date }) - 1) * dayWidth,
     getY: value => PLOT_INSET + (maxValue - value) * valueHeight,
   };
 }

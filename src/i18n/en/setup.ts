@@ -9,6 +9,7 @@ export const setup = {
   },
   rows: {
     People: { title: 'People', subtitle: 'Invitations, roles and access' },
+    Hours: { title: 'Hours', subtitle: 'Weekly shifts and payroll export' },
     CompanySettings: {
       title: 'Company settings',
       subtitle: 'Name, time zone and report time',

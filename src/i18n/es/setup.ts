@@ -11,6 +11,7 @@ export const setup: typeof english = {
   },
   rows: {
     People: { title: 'Personas', subtitle: 'Invitaciones, roles y acceso' },
+    Hours: { title: 'Horas', subtitle: 'Turnos semanales y nómina' },
     CompanySettings: {
       title: 'Datos de la empresa',
       subtitle: 'Nombre, zona horaria e informes',

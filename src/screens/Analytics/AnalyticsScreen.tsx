@@ -1,7 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChipRow, EmptyState, IconButton, QueryBoundary, Row, Screen } from '../../components';
+import {
+  ChipRow,
+  EmptyState,
+  IconButton,
+  QueryBoundary,
+  Row,
+  Screen,
+} from '../../components';
 import {
   useAnalytics,
   useRefreshAnalytics,
@@ -18,13 +25,21 @@ import { MeasureChartCard } from './components/MeasureChartCard';
 import { MeasureTile } from './components/MeasureTile';
 import { DIMENSIONS, FILTER_FIELDS, type Dimension } from './dimensions';
 
-const MEASURES: readonly Measure[] = ['completionPct', 'averageRouteMs', 'unitsPerHour'];
+const MEASURES: readonly Measure[] = [
+  'completionPct',
+  'averageRouteMs',
+  'unitsPerHour',
+];
 
-export function AnalyticsScreen({ navigation }: TabScreenProps<'Analytics'>): ReactElement {
+export function AnalyticsScreen({
+  navigation,
+}: TabScreenProps<'Analytics'>): ReactElement {
   const { t } = useTranslation('analytics');
   const [filter, setFilter] = useState<AnalyticsFilter>({});
-  const [chartedMeasure, setChartedMeasure] = useState<Measure>('completionPct');
-  const [breakdownDimension, setBreakdownDimension] = useState<Dimension>('property');
+  const [chartedMeasure, setChartedMeasure] =
+    useState<Measure>('completionPct');
+  const [breakdownDimension, setBreakdownDimension] =
+    useState<Dimension>('property');
   const query = useAnalytics(filter);
   const refreshAnalytics = useRefreshAnalytics();
   const isFiltered = Object.values(filter).some(value => value !== undefined);
@@ -41,7 +56,11 @@ export function AnalyticsScreen({ navigation }: TabScreenProps<'Analytics'>): Re
       action={{ label: t('noMatches.action'), onPress: () => setFilter({}) }}
     />
   ) : (
-    <EmptyState icon="stats-chart-outline" title={t('empty.title')} message={t('empty.message')} />
+    <EmptyState
+      icon="stats-chart-outline"
+      title={t('empty.title')}
+      message={t('empty.message')}
+    />
   );
 
   return (
@@ -50,19 +69,31 @@ export function AnalyticsScreen({ navigation }: TabScreenProps<'Analytics'>): Re
       onRefresh={refreshAnalytics}
       actions={
         <>
-          {query.data && <AnalyticsExportButton filter={filter} range={query.data} />}
-          <IconButton icon="time-outline" accessibilityLabel={t('hours.title')} onPress={() => navigation.navigate('Hours')} />
+          {query.data && (
+            <AnalyticsExportButton filter={filter} range={query.data} />
+          )}
+          <IconButton
+            icon="time-outline"
+            accessibilityLabel={t('hours.title')}
+            onPress={() => navigation.navigate('Hours')}
+          />
         </>
       }
       headerContent={
         <ChipRow>
-          <DateRangeFilter filter={filter} range={query.data} onChange={updateFilter} />
+          <DateRangeFilter
+            filter={filter}
+            range={query.data}
+            onChange={updateFilter}
+          />
           {DIMENSIONS.map(dimension => (
             <DimensionFilter
               key={dimension}
               dimension={dimension}
               value={filter[FILTER_FIELDS[dimension]]}
-              onChange={value => updateFilter({ [FILTER_FIELDS[dimension]]: value })}
+              onChange={value =>
+                updateFilter({ [FILTER_FIELDS[dimension]]: value })
+              }
             />
           ))}
         </ChipRow>
@@ -71,21 +102,25 @@ export function AnalyticsScreen({ navigation }: TabScreenProps<'Analytics'>): Re
       <QueryBoundary
         query={query}
         skeleton={<AnalyticsSkeleton />}
-        isEmpty={({ totals }) => totals.unitCount === 0 && totals.timedRouteCount === 0}
+        isEmpty={({ totals }) =>
+          totals.unitCount === 0 && totals.timedRouteCount === 0
+        }
         empty={emptyState}
       >
         {analytics => (
           <>
             <MeasureChartCard analytics={analytics} measure={chartedMeasure} />
             <Row>
-              {MEASURES.filter(measure => measure !== chartedMeasure).map(measure => (
-                <MeasureTile
-                  key={measure}
-                  measure={measure}
-                  value={analytics.totals[measure]}
-                  onPress={() => setChartedMeasure(measure)}
-                />
-              ))}
+              {MEASURES.filter(measure => measure !== chartedMeasure).map(
+                measure => (
+                  <MeasureTile
+                    key={measure}
+                    measure={measure}
+                    value={analytics.totals[measure]}
+                    onPress={() => setChartedMeasure(measure)}
+                  />
+                ),
+              )}
             </Row>
             <Breakdown
               filter={filter}

@@ -2,7 +2,11 @@ import type { Grouping } from '../../services/analyticsQueries';
 
 export type Dimension = Exclude<Grouping, 'date'>;
 
-export const DIMENSIONS: readonly Dimension[] = ['property', 'porter', 'region'];
+export const DIMENSIONS: readonly Dimension[] = [
+  'property',
+  'porter',
+  'region',
+];
 
 export const FILTER_FIELDS = {
   property: 'propertyId',

@@ -7,6 +7,11 @@ export const styles = StyleSheet.create({
   change: { alignItems: 'flex-end', gap: spacing.xs, maxWidth: '45%' },
   legend: { rowGap: spacing.xs },
   legendSwatch: { width: 12, height: 3, borderRadius: radii.round },
-  measureTile: { flex: 1, alignSelf: 'stretch', justifyContent: 'space-between', gap: spacing.xxs },
+  measureTile: {
+    flex: 1,
+    alignSelf: 'stretch',
+    justifyContent: 'space-between',
+    gap: spacing.xxs,
+  },
   presets: { paddingBottom: spacing.sm },
 });

@@ -14,6 +14,10 @@ export const SETUP_SECTIONS: SetupSection[] = [
     rows: [{ route: 'People', icon: 'people', color: 'accent' }],
   },
   {
+    key: 'records',
+    rows: [{ route: 'Hours', icon: 'time', color: 'success' }],
+  },
+  {
     key: 'company',
     rows: [
       { route: 'CompanySettings', icon: 'briefcase', color: 'primary' },

@@ -5,7 +5,10 @@ import { useToast } from '../../../components';
 import { CsvExportButton } from '../../../components/CsvExportButton';
 import type { DateRange } from '../../../domain';
 import { useFormatters } from '../../../i18n';
-import { useShareAnalyticsCsv, type AnalyticsFilter } from '../../../services/analyticsQueries';
+import {
+  useShareAnalyticsCsv,
+  type AnalyticsFilter,
+} from '../../../services/analyticsQueries';
 
 const EXPORTS = [
   { groupBy: 'date', icon: 'calendar-outline' },
@@ -19,7 +22,10 @@ interface AnalyticsExportButtonProps {
   range: DateRange;
 }
 
-export function AnalyticsExportButton({ filter, range: { startDate, endDate } }: AnalyticsExportButtonProps): ReactElement {
+export function AnalyticsExportButton({
+  filter,
+  range: { startDate, endDate },
+}: AnalyticsExportButtonProps): ReactElement {
   const { t } = useTranslation('analytics');
   const { formatDateRange } = useFormatters();
   const { showErrorToast } = useToast();
@@ -31,7 +37,11 @@ export function AnalyticsExportButton({ filter, range: { startDate, endDate } }:
       actions={EXPORTS.map(({ groupBy, icon }) => ({
         icon,
         label: t(`export.${groupBy}`),
-        onPress: () => shareCsv.mutate({ ...filter, startDate, endDate, groupBy }, { onError: showErrorToast }),
+        onPress: () =>
+          shareCsv.mutate(
+            { ...filter, startDate, endDate, groupBy },
+            { onError: showErrorToast },
+          ),
       }))}
     />
   );

@@ -3,7 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components';
 import { BarList, type Bar } from '../../../components/charts/BarList';
-import type { AnalyticsGroup, Measure } from '../../../services/analyticsQueries';
+import type {
+  AnalyticsGroup,
+  Measure,
+} from '../../../services/analyticsQueries';
 import { useMeasureFormat } from '../hooks/useMeasureFormat';
 
 const INITIAL_BAR_COUNT = 10;
@@ -19,11 +22,17 @@ interface BreakdownBarsProps {
 /** Bars without a value come last in either order. */
 function sortBars(bars: Bar[], isAscending: boolean): Bar[] {
   const sign = isAscending ? 1 : -1;
-  const getRank = ({ value }: Bar): number => (value === null ? Number.MAX_VALUE : sign * value);
+  const getRank = ({ value }: Bar): number =>
+    value === null ? Number.MAX_VALUE : sign * value;
   return [...bars].sort((first, second) => getRank(first) - getRank(second));
 }
 
-export function BreakdownBars({ groups, measure, isAscending, onSelect }: BreakdownBarsProps): ReactElement {
+export function BreakdownBars({
+  groups,
+  measure,
+  isAscending,
+  onSelect,
+}: BreakdownBarsProps): ReactElement {
   const { t } = useTranslation('analytics');
   const { formatValue, formatBasis } = useMeasureFormat(measure);
   const [barCount, setBarCount] = useState(INITIAL_BAR_COUNT);
@@ -35,15 +44,23 @@ export function BreakdownBars({ groups, measure, isAscending, onSelect }: Breakd
     detail: formatBasis(figures),
     onPress: key === null ? undefined : () => onSelect(key),
   }));
-  const maxValue = measure === 'completionPct' ? 100 : Math.max(...bars.map(({ value }) => value ?? 0));
+  const maxValue =
+    measure === 'completionPct'
+      ? 100
+      : Math.max(...bars.map(({ value }) => value ?? 0));
   return (
     <>
-      <BarList bars={sortBars(bars, isAscending).slice(0, barCount)} maxValue={maxValue} />
+      <BarList
+        bars={sortBars(bars, isAscending).slice(0, barCount)}
+        maxValue={maxValue}
+      />
       {bars.length > barCount && (
         <Button
           variant="secondary"
           size="small"
-          label={t('breakdown.showMore', { remainingCount: bars.length - barCount })}
+          label={t('breakdown.showMore', {
+            remainingCount: bars.length - barCount,
+          })}
           onPress={() => setBarCount(barCount + ADDED_BAR_COUNT)}
         />
       )}

@@ -2,8 +2,18 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ChipRow, ChoiceChip, DateRangePickerSheet, FilterChip } from '../../../components';
-import { DAYS_PER_WEEK, MAX_DATE_RANGE_DAYS, TREND_DAY_COUNT, type DateRange } from '../../../domain';
+import {
+  ChipRow,
+  ChoiceChip,
+  DateRangePickerSheet,
+  FilterChip,
+} from '../../../components';
+import {
+  DAYS_PER_WEEK,
+  MAX_DATE_RANGE_DAYS,
+  TREND_DAY_COUNT,
+  type DateRange,
+} from '../../../domain';
 import { useCompanyDate } from '../../../hooks/useCompanyDate';
 import { useFormatters } from '../../../i18n';
 import type { AnalyticsFilter } from '../../../services/analyticsQueries';
@@ -18,7 +28,11 @@ interface DateRangeFilterProps {
   onChange: (changes: AnalyticsFilter) => void;
 }
 
-export function DateRangeFilter({ filter, range, onChange }: DateRangeFilterProps): ReactElement {
+export function DateRangeFilter({
+  filter,
+  range,
+  onChange,
+}: DateRangeFilterProps): ReactElement {
   const { t } = useTranslation('analytics');
   const { formatDateRange } = useFormatters();
   const today = useCompanyDate();
@@ -31,14 +45,22 @@ export function DateRangeFilter({ filter, range, onChange }: DateRangeFilterProp
 
   function selectPreset(presetDayCount: number): void {
     setIsOpen(false);
-    onChange({ dayCount: presetDayCount, startDate: undefined, endDate: undefined });
+    onChange({
+      dayCount: presetDayCount,
+      startDate: undefined,
+      endDate: undefined,
+    });
   }
 
   return (
     <>
       <FilterChip
         selected
-        label={startDate && endDate ? formatDateRange(startDate, endDate) : formatPreset(dayCount)}
+        label={
+          startDate && endDate
+            ? formatDateRange(startDate, endDate)
+            : formatPreset(dayCount)
+        }
         onPress={() => setIsOpen(true)}
       />
       <DateRangePickerSheet

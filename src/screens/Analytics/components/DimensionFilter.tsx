@@ -6,10 +6,13 @@ import { useAnalyticsFilterOptions } from '../../../services/analyticsQueries';
 import type { Dimension } from '../dimensions';
 
 function useOptions(dimension: Dimension): { value: string; label: string }[] {
-  const { properties = [], porters = [] } = useAnalyticsFilterOptions().data ?? {};
+  const { properties = [], porters = [] } =
+    useAnalyticsFilterOptions().data ?? {};
   if (dimension === 'region') {
     const regions = new Set(properties.flatMap(({ region }) => region ?? []));
-    return [...regions].sort().map(region => ({ value: region, label: region }));
+    return [...regions]
+      .sort()
+      .map(region => ({ value: region, label: region }));
   }
   const entities = dimension === 'property' ? properties : porters;
   return entities.map(({ id, name }) => ({ value: id, label: name }));
@@ -21,7 +24,11 @@ interface DimensionFilterProps {
   onChange: (value: string | undefined) => void;
 }
 
-export function DimensionFilter({ dimension, value, onChange }: DimensionFilterProps): ReactElement {
+export function DimensionFilter({
+  dimension,
+  value,
+  onChange,
+}: DimensionFilterProps): ReactElement {
   const { t } = useTranslation('analytics');
   const [isOpen, setIsOpen] = useState(false);
   const options = useOptions(dimension);
@@ -36,7 +43,10 @@ export function DimensionFilter({ dimension, value, onChange }: DimensionFilterP
       <OptionPickerSheet
         visible={isOpen}
         title={title}
-        options={[{ value: null, label: t(`dimensions.${dimension}.all`) }, ...options]}
+        options={[
+          { value: null, label: t(`dimensions.${dimension}.all`) },
+          ...options,
+        ]}
         value={value ?? null}
         onChange={selectedValue => onChange(selectedValue ?? undefined)}
         onClose={() => setIsOpen(false)}

@@ -11,7 +11,13 @@ import { useMeasureFormat } from '../hooks/useMeasureFormat';
 import { styles } from '../styles';
 import { MeasureChange } from './MeasureChange';
 
-function LegendItem({ color, label }: { color: ColorName; label: string }): ReactElement {
+function LegendItem({
+  color,
+  label,
+}: {
+  color: ColorName;
+  label: string;
+}): ReactElement {
   const backgroundColor = useTheme().colors[color];
   return (
     <Row gap={spacing.xs}>
@@ -28,7 +34,10 @@ interface MeasureChartCardProps {
   measure: Measure;
 }
 
-export function MeasureChartCard({ analytics, measure }: MeasureChartCardProps): ReactElement {
+export function MeasureChartCard({
+  analytics,
+  measure,
+}: MeasureChartCardProps): ReactElement {
   const { t } = useTranslation('analytics');
   const { formatDateRange } = useFormatters();
   const { formatValue, formatTick, tickUnit } = useMeasureFormat(measure);
@@ -69,7 +78,12 @@ export function MeasureChartCard({ analytics, measure }: MeasureChartCardProps):
             {projection ? (
               <>
                 <LegendItem color="accent" label={t('chart.trend')} />
-                <LegendItem color="accent" label={t('chart.nextWeek', { value: formatValue(projection.value) })} />
+                <LegendItem
+                  color="accent"
+                  label={t('chart.nextWeek', {
+                    value: formatValue(projection.value),
+                  })}
+                />
               </>
             ) : (
               <Text variant="caption" color="textMuted">

@@ -13,13 +13,20 @@ interface MeasureTileProps {
   onPress: () => void;
 }
 
-export function MeasureTile({ measure, value, onPress }: MeasureTileProps): ReactElement {
+export function MeasureTile({
+  measure,
+  value,
+  onPress,
+}: MeasureTileProps): ReactElement {
   const { t } = useTranslation('analytics');
   const label = t(`measures.${measure}`);
   const valueLabel = useMeasureFormat(measure).formatValue(value);
   return (
     <Card
-      accessibilityLabel={t('chart.show', { measure: label, value: valueLabel })}
+      accessibilityLabel={t('chart.show', {
+        measure: label,
+        value: valueLabel,
+      })}
       onPress={onPress}
       style={styles.measureTile}
     >

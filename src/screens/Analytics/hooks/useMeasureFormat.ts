@@ -1,7 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../../i18n';
-import type { AnalyticsFigures, Measure } from '../../../services/analyticsQueries';
+import type {
+  AnalyticsFigures,
+  Measure,
+} from '../../../services/analyticsQueries';
 
 const MS_PER_MINUTE = 60_000;
 
@@ -26,9 +29,13 @@ export function useMeasureFormat(measure: Measure): MeasureFormat {
       return {
         formatValue: formatPercent,
         formatTick: formatPercent,
-        formatDifference: difference => t('change.points', { points: formatNumber(difference) }),
+        formatDifference: difference =>
+          t('change.points', { points: formatNumber(difference) }),
         formatBasis: ({ collectedCount, unitCount, noBinCount }) =>
-          t('basis.completion', { collectedCount, expectedCount: unitCount - noBinCount }),
+          t('basis.completion', {
+            collectedCount,
+            expectedCount: unitCount - noBinCount,
+          }),
         precision: 0.1,
         tickUnit: 1,
         isLowerBetter: false,
@@ -36,9 +43,11 @@ export function useMeasureFormat(measure: Measure): MeasureFormat {
     case 'averageRouteMs':
       return {
         formatValue: formatDuration,
-        formatTick: value => t('common:format.minutes', { minutes: value / MS_PER_MINUTE }),
+        formatTick: value =>
+          t('common:format.minutes', { minutes: value / MS_PER_MINUTE }),
         formatDifference: formatDuration,
-        formatBasis: ({ timedRouteCount: count }) => t('basis.routes', { count }),
+        formatBasis: ({ timedRouteCount: count }) =>
+          t('basis.routes', { count }),
         precision: MS_PER_MINUTE,
         tickUnit: MS_PER_MINUTE,
         isLowerBetter: true,
@@ -48,7 +57,8 @@ export function useMeasureFormat(measure: Measure): MeasureFormat {
         formatValue: formatNumber,
         formatTick: formatNumber,
         formatDifference: formatNumber,
-        formatBasis: ({ timedCollectedCount: count }) => t('common:counts.units', { count }),
+        formatBasis: ({ timedCollectedCount: count }) =>
+          t('common:counts.units', { count }),
         precision: 0.1,
         tickUnit: 1,
         isLowerBetter: false,

@@ -25,7 +25,11 @@ export function HoursExportButton({ week }: { week: DateRange }): ReactElement {
         icon,
         label: t(`hours.export.${groupBy}.label`),
         description: t(`hours.export.${groupBy}.description`),
-        onPress: () => shareCsv.mutate({ date: week.startDate, groupBy }, { onError: showErrorToast }),
+        onPress: () =>
+          shareCsv.mutate(
+            { date: week.startDate, groupBy },
+            { onError: showErrorToast },
+          ),
       }))}
     />
   );

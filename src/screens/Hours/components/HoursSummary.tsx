@@ -7,19 +7,35 @@ import type { PorterHours } from '../../../services/hoursQueries';
 
 const MS_PER_HOUR = 3_600_000;
 
-export function HoursSummary({ porters }: { porters: PorterHours[] }): ReactElement {
+export function HoursSummary({
+  porters,
+}: {
+  porters: PorterHours[];
+}): ReactElement {
   const { t } = useTranslation('analytics');
   const { formatNumber } = useFormatters();
-  const sumField = (field: 'durationMs' | 'shiftCount' | 'autoClosedCount'): number =>
-    porters.reduce((sum, porter) => sum + porter[field], 0);
+  const sumField = (
+    field: 'durationMs' | 'shiftCount' | 'autoClosedCount',
+  ): number => porters.reduce((sum, porter) => sum + porter[field], 0);
   const autoClosedCount = sumField('autoClosedCount');
   return (
     <>
       <Row>
-        <StatCard label={t('hours.totalHours')} value={formatNumber(sumField('durationMs') / MS_PER_HOUR)} />
-        <StatCard label={t('hours.totalShifts')} value={formatNumber(sumField('shiftCount'))} />
+        <StatCard
+          label={t('hours.totalHours')}
+          value={formatNumber(sumField('durationMs') / MS_PER_HOUR)}
+        />
+        <StatCard
+          label={t('hours.totalShifts')}
+          value={formatNumber(sumField('shiftCount'))}
+        />
       </Row>
-      {autoClosedCount > 0 && <Banner tone="warning" message={t('hours.autoClosedNotice', { count: autoClosedCount })} />}
+      {autoClosedCount > 0 && (
+        <Banner
+          tone="warning"
+          message={t('hours.autoClosedNotice', { count: autoClosedCount })}
+        />
+      )}
     </>
   );
 }

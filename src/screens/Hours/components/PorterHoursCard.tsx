@@ -18,7 +18,10 @@ interface PorterHoursCardProps {
   onPress: () => void;
 }
 
-export function PorterHoursCard({ porter, onPress }: PorterHoursCardProps): ReactElement {
+export function PorterHoursCard({
+  porter,
+  onPress,
+}: PorterHoursCardProps): ReactElement {
   const { t } = useTranslation('analytics');
   const { formatDuration } = useFormatters();
   const chips = COUNT_CHIPS.filter(({ field }) => porter[field] > 0);
@@ -29,12 +32,19 @@ export function PorterHoursCard({ porter, onPress }: PorterHoursCardProps): Reac
         title={porter.porterName}
         subtitle={t('hours.shiftCount', { count: porter.shiftCount })}
         leading={<Avatar name={porter.porterName} />}
-        trailing={<Text variant="heading">{formatDuration(porter.durationMs)}</Text>}
+        trailing={
+          <Text variant="heading">{formatDuration(porter.durationMs)}</Text>
+        }
       />
       {chips.length > 0 && (
         <Row wrap gap={spacing.sm}>
           {chips.map(({ field, icon, color }) => (
-            <Chip key={field} icon={icon} color={color} label={t(`hours.${field}`, { count: porter[field] })} />
+            <Chip
+              key={field}
+              icon={icon}
+              color={color}
+              label={t(`hours.${field}`, { count: porter[field] })}
+            />
           ))}
         </Row>
       )}

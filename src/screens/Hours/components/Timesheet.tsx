@@ -4,7 +4,13 @@ import { Divider, QueryBoundary, SkeletonList } from '../../../components';
 import { useTimesheet } from '../../../services/hoursQueries';
 import { TimesheetRow } from './TimesheetRow';
 
-export function Timesheet({ date, porterId }: { date: string; porterId: string }): ReactElement {
+export function Timesheet({
+  date,
+  porterId,
+}: {
+  date: string;
+  porterId: string;
+}): ReactElement {
   const query = useTimesheet({ date, porterId });
   return (
     <QueryBoundary query={query} skeleton={<SkeletonList shape="row" />}>

@@ -11,9 +11,17 @@ function ShiftResult({ shift }: { shift: TimesheetShift }): ReactElement {
   const { formatDuration } = useFormatters();
   switch (shift.status) {
     case 'closed':
-      return <Text variant="bodyStrong">{formatDuration(shift.durationMs)}</Text>;
+      return (
+        <Text variant="bodyStrong">{formatDuration(shift.durationMs)}</Text>
+      );
     case 'auto_closed':
-      return <Chip icon="alert-circle" color="warning" label={t('hours.autoClosed')} />;
+      return (
+        <Chip
+          icon="alert-circle"
+          color="warning"
+          label={t('hours.autoClosed')}
+        />
+      );
     case 'open':
       return <Chip icon="walk" color="accent" label={t('hours.open')} />;
   }
@@ -24,16 +32,23 @@ interface TimesheetRowProps {
   timezone: string;
 }
 
-export function TimesheetRow({ shift, timezone }: TimesheetRowProps): ReactElement {
+export function TimesheetRow({
+  shift,
+  timezone,
+}: TimesheetRowProps): ReactElement {
   const { t } = useTranslation('analytics');
   const { formatDate, formatTime } = useFormatters();
   const { clockInAt, clockOutAt, lastActivityAt } = shift;
-  const anomalyCodes = [...new Set([...shift.clockInAnomalyCodes, ...shift.clockOutAnomalyCodes])];
+  const anomalyCodes = [
+    ...new Set([...shift.clockInAnomalyCodes, ...shift.clockOutAnomalyCodes]),
+  ];
   const clockInTime = formatTime(clockInAt, timezone);
   const times = clockOutAt
     ? `${clockInTime} – ${formatTime(clockOutAt, timezone)}`
     : t('hours.clockedIn', { time: clockInTime });
-  const lastActivity = clockOutAt ? [] : [t('hours.lastActivity', { time: formatTime(lastActivityAt, timezone) })];
+  const lastActivity = clockOutAt
+    ? []
+    : [t('hours.lastActivity', { time: formatTime(lastActivityAt, timezone) })];
   return (
     <View>
       <ListRow

@@ -1,7 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceChip, DatePickerSheet, IconButton, Row } from '../../../components';
+import {
+  ChoiceChip,
+  DatePickerSheet,
+  IconButton,
+  Row,
+} from '../../../components';
 import { spacing } from '../../../constants/theme';
 import { addServiceDays, type DateRange } from '../../../domain';
 import { useFormatters } from '../../../i18n';
@@ -14,7 +19,11 @@ interface WeekSelectorProps {
   onChange: (date: string) => void;
 }
 
-export function WeekSelector({ week: { startDate, endDate }, today, onChange }: WeekSelectorProps): ReactElement {
+export function WeekSelector({
+  week: { startDate, endDate },
+  today,
+  onChange,
+}: WeekSelectorProps): ReactElement {
   const { t } = useTranslation('analytics');
   const { formatDateRange } = useFormatters();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
