@@ -74,7 +74,7 @@ export function createPorterActions(
       }
       return getEngine().recordPickup({
         assignment,
-        shiftId: getShiftId(),
+        shiftId: overrides.shiftId ?? getShiftId(),
         unit,
         status,
         locationFix,

@@ -136,6 +136,7 @@ test('a queue from offline to refused', async ({ openPhone }) => {
   const phone = await openPhone('porter');
   const { page } = phone;
   await openStoredQueue(phone);
+  await expect(page.getByText(/Next try in 0:0[1-3]/)).toBeVisible();
   await captureScreen(phone, 'sync/offline');
 
   const restoreShifts = await phone.failRoute('/shifts');

@@ -18,7 +18,7 @@ export interface Queue {
   /** Changes memory only. */
   setItems(items: QueueItem[]): void;
   /** Changes memory, then the disk. It never rejects. */
-  saveProgress(item: QueueItem): Promise<void>;
+  saveProgress(...items: QueueItem[]): Promise<void>;
   subscribe(listener: (changedItems: QueueItem[]) => void): Unsubscribe;
   /** Ignores all later changes, since the user's next session owns the stored items. */
   close(): void;
@@ -62,14 +62,14 @@ export function createQueue(
     unsentItems,
     getFailedCount: () => failedIds.size,
     setItems,
-    async saveProgress(item) {
+    async saveProgress(...changedItems) {
       if (isClosed) {
         return;
       }
-      setItems([item]);
+      setItems(changedItems);
       // A full disk must not stop the uploads that free it. Every request is idempotent,
       // so a lost write costs only a replay after the next start.
-      await queueStorage.writeItems([item]).catch(ignoreError);
+      await queueStorage.writeItems(changedItems).catch(ignoreError);
     },
     subscribe: changes.subscribe,
     close() {

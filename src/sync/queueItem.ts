@@ -12,10 +12,16 @@ const locationSchema = z.object({
   isMocked: z.boolean(),
 });
 
-const unitSchema = z.object({
+export const queuedUnitSchema = z.object({
   id: z.string(),
   number: z.string(),
   buildingLabel: z.string(),
+});
+
+export const queuedPropertySchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  timezone: z.string(),
 });
 
 export const savedPhotoSchema = z.object({
@@ -33,11 +39,7 @@ const baseItemSchema = z.object({
   /** The order of recording, which a change of the device clock cannot affect. */
   sequence: z.int(),
   recordedAt: z.iso.datetime(),
-  property: z.object({
-    id: z.string(),
-    name: z.string(),
-    timezone: z.string(),
-  }),
+  property: queuedPropertySchema,
   photos: z.array(savedPhotoSchema),
   syncState: z.enum(['local', 'uploading', 'failed', 'synced', 'discarded']),
   /** Why the last attempt failed; null when the cause was the connection. */
@@ -56,7 +58,7 @@ export const storedItemSchema = z.discriminatedUnion('type', [
     type: z.literal('pickup'),
     shiftId: z.string(),
     serviceDate: z.string(),
-    unit: unitSchema.extend({ buildingId: z.string() }),
+    unit: queuedUnitSchema.extend({ buildingId: z.string() }),
     revision: z.int(),
     status: z.enum(PICKUP_STATUSES),
     reason: z.string().nullable(),
@@ -69,7 +71,7 @@ export const storedItemSchema = z.discriminatedUnion('type', [
   }),
   baseItemSchema.extend({
     type: z.literal('issue'),
-    unit: unitSchema.nullable(),
+    unit: queuedUnitSchema.nullable(),
     issueType: z.enum(ISSUE_TYPES),
     // Any string loads, so that a release with other categories can read the item.
     category: z
@@ -80,7 +82,7 @@ export const storedItemSchema = z.discriminatedUnion('type', [
   baseItemSchema.extend({
     type: z.literal('message'),
     body: z.string(),
-    unit: unitSchema.nullable(),
+    unit: queuedUnitSchema.nullable(),
     refPickupId: z.string().nullable(),
   }),
 ]);
@@ -89,8 +91,8 @@ export type StoredItem = z.infer<typeof storedItemSchema>;
 export type BaseItem = z.infer<typeof baseItemSchema>;
 export type SavedPhoto = z.infer<typeof savedPhotoSchema>;
 export type QueuedLocation = z.infer<typeof locationSchema>;
-export type QueuedUnit = z.infer<typeof unitSchema>;
-export type QueuedProperty = BaseItem['property'];
+export type QueuedUnit = z.infer<typeof queuedUnitSchema>;
+export type QueuedProperty = z.infer<typeof queuedPropertySchema>;
 export type SyncState = BaseItem['syncState'];
 export type SyncError = NonNullable<BaseItem['error']>;
 

@@ -157,6 +157,21 @@ describe('send order', () => {
     ]);
   });
 
+  it('keeps a thread in order while its first message waits for a pickup', async () => {
+    const porter = await startTestPorter();
+    goOffline(porter);
+    const refPickupId = await porter.recordPickup('101', NO_BIN);
+    const firstId = await porter.sendMessage({ refPickupId });
+    const secondId = await porter.sendMessage();
+
+    await goOnline(porter);
+
+    expect([...porter.server.state.messages.keys()]).toEqual([
+      firstId,
+      secondId,
+    ]);
+  });
+
   it('sends a pickup before the message that links to it', async () => {
     const porter = await startTestPorter();
     goOffline(porter);

@@ -48,23 +48,42 @@ function getSeriesKey(item: QueueItem): string {
   }
 }
 
+type ItemsById = ReadonlyMap<string, QueueItem>;
+
+function findUnsentDependency(
+  unsentItems: ItemsById,
+  item: QueueItem,
+): QueueItem | undefined {
+  const dependencyId = getDependencyId(item);
+  return dependencyId === null ? undefined : unsentItems.get(dependencyId);
+}
+
+/** Returns true when `item`, or a record that it depends on, has failed. */
+function isStoppedByRefusal(unsentItems: ItemsById, item: QueueItem): boolean {
+  const dependency = findUnsentDependency(unsentItems, item);
+  return (
+    item.syncState === 'failed' ||
+    (dependency !== undefined && isStoppedByRefusal(unsentItems, dependency))
+  );
+}
+
 /** Returns the first item by `compareItems` that can be sent now. `unsentItems` is in the order of recording. */
 export function selectNextItem(
-  unsentItems: ReadonlyMap<string, QueueItem>,
+  unsentItems: ItemsById,
   compareItems: (first: QueueItem, second: QueueItem) => number,
 ): QueueItem | null {
   const occupiedSeriesKeys = new Set<string>();
   let nextItem: QueueItem | null = null;
   for (const item of unsentItems.values()) {
-    const dependencyId = getDependencyId(item);
-    const isBlocked = dependencyId !== null && unsentItems.has(dependencyId);
-    // Neither holds back its series: a retake must not wait for the photo that was refused.
-    if (item.syncState === 'failed' || isBlocked) {
+    // Such an item does not hold back its series: a retake must not wait for the photo that was refused.
+    if (isStoppedByRefusal(unsentItems, item)) {
       continue;
     }
     const seriesKey = getSeriesKey(item);
     const isReady =
-      item.retryAtMs === null && !occupiedSeriesKeys.has(seriesKey);
+      item.retryAtMs === null &&
+      !findUnsentDependency(unsentItems, item) &&
+      !occupiedSeriesKeys.has(seriesKey);
     occupiedSeriesKeys.add(seriesKey);
     if (isReady && (nextItem === null || compareItems(item, nextItem) < 0)) {
       nextItem = item;

@@ -126,16 +126,15 @@ export async function startSyncEngine({
     sendNow,
     drain,
     async retryItems(itemIds) {
-      for (const itemId of itemIds) {
-        const item = queue.unsentItems.get(itemId);
-        if (item?.syncState === 'failed') {
-          await queue.saveProgress({
-            ...item,
-            syncState: 'local',
-            error: null,
-          });
-        }
-      }
+      const requeuedItems = itemIds
+        .flatMap(itemId => queue.unsentItems.get(itemId) ?? [])
+        .filter(item => item.syncState === 'failed')
+        .map((item): QueueItem => ({
+          ...item,
+          syncState: 'local',
+          error: null,
+        }));
+      await queue.saveProgress(...requeuedItems);
       await sendNow();
     },
     async discardItem(itemId) {

@@ -48,7 +48,14 @@ export const sync = {
     failed: 'Not sent',
   },
   clearedPickup: 'Cleared',
-  photoMissing: 'The photo is no longer on this phone. Take it again.',
+  reasons: {
+    internal_error: 'The server had a problem.',
+    invalid_request:
+      "The server didn't accept its details. Tell your supervisor.",
+    not_found:
+      "The server can't find its route or property. Tell your supervisor.",
+    photo_missing: 'The photo is no longer on this phone. Take it again.',
+  },
   nextRetry: 'Next try in {{countdown}}',
   sendNow: 'Send now',
   retryAll: 'Retry all',

@@ -50,7 +50,13 @@ export const sync: typeof english = {
     failed: 'Con error',
   },
   clearedPickup: 'Resultado borrado',
-  photoMissing: 'La foto ya no está en este teléfono. Tómala de nuevo.',
+  reasons: {
+    internal_error: 'El servidor tuvo un problema.',
+    invalid_request: 'El servidor no aceptó los datos. Avisa a tu supervisor.',
+    not_found:
+      'El servidor no encuentra la ruta o la propiedad. Avisa a tu supervisor.',
+    photo_missing: 'La foto ya no está en este teléfono. Tómala de nuevo.',
+  },
   nextRetry: 'Próximo intento en {{countdown}}',
   sendNow: 'Enviar ahora',
   retryAll: 'Reintentar todo',

@@ -85,7 +85,9 @@ describe('refused records', () => {
   it("explains a refusal, with the server's message", async () => {
     await openWithRefusedPickup();
 
-    expect(screen.getByText('This is no longer available.')).toBeOnTheScreen();
+    expect(
+      screen.getByText(/can't find its route or property/),
+    ).toBeOnTheScreen();
     expect(screen.getByText('record 7 does not exist')).toBeOnTheScreen();
   });
 

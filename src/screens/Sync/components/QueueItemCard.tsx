@@ -11,6 +11,14 @@ import { styles } from '../styles';
 import { QueueItemDescription } from './QueueItemDescription';
 import { RetryCountdown } from './RetryCountdown';
 
+/** The error codes whose general wording does not fit a queued record. */
+const REWORDED_CODES = [
+  'internal_error',
+  'invalid_request',
+  'not_found',
+  'photo_missing',
+] as const;
+
 function SyncStateChip({ syncState }: { syncState: SyncState }): ReactElement {
   const { t } = useTranslation('sync');
   switch (syncState) {
@@ -44,12 +52,11 @@ function ErrorText({
 }): ReactElement {
   const { t } = useTranslation('sync');
   const getErrorMessage = useErrorMessage();
+  const code = REWORDED_CODES.find(candidate => candidate === error.code);
   return (
     <View style={styles.errorText}>
       <Text variant="bodyStrong" color={color}>
-        {error.code === 'photo_missing'
-          ? t('photoMissing')
-          : getErrorMessage(error)}
+        {code ? t(`reasons.${code}`) : getErrorMessage(error)}
       </Text>
       <Text variant="footnote" color="textMuted">
         {error.message}

@@ -85,7 +85,7 @@ export function QueueItemDescription({
           </Text>
         )}
         <Text variant="caption" color="textMuted">
-          {property.name} · {formatDateTime(recordedAt, property.timezone)}
+          {formatDateTime(recordedAt, property.timezone)} · {property.name}
         </Text>
       </View>
     </Row>

@@ -1,8 +1,8 @@
-import { useEffect, useReducer, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDependencies } from '../../../adapters/DependenciesProvider';
 import { IconLabel } from '../../../components';
+import { useNow } from '../../../hooks/useNow';
 
 /** Returns `durationMs` as m:ss. */
 function formatCountdown(durationMs: number): string {
@@ -16,16 +16,8 @@ export function RetryCountdown({
   retryAtMs: number;
 }): ReactElement {
   const { t } = useTranslation('sync');
-  const { clock } = useDependencies();
-  const [, forceRender] = useReducer((count: number) => count + 1, 0);
-  useEffect(() => {
-    const timer = setInterval(forceRender, 1000);
-    return () => clearInterval(timer);
-  }, []);
-
-  const countdown = formatCountdown(
-    retryAtMs - clock.getCurrentTime().getTime(),
-  );
+  const now = useNow(1000);
+  const countdown = formatCountdown(retryAtMs - now.getTime());
   return (
     <IconLabel icon="timer-outline" label={t('nextRetry', { countdown })} />
   );
