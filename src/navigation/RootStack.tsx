@@ -5,6 +5,8 @@ import { useCurrentUser } from '../hooks/useCurrentUser';
 import { useAppSelector } from '../redux/hooks';
 import { AccountScreen } from '../screens/Account/AccountScreen';
 import { BrandingScreen } from '../screens/Branding/BrandingScreen';
+import { BuildingsScreen } from '../screens/Buildings/BuildingsScreen';
+import { BuildingUnitsScreen } from '../screens/BuildingUnits/BuildingUnitsScreen';
 import { CaptureScreen } from '../screens/Capture/CaptureScreen';
 import { ChangePasswordScreen } from '../screens/ChangePassword/ChangePasswordScreen';
 import { CompanySettingsScreen } from '../screens/CompanySettings/CompanySettingsScreen';
@@ -19,12 +21,18 @@ import { PeopleScreen } from '../screens/People/PeopleScreen';
 import { PersonDetailScreen } from '../screens/PersonDetail/PersonDetailScreen';
 import { PhotoArchiveScreen } from '../screens/PhotoArchive/PhotoArchiveScreen';
 import { PickupDetailScreen } from '../screens/PickupDetail/PickupDetailScreen';
+import { PropertiesScreen } from '../screens/Properties/PropertiesScreen';
+import { PropertyFormScreen } from '../screens/PropertyForm/PropertyFormScreen';
 import { PropertyOverviewScreen } from '../screens/PropertyOverview/PropertyOverviewScreen';
+import { PropertySetupScreen } from '../screens/PropertySetup/PropertySetupScreen';
 import { ReportIssueScreen } from '../screens/ReportIssue/ReportIssueScreen';
 import { RouteRunScreen } from '../screens/RouteRun/RouteRunScreen';
 import { ShiftSummaryScreen } from '../screens/ShiftSummary/ShiftSummaryScreen';
+import { BuildingOrderScreen } from '../screens/SortOrder/BuildingOrderScreen';
+import { UnitOrderScreen } from '../screens/SortOrder/UnitOrderScreen';
 import { SyncScreen } from '../screens/Sync/SyncScreen';
 import { UnitHistoryScreen } from '../screens/UnitHistory/UnitHistoryScreen';
+import { UnitImportScreen } from '../screens/UnitImport/UnitImportScreen';
 import { UnitResultsScreen } from '../screens/UnitResults/UnitResultsScreen';
 import type { RootStackParamList } from '../types/navigation';
 import { TABS_BY_ROLE } from './RoleTabs';
@@ -43,6 +51,9 @@ export function RootStack(): ReactElement {
       )}
       <Stack.Screen name="AccountSettings" component={AccountScreen} />
       <Stack.Screen name="Branding" component={BrandingScreen} />
+      <Stack.Screen name="BuildingOrder" component={BuildingOrderScreen} />
+      <Stack.Screen name="Buildings" component={BuildingsScreen} />
+      <Stack.Screen name="BuildingUnits" component={BuildingUnitsScreen} />
       <Stack.Screen name="Capture" component={CaptureScreen} />
       <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
       <Stack.Screen name="CompanySettings" component={CompanySettingsScreen} />
@@ -56,15 +67,20 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="PersonDetail" component={PersonDetailScreen} />
       <Stack.Screen name="PhotoArchive" component={PhotoArchiveScreen} />
       <Stack.Screen name="PickupDetail" component={PickupDetailScreen} />
+      <Stack.Screen name="Properties" component={PropertiesScreen} />
+      <Stack.Screen name="PropertyForm" component={PropertyFormScreen} />
       <Stack.Screen
         name="PropertyOverview"
         component={PropertyOverviewScreen}
       />
+      <Stack.Screen name="PropertySetup" component={PropertySetupScreen} />
       <Stack.Screen name="ReportIssue" component={ReportIssueScreen} />
       <Stack.Screen name="RouteRun" component={RouteRunScreen} />
       <Stack.Screen name="ShiftSummary" component={ShiftSummaryScreen} />
       <Stack.Screen name="Sync" component={SyncScreen} />
       <Stack.Screen name="UnitHistory" component={UnitHistoryScreen} />
+      <Stack.Screen name="UnitImport" component={UnitImportScreen} />
+      <Stack.Screen name="UnitOrder" component={UnitOrderScreen} />
       <Stack.Screen name="UnitResults" component={UnitResultsScreen} />
     </Stack.Navigator>
   );

@@ -34,6 +34,7 @@ export type TabParamList = {
 export type RootStackParamList = {
   AccountSettings: undefined;
   Branding: undefined;
+  BuildingOrder: { propertyId: string };
   BuildingUnits: { buildingId: string };
   Buildings: { propertyId: string };
   Capture: {
@@ -78,6 +79,7 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   UnitHistory: { unitId: string };
   UnitImport: { propertyId: string };
+  UnitOrder: { buildingId: string };
   UnitResults: {
     propertyId: string;
     date: string;

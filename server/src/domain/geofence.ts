@@ -1,7 +1,7 @@
 const EARTH_RADIUS_M = 6_371_008.8;
-const MAX_ACCURACY_M = 100;
 const MAX_ACCURACY_ALLOWANCE_M = 50;
 
+export const MAX_ACCURACY_M = 100;
 export const DEFAULT_GEOFENCE_RADIUS_M = 150;
 export const MIN_GEOFENCE_RADIUS_M = 50;
 export const MAX_GEOFENCE_RADIUS_M = 1000;

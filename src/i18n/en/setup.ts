@@ -8,6 +8,10 @@ export const setup = {
     company: 'Company',
   },
   rows: {
+    Properties: {
+      title: 'Properties',
+      subtitle: 'Buildings, units and routes',
+    },
     People: { title: 'People', subtitle: 'Invitations, roles and access' },
     Hours: { title: 'Hours', subtitle: 'Weekly shifts and payroll export' },
     CompanySettings: {

@@ -10,6 +10,10 @@ export const setup: typeof english = {
     company: 'Empresa',
   },
   rows: {
+    Properties: {
+      title: 'Propiedades',
+      subtitle: 'Edificios, unidades y rutas',
+    },
     People: { title: 'Personas', subtitle: 'Invitaciones, roles y acceso' },
     Hours: { title: 'Horas', subtitle: 'Turnos semanales y nómina' },
     CompanySettings: {

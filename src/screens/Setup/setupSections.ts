@@ -11,7 +11,10 @@ interface SetupSection {
 export const SETUP_SECTIONS: SetupSection[] = [
   {
     key: 'operations',
-    rows: [{ route: 'People', icon: 'people', color: 'accent' }],
+    rows: [
+      { route: 'Properties', icon: 'business', color: 'primary' },
+      { route: 'People', icon: 'people', color: 'accent' },
+    ],
   },
   {
     key: 'records',

@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card, Divider, ListRow } from '../../../components';
+import type { PropertySetup } from '../../../services/propertySetupQueries';
+
+export function SetupRows({
+  property,
+}: {
+  property: PropertySetup;
+}): ReactElement {
+  const { t } = useTranslation(['properties', 'common']);
+  const navigation = useNavigation();
+  const propertyId = property.id;
+  return (
+    <Card dense>
+      <ListRow
+        icon="business"
+        iconColor="primary"
+        title={t('hub.buildings')}
+        subtitle={[
+          t('common:counts.buildings', { count: property.buildingCount }),
+          t('common:counts.units', { count: property.unitCount }),
+        ].join(' · ')}
+        onPress={() => navigation.navigate('Buildings', { propertyId })}
+      />
+      <Divider />
+      <ListRow
+        icon="pulse"
+        iconColor="success"
+        title={t('hub.progress')}
+        subtitle={t('hub.progressDetail')}
+        onPress={() => navigation.navigate('PropertyOverview', { propertyId })}
+      />
+      <Divider />
+      <ListRow
+        icon="person-add"
+        iconColor="skipped"
+        title={t('hub.inviteManager')}
+        subtitle={t('hub.inviteManagerDetail')}
+        onPress={() =>
+          navigation.navigate('Invite', { role: 'manager', propertyId })
+        }
+      />
+    </Card>
+  );
+}
