@@ -35,3 +35,33 @@ document.addEventListener('htmx:finally:request', ({ detail }) => {
   const toast = request.method === 'POST' ? saveErrorToast : connectionToast;
   toast.hidden = Boolean(response?.raw.ok);
 });
+
+// The server checks these limits too, but only after the whole upload.
+document.addEventListener('change', ({ target }) => {
+  if (target.type === 'file') {
+    const { maxCount, maxBytes, limitMessage } = target.dataset;
+    const files = [...target.files];
+    const isOverLimit =
+      files.length > Number(maxCount) ||
+      files.some(file => file.size > Number(maxBytes));
+    target.setCustomValidity(isOverLimit ? limitMessage : '');
+    target.reportValidity();
+  }
+});
+
+let submittedForm = null;
+
+document.addEventListener('submit', ({ target }) => {
+  submittedForm = target;
+});
+
+// Asks before a navigation discards typed text.
+window.addEventListener('beforeunload', event => {
+  const hasUnsavedText = [...document.querySelectorAll('textarea')].some(
+    ({ form, value, defaultValue }) =>
+      form !== submittedForm && value !== defaultValue,
+  );
+  if (hasUnsavedText) {
+    event.preventDefault();
+  }
+});

@@ -6,6 +6,7 @@ import { requireSession } from './http/session.ts';
 import { issueDetailRoutes } from './issues/detailRoutes.tsx';
 import { issueListRoutes } from './issues/listRoutes.tsx';
 import { eventStreamRoutes } from './layout/liveUpdates.tsx';
+import { messagePageRoutes } from './messages/routes.tsx';
 import { overviewRoutes } from './overview/routes.tsx';
 import { propertyListRoutes } from './properties/routes.tsx';
 import { unitLookupRoutes } from './units/lookupRoutes.tsx';
@@ -16,6 +17,7 @@ const sectionRouters = [
   eventStreamRoutes,
   issueDetailRoutes,
   issueListRoutes,
+  messagePageRoutes,
   overviewRoutes,
   photoArchiveRoutes,
   propertyListRoutes,

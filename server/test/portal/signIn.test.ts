@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { sessions, users } from '../../src/database/schema/accounts.ts';
-import { createProperty } from '../support/factories.ts';
+import { createProperty, PASSWORD } from '../support/factories.ts';
 import { postSignInForm, signInToPortal } from '../support/portal.ts';
 import { createScenario } from '../support/scenarios.ts';
 import type { TestClient } from '../support/testClient.ts';
@@ -119,6 +119,18 @@ describe('a session', () => {
       .update(users)
       .set(changes)
       .where(eq(users.id, manager.id));
+
+    expect(await isSignedIn(portal)).toBe(false);
+  });
+
+  it('ends when the password is changed in the app', async () => {
+    const { manager } = await createScenario(server);
+    const portal = await signInToPortal(server, manager);
+
+    await manager.client.put('/me/password', {
+      currentPassword: PASSWORD,
+      newPassword: 'a-different-password',
+    });
 
     expect(await isSignedIn(portal)).toBe(false);
   });

@@ -115,6 +115,10 @@ textarea {
 .small {
   font-size: 0.875rem;
 }
+.phrase {
+  display: inline-block;
+  max-width: 100%;
+}
 .user-text {
   overflow-wrap: anywhere;
   white-space: pre-line;

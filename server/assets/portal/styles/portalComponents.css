@@ -357,6 +357,9 @@ progress::-moz-progress-bar {
     margin-top: 0;
     white-space: nowrap;
   }
+  .filters [type='date'] {
+    padding-inline: 10px 4px;
+  }
   .selection-form .button {
     padding-inline: 12px;
     font-size: 0.875rem;

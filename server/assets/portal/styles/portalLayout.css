@@ -297,6 +297,7 @@
   }
   #property-menu {
     top: 130px;
+    width: calc(100% - 32px);
   }
   #account-menu {
     inset: 62px 16px auto auto;

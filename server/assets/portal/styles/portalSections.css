@@ -10,7 +10,18 @@
   height: 100%;
   text-decoration: none;
 }
-.property-card:is(:hover, :active) {
+.property-card .toned {
+  margin-top: 6px;
+}
+.link-card {
+  display: flex;
+  gap: 16px;
+  align-items: center;
+  justify-content: space-between;
+  padding-block: 14px;
+  text-decoration: none;
+}
+a.card:is(:hover, :active) {
   border-color: var(--control-border);
 }
 
@@ -246,6 +257,10 @@ tr > :first-child {
   .service-status p,
   .service-counts dt {
     font-size: 0.875rem;
+  }
+  .service-counts {
+    display: flex;
+    justify-content: space-between;
   }
   .ring {
     width: 88px;

@@ -3,10 +3,9 @@ import {
   calculateCompletionPct,
   calculatePct,
 } from '../../domain/completion.ts';
-import { findDateRangeError, type DateRange } from '../../domain/dateRanges.ts';
-import { MAX_DATE_RANGE_DAYS } from '../../domain/limits.ts';
+import type { DateRange } from '../../domain/dateRanges.ts';
 import { addServiceDays } from '../../domain/serviceDates.ts';
-import { ApiError } from '../../errors.ts';
+import { assertValidDateRange } from '../../http/dateRange.ts';
 import { getAccessibleProperty } from '../access/service.ts';
 import { assertRole, type Actor } from '../auth/actor.ts';
 import { summarizeCounts } from '../progress/service.ts';
@@ -58,12 +57,7 @@ export async function getComplianceSummary(
     query,
     getLocalDate(now, property.timezone),
   );
-  if (findDateRangeError(dateRange)) {
-    throw new ApiError(
-      'invalid_request',
-      `startDate ${dateRange.startDate} through endDate ${dateRange.endDate} must span 1 to ${MAX_DATE_RANGE_DAYS} days`,
-    );
-  }
+  assertValidDateRange(dateRange);
   // A missed service has no unit counts before its snapshot, and the recurring job may be behind.
   await snapshotDueServices(dependencies, propertyId);
   const range = { propertyId, ...dateRange };

@@ -37,24 +37,23 @@ const FILTER_LABELS: Record<ArchiveQuery['filter'], string> = {
   all: 'Every unit',
 };
 
-const ResultTile: FC<{ result: UnitResult; timezone: string }> = ({
+const ResultTile: FC<{ result: UnitResult; property: Property }> = ({
   result,
-  timezone,
+  property: { id: propertyId, timezone },
 }) => {
-  const { pickup, outcome, unitNumber } = result;
+  const { pickup, outcome, unitNumber, buildingLabel } = result;
   return (
     <li id={`result-${result.unitId}-${result.serviceDate}`} class="photo-tile">
       <PickupPhoto
         pickup={pickup}
         outcome={outcome}
-        unitNumber={unitNumber}
-        timezone={timezone}
+        unit={{ number: unitNumber, buildingLabel, propertyId, timezone }}
       />
       {outcome !== 'collected' && <Chip {...UNIT_OUTCOME_CHIPS[outcome]} />}
       <a href={getUnitPath(result.unitId, result.serviceDate)}>
         <strong>Unit {unitNumber}</strong>
         <p class="muted small">
-          {formatBuildingLabel(result.buildingLabel)}
+          {formatBuildingLabel(buildingLabel)}
           {pickup && ` · ${formatTime(pickup.capturedAt, timezone)}`}
         </p>
         {pickup?.reason && (
@@ -132,7 +131,7 @@ export const PhotoArchive: FC<PhotoArchiveProps> = ({
             {results.items
               .filter(result => result.serviceDate === serviceDate)
               .map(result => (
-                <ResultTile result={result} timezone={property.timezone} />
+                <ResultTile result={result} property={property} />
               ))}
           </ul>
         </SectionCard>

@@ -57,9 +57,8 @@ export const SeriesTable: FC<{
               <th scope="row">
                 <a
                   class="text-link"
-                  href={getPropertyPath(propertyId, 'photos', {
+                  href={getPropertyPath(propertyId, 'overview', {
                     date: entry.serviceDate,
-                    filter: 'all',
                   })}
                 >
                   {formatServiceDate(entry.serviceDate)}

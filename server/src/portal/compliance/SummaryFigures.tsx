@@ -7,6 +7,7 @@ import type {
 } from '../../features/compliance/schemas.ts';
 import { formatCount, formatMinutes } from '../../formatting/quantities.ts';
 import { formatCompletionCounts } from '../components/completionText.ts';
+import { Phrases } from '../components/Phrases.tsx';
 
 function formatRatio({ count, totalCount }: Ratio): string {
   return `${formatNumber(count)} of ${formatNumber(totalCount)}`;
@@ -20,7 +21,9 @@ const Figure: FC<{ label: string; value: string; detail: string }> = ({
   <div class="card">
     <dt class="field-label">{label}</dt>
     <dd class="figure">{value}</dd>
-    <dd class="muted small">{detail}</dd>
+    <dd class="muted small">
+      <Phrases text={detail} />
+    </dd>
   </div>
 );
 

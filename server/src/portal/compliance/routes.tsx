@@ -54,7 +54,6 @@ compliancePageRoutes.get('/portal/properties/:id/compliance', async context => {
   const summary = findDateRangeError(range)
     ? null
     : await getComplianceSummary(dependencies, actor, property.id, range);
-  context.status(summary ? 200 : 400);
   return renderPortalPage(context, {
     property,
     section: 'compliance',

@@ -6,7 +6,7 @@ export const DetailList: FC<{ details: Record<string, Child> }> = ({
 }) => (
   <dl class="detail-list">
     {Object.entries(details)
-      .filter(([, value]) => value)
+      .filter(([, value]) => Boolean(value))
       .map(([label, value]) => (
         <div>
           <dt class="muted small">{label}</dt>

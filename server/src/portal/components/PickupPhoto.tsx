@@ -1,12 +1,20 @@
 import type { FC } from 'hono/jsx';
+import { chatbubblesOutline } from 'ionicons/icons';
 import { formatDistance } from '../../domain/numberFormat.ts';
 import type { UnitOutcome } from '../../domain/unitOutcomes.ts';
-import type { ArchivePickup } from '../../features/archive/schemas.ts';
+import type {
+  ArchivePickup,
+  ArchiveUnit,
+} from '../../features/archive/schemas.ts';
 import {
   formatDateTimeWithZone,
   formatServiceDate,
 } from '../../formatting/dates.ts';
-import { formatPickupReason } from '../../formatting/labels.ts';
+import {
+  formatPickupReason,
+  formatUnitLocation,
+} from '../../formatting/labels.ts';
+import { getPropertyPath } from '../paths.ts';
 import { Chip } from './Chip.tsx';
 import { DetailList } from './DetailList.tsx';
 import { Icon } from './Icon.tsx';
@@ -40,8 +48,10 @@ function formatCoordinates({
 interface PickupPhotoProps {
   pickup: ArchivePickup | null;
   outcome?: UnitOutcome;
-  unitNumber: string;
-  timezone: string;
+  unit: Pick<
+    ArchiveUnit,
+    'number' | 'buildingLabel' | 'propertyId' | 'timezone'
+  >;
   idPrefix?: string;
 }
 
@@ -49,8 +59,7 @@ interface PickupPhotoProps {
 export const PickupPhoto: FC<PickupPhotoProps> = ({
   pickup,
   outcome = pickup?.status ?? 'pending',
-  unitNumber,
-  timezone,
+  unit,
   idPrefix,
 }) => {
   const chip = UNIT_OUTCOME_CHIPS[outcome];
@@ -65,7 +74,7 @@ export const PickupPhoto: FC<PickupPhotoProps> = ({
     <PhotoButton
       photo={pickup.photo}
       idPrefix={idPrefix}
-      title={`Unit ${unitNumber}, ${formatServiceDate(pickup.serviceDate, 'withYear')}`}
+      title={`${formatUnitLocation(unit)}, ${formatServiceDate(pickup.serviceDate, 'withYear')}`}
     >
       <div>
         <Chip {...chip} />
@@ -73,12 +82,21 @@ export const PickupPhoto: FC<PickupPhotoProps> = ({
       <DetailList
         details={{
           Reason: pickup.reason && formatPickupReason(pickup.reason),
-          Taken: formatDateTimeWithZone(pickup.capturedAt, timezone),
+          Taken: formatDateTimeWithZone(pickup.capturedAt, unit.timezone),
           Porter: pickup.porterName,
           Location: formatPickupLocation(pickup),
           GPS: pickup.location && formatCoordinates(pickup.location),
         }}
       />
+      <a
+        class="text-link"
+        href={getPropertyPath(unit.propertyId, 'messages', {
+          refPickupId: pickup.id,
+        })}
+      >
+        <Icon source={chatbubblesOutline} />
+        Message about this pickup
+      </a>
     </PhotoButton>
   );
 };

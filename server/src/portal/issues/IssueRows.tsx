@@ -11,6 +11,7 @@ import {
 } from '../../formatting/labels.ts';
 import { Chip, type ChipProps } from '../components/Chip.tsx';
 import { EmptyState } from '../components/EmptyState.tsx';
+import { Phrases } from '../components/Phrases.tsx';
 import { ISSUE_STATUS_CHIPS } from '../components/statusChips.ts';
 import { formatRecentTime } from '../components/timeText.ts';
 import { getRelativeUrl, type PageContext } from '../http/requests.ts';
@@ -116,7 +117,9 @@ const IssueRow: FC<Omit<IssueRowsProps, 'issues'> & { issue: Issue }> = ({
             {issue.isUrgent && <Chip {...URGENT_CHIP} />}
           </div>
           {issue.note && <p class="line-clamp">{issue.note}</p>}
-          <p class="muted">{summary}</p>
+          <p class="muted">
+            <Phrases text={summary} />
+          </p>
           {issue.violationCount !== null && issue.violationCount > 1 && (
             <p class="tone-warning toned small">
               {formatViolationCount(issue.violationCount)}

@@ -2,6 +2,7 @@ import type { FC } from 'hono/jsx';
 import * as icons from 'ionicons/icons';
 import { Icon } from '../components/Icon.tsx';
 import { getPropertyPath, type Section } from '../paths.ts';
+import type { BadgeCounts } from './badgeCounts.ts';
 
 const MAX_BADGE_COUNT = 99;
 
@@ -36,12 +37,10 @@ const ITEMS: NavigationItem[] = [
   { section: 'messages', icon: icons.chatbubblesOutline, label: 'Messages' },
 ];
 
-export type BadgeCounts = Partial<Record<Section, number>>;
-
 interface NavigationProps {
   propertyId: string;
   currentSection?: Section;
-  badgeCounts: BadgeCounts;
+  badgeCounts?: BadgeCounts;
 }
 
 const Badge: FC<{ count?: number }> = ({ count }) =>
@@ -66,7 +65,7 @@ export const Navigation: FC<NavigationProps> = ({
         <Icon source={icon} />
         <span class="wide-only">{label}</span>
         <span class="narrow-only">{shortLabel}</span>
-        <Badge count={badgeCounts[section]} />
+        <Badge count={badgeCounts?.[section]} />
       </a>
     ))}
   </nav>

@@ -1,5 +1,6 @@
 import type { FC } from 'hono/jsx';
 import type { Property } from '../../features/properties/schemas.ts';
+import { Phrases } from '../components/Phrases.tsx';
 import { SearchForm } from '../components/SearchForm.tsx';
 import { UNIT_LOOKUP_PATH } from '../paths.ts';
 
@@ -21,7 +22,11 @@ export const PageHeading: FC<PageHeadingProps> = ({
   <div id="page-heading" class="page-heading">
     <div>
       <h1>{title}</h1>
-      <p class="muted">{subtitle}</p>
+      {subtitle && (
+        <p class="muted">
+          <Phrases text={subtitle} />
+        </p>
+      )}
     </div>
     <SearchForm
       action={UNIT_LOOKUP_PATH}

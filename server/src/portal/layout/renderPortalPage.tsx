@@ -42,7 +42,7 @@ export async function renderPortalPage(
   const [user, properties, badgeCounts] = await Promise.all([
     getCurrentUser(dependencies, actor.userId),
     listProperties(dependencies, actor, { limit: SWITCHER_PROPERTY_COUNT }),
-    property ? loadBadgeCounts(dependencies, actor, property.id) : {},
+    property ? loadBadgeCounts(dependencies, actor) : undefined,
   ]);
   const documentTitle =
     property && property.name !== title ? `${title} · ${property.name}` : title;
@@ -71,7 +71,7 @@ export async function renderPortalPage(
             <Navigation
               propertyId={property.id}
               currentSection={section}
-              badgeCounts={badgeCounts}
+              badgeCounts={badgeCounts?.[property.id]}
             />
           )}
           <AccountMenu user={user} />

@@ -7,6 +7,7 @@ import {
   PICKUP_STATUS_LABELS,
 } from '../../formatting/labels.ts';
 import { Chip, type ChipProps } from '../components/Chip.tsx';
+import { Phrases } from '../components/Phrases.tsx';
 import { SERVICE_STATUS_CHIPS } from '../components/statusChips.ts';
 import { getPropertyPath } from '../paths.ts';
 import { formatHeadline, formatShiftLine } from './serviceText.ts';
@@ -100,7 +101,9 @@ export const ServiceCard: FC<{ overview: PropertyOverview; now: Date }> = ({
               <p class="muted user-text">{overview.service.cancelReason}</p>
             )}
             {overview.shifts.map(shift => (
-              <p class="muted">{formatShiftLine(shift, overview, now)}</p>
+              <p class="muted">
+                <Phrases text={formatShiftLine(shift, overview, now)} />
+              </p>
             ))}
           </div>
         </div>

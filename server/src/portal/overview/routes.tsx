@@ -5,14 +5,17 @@ import { getPropertyOverview } from '../../features/dashboard/overviewService.ts
 import { listIssues } from '../../features/issues/service.ts';
 import { listReturnVisits } from '../../features/returnVisits/service.ts';
 import type { AppEnvironment } from '../../http/environment.ts';
+import { dateQuerySchema } from '../../http/schemas.ts';
 import { CompletionChart } from '../components/CompletionChart.tsx';
 import { formatCompletionCounts } from '../components/completionText.ts';
+import { Phrases } from '../components/Phrases.tsx';
 import { SectionCard } from '../components/SectionCard.tsx';
-import { getIdParam } from '../http/requests.ts';
+import { getIdParam, parseQuery } from '../http/requests.ts';
 import { getIssueViewer, IssueRows, NoIssues } from '../issues/IssueRows.tsx';
 import { renderPortalPage } from '../layout/renderPortalPage.tsx';
 import { getPropertyPath } from '../paths.ts';
 import { ReturnVisitsCard } from '../units/ReturnVisitsCard.tsx';
+import { OtherDateLink } from './OtherDateLink.tsx';
 import { ServiceCard } from './ServiceCard.tsx';
 import { formatSchedule } from './serviceText.ts';
 
@@ -24,7 +27,13 @@ export const overviewRoutes = new Hono<AppEnvironment>();
 overviewRoutes.get('/portal/properties/:id', async context => {
   const { dependencies, actor } = context.var;
   const propertyId = getIdParam(context);
-  const overview = await getPropertyOverview(dependencies, actor, propertyId);
+  const { date } = parseQuery(context, dateQuerySchema);
+  const overview = await getPropertyOverview(
+    dependencies,
+    actor,
+    propertyId,
+    date,
+  );
   const [issues, { completion, series }, returnVisits] = await Promise.all([
     listIssues(dependencies, actor, { propertyId, limit: RECENT_ISSUE_COUNT }),
     getComplianceSummary(dependencies, actor, propertyId, {}),
@@ -43,6 +52,7 @@ overviewRoutes.get('/portal/properties/:id', async context => {
     topics: ['progress', 'reports', 'returnVisits', 'schedule'],
     content: (
       <>
+        <OtherDateLink overview={overview} lastFinished={series.at(-1)} />
         <ServiceCard overview={overview} now={dependencies.clock.now()} />
         <div class="columns stretch">
           <SectionCard
@@ -69,7 +79,9 @@ overviewRoutes.get('/portal/properties/:id', async context => {
             >
               <CompletionChart series={series} />
               {series.length > 0 && (
-                <p class="muted small">{formatCompletionCounts(completion)}</p>
+                <p class="muted small">
+                  <Phrases text={formatCompletionCounts(completion)} />
+                </p>
               )}
             </SectionCard>
           </div>

@@ -13,15 +13,30 @@ import { Chip } from '../components/Chip.tsx';
 import { EmptyState } from '../components/EmptyState.tsx';
 import { SearchForm } from '../components/SearchForm.tsx';
 import { SERVICE_STATUS_CHIPS } from '../components/statusChips.ts';
+import type { BadgeCounts } from '../layout/badgeCounts.ts';
 import { appendQuery, getPropertyPath, PROPERTY_LIST_PATH } from '../paths.ts';
 
 const MAX_LISTED_COUNT = 1000;
 
-const PropertyCard: FC<{ property: DashboardProperty }> = ({ property }) => (
+const NewItemCounts: FC<BadgeCounts> = ({ issues, messages }) => {
+  const phrases = [
+    issues && formatCount(issues, 'new issue'),
+    messages && formatCount(messages, 'unread message'),
+  ].filter(Boolean);
+  return phrases.length > 0 ? (
+    <p class="tone-danger toned small">{phrases.join(' · ')}</p>
+  ) : null;
+};
+
+const PropertyCard: FC<{
+  property: DashboardProperty;
+  badgeCounts?: BadgeCounts;
+}> = ({ property, badgeCounts }) => (
   <a class="card property-card" href={getPropertyPath(property.id)}>
     <div>
       <h2>{property.name}</h2>
       <p class="muted small">{property.address}</p>
+      <NewItemCounts {...badgeCounts} />
     </div>
     <progress
       value={countDoneUnits(property)}
@@ -75,12 +90,14 @@ const EmptyPropertyList: FC<{ searchText?: string; role: Role }> = ({
 interface PropertyListProps {
   dashboard: Dashboard;
   query: DashboardQuery;
+  badgeCounts: Record<string, BadgeCounts>;
   role: Role;
 }
 
 export const PropertyList: FC<PropertyListProps> = ({
   dashboard: { items, totals },
   query,
+  badgeCounts,
   role,
 }) => (
   <>
@@ -98,7 +115,10 @@ export const PropertyList: FC<PropertyListProps> = ({
       <ul class="property-grid">
         {items.map(property => (
           <li id={`property-${property.id}`}>
-            <PropertyCard property={property} />
+            <PropertyCard
+              property={property}
+              badgeCounts={badgeCounts[property.id]}
+            />
           </li>
         ))}
       </ul>

@@ -6,6 +6,7 @@ import { formatServiceDate } from '../../formatting/dates.ts';
 import { formatCount } from '../../formatting/quantities.ts';
 import type { AppEnvironment } from '../../http/environment.ts';
 import { parseQuery } from '../http/requests.ts';
+import { loadBadgeCounts } from '../layout/badgeCounts.ts';
 import { renderPortalPage } from '../layout/renderPortalPage.tsx';
 import { getPropertyPath, HOME_PATH, PROPERTY_LIST_PATH } from '../paths.ts';
 import { PropertyList } from './PropertyList.tsx';
@@ -31,7 +32,10 @@ propertyListRoutes.on('GET', [HOME_PATH, `${HOME_PATH}/`], async context => {
 propertyListRoutes.get(PROPERTY_LIST_PATH, async context => {
   const { dependencies, actor } = context.var;
   const query = parseQuery(context, listQuerySchema);
-  const dashboard = await getDashboard(dependencies, actor, query);
+  const [dashboard, badgeCounts] = await Promise.all([
+    getDashboard(dependencies, actor, query),
+    loadBadgeCounts(dependencies, actor),
+  ]);
   const propertyCount = formatCount(
     dashboard.totals.propertyCount,
     'property',
@@ -42,7 +46,12 @@ propertyListRoutes.get(PROPERTY_LIST_PATH, async context => {
     subtitle: `${formatServiceDate(dashboard.serviceDate, 'long')} · ${propertyCount}`,
     topics: ['progress', 'schedule'],
     content: (
-      <PropertyList dashboard={dashboard} query={query} role={actor.role} />
+      <PropertyList
+        dashboard={dashboard}
+        query={query}
+        role={actor.role}
+        badgeCounts={badgeCounts}
+      />
     ),
   });
 });

@@ -34,15 +34,20 @@ function canWithdraw(visit: ReturnVisit, actor: Actor): boolean {
 const VisitRow: FC<
   Omit<ReturnVisitsCardProps, 'visits'> & { visit: ReturnVisit }
 > = ({ visit, timezone, actor }) => {
-  const { pickup, unitNumber, buildingLabel } = visit;
+  const { pickup, buildingLabel, propertyId } = visit;
+  const unit = {
+    number: visit.unitNumber,
+    buildingLabel,
+    propertyId,
+    timezone,
+  };
   const unitPath = getUnitPath(visit.unitId);
   return (
     <li id={`visit-${visit.id}`} class="row">
       {pickup && (
         <PickupPhoto
           pickup={pickup}
-          unitNumber={unitNumber}
-          timezone={timezone}
+          unit={unit}
           idPrefix={`visit-${visit.id}`}
         />
       )}
@@ -50,7 +55,7 @@ const VisitRow: FC<
         <div class="row-text">
           {!actor && (
             <a class="row-link" href={unitPath}>
-              {formatUnitLocation({ buildingLabel, number: unitNumber })}
+              {formatUnitLocation(unit)}
             </a>
           )}
           {pickup && (

@@ -49,11 +49,7 @@ const OtherPickups: FC<{ pickups: ArchivePickup[]; unit: ArchiveUnit }> = ({
     <summary>{formatCount(pickups.length, 'other record')} that night</summary>
     {pickups.map(pickup => (
       <div class="row">
-        <PickupPhoto
-          pickup={pickup}
-          unitNumber={unit.number}
-          timezone={unit.timezone}
-        />
+        <PickupPhoto pickup={pickup} unit={unit} />
         <div class="row-text">
           <strong>
             {pickup.status === 'pending'
@@ -73,12 +69,7 @@ const HistoryRow: FC<{ entry: UnitHistoryEntry; unit: ArchiveUnit }> = ({
 }) => (
   <li id={`history-${entry.serviceDate}`}>
     <div class="row">
-      <PickupPhoto
-        pickup={entry.pickup}
-        outcome={entry.outcome}
-        unitNumber={unit.number}
-        timezone={unit.timezone}
-      />
+      <PickupPhoto pickup={entry.pickup} outcome={entry.outcome} unit={unit} />
       <div class="row-content">
         <div class="row-text">
           <strong>{formatServiceDate(entry.serviceDate, 'long')}</strong>

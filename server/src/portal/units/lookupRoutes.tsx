@@ -23,11 +23,7 @@ const lookupQuerySchema = unitSearchQuerySchema.partial({ number: true });
 
 const UnitRow: FC<{ unit: UnitMatch }> = ({ unit }) => (
   <li id={`unit-${unit.id}`} class="row">
-    <PickupPhoto
-      pickup={unit.pickup}
-      unitNumber={unit.number}
-      timezone={unit.timezone}
-    />
+    <PickupPhoto pickup={unit.pickup} unit={unit} />
     <div class="row-content">
       <div class="row-text">
         <a class="row-link" href={getUnitPath(unit.id)}>

@@ -1,4 +1,5 @@
 import { Hono } from 'hono';
+import { chatbubblesOutline } from 'ionicons/icons';
 import { MAX_NOTE_LENGTH } from '../../domain/limits.ts';
 import { ApiError } from '../../errors.ts';
 import { unitHistoryQuerySchema } from '../../features/archive/schemas.ts';
@@ -13,6 +14,7 @@ import {
 } from '../../features/returnVisits/service.ts';
 import { formatBuildingLabel } from '../../formatting/labels.ts';
 import type { AppEnvironment } from '../../http/environment.ts';
+import { Icon } from '../components/Icon.tsx';
 import { Notice } from '../components/Notice.tsx';
 import { SectionCard } from '../components/SectionCard.tsx';
 import { readFormFields } from '../http/forms.ts';
@@ -79,6 +81,15 @@ async function renderUnitPage(
           ) : (
             <Notice tone="info">This unit is no longer serviced.</Notice>
           )}
+          <a
+            class="button"
+            href={getPropertyPath(property.id, 'messages', {
+              refUnitId: unit.id,
+            })}
+          >
+            <Icon source={chatbubblesOutline} />
+            Message about this unit
+          </a>
           {issues.items.length > 0 && (
             <SectionCard
               title="Issues at this unit"

@@ -1,0 +1,116 @@
+import type { Page } from '@playwright/test';
+
+import {
+  lookUpUnit,
+  openSection,
+  openSeededProperty,
+  signInToPortal,
+  submitSignInForm,
+} from './portal';
+
+/** Drives `page` through some states of the portal and calls `inspectState` in each. */
+type StateSequence = (
+  page: Page,
+  inspectState: (name: string) => Promise<void>,
+) => Promise<void>;
+
+function clickButton(page: Page, name: string | RegExp): Promise<void> {
+  return page.getByRole('button', { name }).first().click();
+}
+
+function openFirstIssue(page: Page): Promise<void> {
+  return page
+    .getByRole('link', { name: /^Violation/ })
+    .first()
+    .click();
+}
+
+/** Every page and state of the portal, for the screenshots and the accessibility test. */
+export const PORTAL_STATE_SEQUENCES: Record<string, StateSequence> = {
+  async 'sign-in'(page, inspectState) {
+    await page.goto('/portal');
+    await inspectState('sign-in');
+    await submitSignInForm(page, 'porter');
+    await inspectState('sign-in-refused');
+    await submitSignInForm(page, 'manager');
+    await page.goto('/portal/unknown');
+    await inspectState('not-found');
+  },
+
+  async overview(page, inspectState) {
+    await openSeededProperty(page);
+    await inspectState('overview');
+    await clickButton(page, /^Account/);
+    await inspectState('account-menu');
+    await page.goto('/portal');
+    await page.getByRole('link', { name: 'The Marlowe' }).click();
+    await inspectState('overview-scheduled');
+    await page.getByRole('link', { name: 'Wednesday, Jan 6' }).click();
+    await inspectState('overview-finished');
+  },
+
+  async issues(page, inspectState) {
+    await openSeededProperty(page);
+    await openSection(page, 'Issues');
+    await page.getByLabel('Select all').check();
+    await inspectState('issues');
+    await openFirstIssue(page);
+    await inspectState('issue');
+    await openSection(page, 'Issues');
+    await page.getByText('Filters').click();
+    await page.getByLabel('Unit', { exact: true }).fill('9999');
+    await clickButton(page, 'Apply');
+    await inspectState('issues-no-match');
+  },
+
+  async 'photo archive'(page, inspectState) {
+    await openSeededProperty(page);
+    await openSection(page, 'Photo archive');
+    await inspectState('photos');
+    await clickButton(page, /^Open photo/);
+    await inspectState('photo-viewer');
+    await page.keyboard.press('Escape');
+    await openSection(page, 'Overview');
+    await page.getByRole('link', { name: /^Building 4/ }).click();
+    await inspectState('photos-building');
+    await lookUpUnit(page, '202');
+    await page.getByRole('link', { name: 'Building 2' }).click();
+    await inspectState('unit');
+    await lookUpUnit(page, '9999');
+    await inspectState('lookup-no-match');
+  },
+
+  async messages(page, inspectState) {
+    await openSeededProperty(page);
+    await openSection(page, 'Photo archive');
+    await clickButton(page, /^Open photo/);
+    await page.getByRole('link', { name: 'Message about this pickup' }).click();
+    await inspectState('messages-with-link');
+    await page.getByRole('link', { name: 'Remove link' }).click();
+    await inspectState('messages');
+    await clickButton(page, 'Send');
+    await inspectState('messages-invalid');
+  },
+
+  async compliance(page, inspectState) {
+    await openSeededProperty(page);
+    await openSection(page, 'Compliance');
+    await inspectState('compliance');
+    await page.getByLabel('From').fill('2020-01-01');
+    await clickButton(page, 'Apply');
+    await inspectState('compliance-invalid');
+  },
+
+  async admin(page, inspectState) {
+    await signInToPortal(page, 'admin');
+    await inspectState('properties');
+    await lookUpUnit(page, '204');
+    await inspectState('lookup');
+    await clickButton(page, /^Property/);
+    await inspectState('property-menu');
+    await page.getByRole('link', { name: 'Alder Creek', exact: true }).click();
+    await openSection(page, 'Issues');
+    await openFirstIssue(page);
+    await inspectState('issue-admin');
+  },
+};
