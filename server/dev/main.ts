@@ -38,5 +38,6 @@ await startHttpServer(dependencies);
 await startJobRunner(dependencies);
 
 console.log(`API: ${dependencies.config.publicUrl}`);
+console.log(`Portal: ${dependencies.config.publicUrl}/portal`);
 console.log(`Mail: ${toolsUrl}`);
 console.table(accounts);

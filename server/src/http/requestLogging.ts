@@ -10,7 +10,7 @@ export const logRequest = createMiddleware<AppEnvironment>(
     context.var.dependencies.logger.info(
       {
         method: context.req.method,
-        route: routePath(context, -1),
+        route: routePath(context),
         status: context.res.status,
         durationMs: Math.round(performance.now() - startTimeMs),
       },
