@@ -14,7 +14,7 @@ test('route run', async ({ openPhone }) => {
   });
   const { page } = phone;
   await resumeOffline(phone, addReturnVisit(buildOpenRoute(92), 94));
-  for (const [index, action] of ['Next', 'Next', 'Got it'].entries()) {
+  for (const [index, action] of ['Continue', 'Continue', 'Got it'].entries()) {
     await captureScreen(phone, `routeRun/introduction-${index + 1}`);
     await findButton(phone, action).click();
   }

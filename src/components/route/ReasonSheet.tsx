@@ -17,10 +17,6 @@ import { SwitchRow } from '../forms/SwitchRow';
 import { Row } from '../layout/Row';
 import { BottomSheet } from '../overlays/BottomSheet';
 
-const reasonFormSchema = z.object({
-  reason: z.string().trim().min(1).max(MAX_REASON_LENGTH),
-});
-
 export type PhotoPolicy = 'unavailable' | 'optional' | 'required';
 
 interface ReasonSheetProps {
@@ -43,7 +39,14 @@ export function ReasonSheet({
 }: ReasonSheetProps): ReactElement {
   const { t } = useTranslation(['routeRun', 'common']);
   const [isPhotoSelected, setIsPhotoSelected] = useState(false);
-  const form = useValidatedForm(reasonFormSchema, {
+  const schema = z.object({
+    reason: z
+      .string()
+      .trim()
+      .min(1, t('reason.required'))
+      .max(MAX_REASON_LENGTH),
+  });
+  const form = useValidatedForm(schema, {
     defaultValues: { reason: '' },
   });
   const submitForm = form.handleSubmit(({ reason }) => submitReason(reason));
@@ -109,5 +112,5 @@ export function ReasonSheet({
 }
 
 const styles = StyleSheet.create({
-  preset: { flexGrow: 1, minWidth: '45%', alignSelf: 'stretch' },
+  preset: { flexGrow: 1, flexBasis: '45%', alignSelf: 'stretch' },
 });

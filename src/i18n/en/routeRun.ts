@@ -40,6 +40,7 @@ export const routeRun = {
     },
     subtitle: 'Choose a reason',
     addPhoto: 'Add a photo',
+    required: 'Choose a reason above or type one.',
     other: 'Another reason',
   },
   search: {

@@ -43,6 +43,7 @@ export const routeRun: typeof english = {
     },
     subtitle: 'Elige un motivo',
     addPhoto: 'Agregar una foto',
+    required: 'Elige un motivo de arriba o escribe uno.',
     other: 'Otro motivo',
   },
   search: {

@@ -3,12 +3,13 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme';
 
 export const styles = StyleSheet.create({
+  cardTitles: { flex: 1, gap: spacing.xxs },
   cardTitleRow: {
-    flex: 1,
     justifyContent: 'space-between',
+    columnGap: spacing.xs,
     rowGap: spacing.xs,
   },
-  cardTitles: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  cardTitle: { flexShrink: 1 },
   facts: { columnGap: spacing.lg, rowGap: spacing.sm },
   progress: { gap: spacing.sm },
   progressLabels: { justifyContent: 'space-between', rowGap: 0 },

@@ -10,6 +10,7 @@ import {
 } from '../../../components/camera/CameraStates';
 import { useCameraCapture } from '../../../components/camera/useCameraCapture';
 import { ClockOutSheet } from '../../../components/route/ClockOutSheet';
+import { RouteChangeBanner } from '../../../components/route/RouteChangeBanner';
 import {
   UnitSheets,
   type UnitSelection,
@@ -174,6 +175,7 @@ export function CaptureSession({
     >
       {unit ? (
         <>
+          <RouteChangeBanner assignment={assignment} />
           <CaptureNotices
             unit={unit}
             sequence={sequence}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Icon, Text, Touchable } from '../../../components';
+import { Icon, PhotoThumbnail, Text, Touchable } from '../../../components';
 import { PICKUP_STATUS_APPEARANCE } from '../../../constants/pickupStatus';
 import { MAX_FONT_SCALE } from '../../../constants/theme';
 import type { RouteUnit } from '../../../sync/assignmentOverlay';
@@ -15,7 +15,7 @@ interface LastResultBarProps {
 
 /** Renders nothing once the result is cleared. */
 export function LastResultBar({
-  unit: { number, status },
+  unit: { number, status, pickup },
   disabled,
   onChange,
 }: LastResultBarProps): ReactElement | null {
@@ -32,7 +32,14 @@ export function LastResultBar({
       onPress={onChange}
       style={styles.lastResult}
     >
-      <Icon name={icon} color={color} />
+      <PhotoThumbnail
+        uri={pickup?.thumbnailUri}
+        size={40}
+        icon={icon}
+        color={color}
+        accessibilityLabel={summary}
+      />
+      {pickup?.thumbnailUri ? <Icon name={icon} color={color} /> : null}
       <Text
         variant="bodyStrong"
         maxFontSizeMultiplier={MAX_FONT_SCALE.large}

@@ -34,17 +34,17 @@ export function RouteCardHeader({
         icon="business"
         variant={isHighlighted ? 'gradient' : 'raised'}
       />
-      <Row wrap gap={8} style={styles.cardTitleRow}>
-        <View style={styles.cardTitles}>
-          <Text role="heading" variant="heading">
+      <View style={styles.cardTitles}>
+        <Row wrap style={styles.cardTitleRow}>
+          <Text role="heading" variant="heading" style={styles.cardTitle}>
             {property.name}
           </Text>
-          <Text variant="caption" color="textMuted">
-            {property.address}
-          </Text>
-        </View>
-        <Chip {...STATUS_APPEARANCE[status]} label={t(`status.${status}`)} />
-      </Row>
+          <Chip {...STATUS_APPEARANCE[status]} label={t(`status.${status}`)} />
+        </Row>
+        <Text variant="caption" color="textMuted">
+          {property.address}
+        </Text>
+      </View>
     </Row>
   );
 }

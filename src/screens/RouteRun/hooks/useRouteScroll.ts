@@ -1,63 +1,72 @@
 import { useFocusEffect } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useCallback, useRef, useState, type RefObject } from 'react';
+import { useCallback, useRef, useState } from 'react';
 
+import type { ItemListProps } from '../../../components/layout/ItemList';
 import { useLatestRef } from '../../../hooks/useLatestRef';
 import type { RouteRow } from '../buildRouteRows';
 
-/** The sticky header covers most of the first row, which leaves the last result in view. */
-const ROWS_ABOVE_NEXT_UNIT = 2;
+/** Keeps the visible rows in place when a teammate's pickup removes a row above them. */
+const ANCHORED_SCROLL_POSITION = { disabled: false };
 
 interface RouteScroll {
-  listProps: {
-    ref: RefObject<FlashListRef<RouteRow> | null>;
-    initialScrollIndex: number;
-    onChangeStickyIndex: (index: number) => void;
-  };
+  listProps: Partial<ItemListProps<RouteRow>>;
   activeBuildingId: string | undefined;
   scrollToBuilding: (buildingId: string) => void;
 }
 
-/** Shows the next unit when the list opens, and again when the camera has moved on. */
+/** Centers the next unit when the list loads, and again after the camera has moved on. */
 export function useRouteScroll(
   rows: RouteRow[],
   nextUnitId: string | undefined,
 ): RouteScroll {
   const listRef = useRef<FlashListRef<RouteRow>>(null);
   const [activeBuildingId, setActiveBuildingId] = useState(rows[0]?.id);
-  const nextIndex = rows.findIndex(row => row.id === nextUnitId);
-  const startIndex = Math.max(0, nextIndex - ROWS_ABOVE_NEXT_UNIT);
-  const latestRef = useLatestRef({ rows, nextUnitId, startIndex });
+  const latestRef = useLatestRef({ rows, nextUnitId });
   const nextUnitIdAtBlurRef = useRef(nextUnitId);
+
+  const findRowIndex = useCallback(
+    (rowId: string | undefined) =>
+      latestRef.current.rows.findIndex(row => row.id === rowId),
+    [latestRef],
+  );
+
+  const scrollToNextUnit = useCallback(() => {
+    const index = findRowIndex(latestRef.current.nextUnitId);
+    if (index !== -1) {
+      void listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
+    }
+  }, [findRowIndex, latestRef]);
+
+  const scrollToBuilding = useCallback(
+    (buildingId: string) => {
+      setActiveBuildingId(buildingId);
+      // Without the offset, rounding can leave the previous building's header stuck.
+      void listRef.current?.scrollToIndex({
+        index: findRowIndex(buildingId),
+        viewOffset: 1,
+      });
+    },
+    [findRowIndex],
+  );
 
   useFocusEffect(
     useCallback(() => {
-      const latest = latestRef.current;
-      if (latest.nextUnitId !== nextUnitIdAtBlurRef.current) {
-        void listRef.current?.scrollToIndex({ index: latest.startIndex });
+      if (latestRef.current.nextUnitId !== nextUnitIdAtBlurRef.current) {
+        scrollToNextUnit();
       }
       return () => {
         nextUnitIdAtBlurRef.current = latestRef.current.nextUnitId;
       };
-    }, [latestRef]),
-  );
-
-  const scrollToBuilding = useCallback(
-    (buildingId: string) => {
-      const index = latestRef.current.rows.findIndex(
-        row => row.id === buildingId,
-      );
-      setActiveBuildingId(buildingId);
-      // Without the offset, rounding can leave the previous building's header stuck.
-      void listRef.current?.scrollToIndex({ index, viewOffset: 1 });
-    },
-    [latestRef],
+    }, [latestRef, scrollToNextUnit]),
   );
 
   return {
     listProps: {
       ref: listRef,
-      initialScrollIndex: startIndex,
+      maintainVisibleContentPosition: ANCHORED_SCROLL_POSITION,
+      // `initialScrollIndex` scrolls by estimated row heights, and misses by several rows.
+      onLoad: scrollToNextUnit,
       onChangeStickyIndex: index =>
         setActiveBuildingId(rows[Math.max(0, index)]?.id),
     },
