@@ -20,6 +20,7 @@ import { Row } from './Row';
 export interface ScreenHeaderProps {
   /** Large on a tab's root; compact beside a back or close button. */
   title: string;
+  maxTitleLineCount?: number;
   overline?: string;
   subtitle?: string;
   onBack?: () => void;
@@ -31,6 +32,7 @@ export interface ScreenHeaderProps {
 
 export function ScreenHeader({
   title,
+  maxTitleLineCount = 2,
   overline,
   subtitle,
   onBack,
@@ -77,7 +79,7 @@ export function ScreenHeader({
             <Text
               role="heading"
               variant={isCompact ? 'subtitle' : largeTitleVariant}
-              numberOfLines={2}
+              numberOfLines={maxTitleLineCount}
               style={styles.title}
             >
               {title}

@@ -74,6 +74,7 @@ function OpenRoute({
     <ShiftFrame
       layout="list"
       title={property.name}
+      maxTitleLineCount={1}
       clockInAt={openShift.clockInAt}
       onBack={navigation.goBack}
       actions={<SyncBadge />}

@@ -5,11 +5,8 @@ import { colors, radii, sizes, spacing } from '../../constants/theme';
 export const styles = StyleSheet.create({
   fill: { flex: 1 },
   progress: { gap: spacing.sm },
-  progressLabels: {
-    justifyContent: 'space-between',
-    alignItems: 'baseline',
-    rowGap: 0,
-  },
+  progressLabels: { alignItems: 'flex-end' },
+  timeLeft: { flex: 1, marginBottom: spacing.xxs },
   notice: { marginHorizontal: spacing.gutter, marginTop: spacing.md },
   toolbar: {
     paddingTop: spacing.md,

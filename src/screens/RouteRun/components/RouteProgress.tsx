@@ -22,7 +22,7 @@ export function RouteProgress({
   const { formatNumber, formatDuration } = useFormatters();
   return (
     <View style={styles.progress}>
-      <Row wrap style={styles.progressLabels}>
+      <Row style={styles.progressLabels}>
         <Text variant="headline">
           {formatNumber(countDoneUnits(counts))}
           <Text color="textMuted" maxFontSizeMultiplier={MAX_FONT_SCALE.large}>
@@ -32,6 +32,8 @@ export function RouteProgress({
         {remainingMs !== null && (
           <Text
             variant="caption"
+            align="right"
+            style={styles.timeLeft}
             color="textMuted"
             maxFontSizeMultiplier={MAX_FONT_SCALE.large}
           >

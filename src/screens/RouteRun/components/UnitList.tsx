@@ -110,7 +110,7 @@ export function UnitList({
       </RouteToolbar>
       <View style={styles.list}>
         <ItemList
-          // A new view mounts a new list, which starts at its own `initialScrollIndex`.
+          // A new view mounts a new list, whose `onLoad` sets the scroll position.
           key={[isReversed, isPendingOnly, searchText].join()}
           {...scroll.listProps}
           data={rows}
