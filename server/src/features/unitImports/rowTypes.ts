@@ -5,6 +5,7 @@ import {
 } from './cellValues.ts';
 import type { Table } from './tables.ts';
 
+const OUTLINE_MARKER_PATTERN = /^[-=]*[>»→] /;
 const TOTAL_PATTERN = /\b(?:sub)?totals?\b|^averages?\b|^\d+ units?\b/i;
 const SUMMARY_TITLE_PATTERN = /\b(?:summary|statistics|resumen)\b/i;
 const SUMMARY_COLUMN_PATTERN =
@@ -24,22 +25,30 @@ function isSummaryHeader(filledCells: string[]): boolean {
   );
 }
 
-/** A cell alone in its row is a heading, unless it reads as a unit number of this table. */
-function isHeading(
-  text: string,
+function isOtherColumn(columnIndex: number, table: Table): boolean {
+  return (
+    Boolean(table.columnNames[columnIndex]) &&
+    columnIndex !== table.unitColumnIndex &&
+    columnIndex !== table.buildingColumnIndex
+  );
+}
+
+/**
+ * Text alone in its row is a heading, unless it reads as a unit number of this table or stands
+ * under another column's header, as a second resident's name does.
+ */
+function isLoneHeading(
+  columnIndex: number,
   unitNumber: string | null,
   table: Table,
 ): boolean {
-  if (unitNumber === null || isExplicitBuilding(text)) {
-    return true;
+  if (unitNumber === null) {
+    return !isOtherColumn(columnIndex, table);
   }
-  const hasOtherColumns = table.columnNames.some(
-    (name, index) =>
-      name &&
-      index !== table.unitColumnIndex &&
-      index !== table.buildingColumnIndex,
+  return (
+    !isNumberedCode(unitNumber) &&
+    table.columnNames.some((_name, index) => isOtherColumn(index, table))
   );
-  return hasOtherColumns && !isNumberedCode(unitNumber);
 }
 
 /** Classifies one row below the header, without regard to the rows around it. */
@@ -55,17 +64,21 @@ export function classifyRow(cells: string[], table: Table): RowType {
   if (TOTAL_PATTERN.test(firstCell) || TOTAL_PATTERN.test(unitCell)) {
     return { type: 'total' };
   }
-  // A header that starts right of the unit column belongs to one unit's charges.
-  const isIndented = cells.findIndex(Boolean) > table.unitColumnIndex;
-  if (unitNumber === null && !isIndented && isSummaryHeader(filledCells)) {
+  // A row that starts right of the unit column belongs to the unit above it.
+  const firstIndex = cells.findIndex(Boolean);
+  if (firstIndex > table.unitColumnIndex) {
+    return { type: 'no_unit' };
+  }
+  if (unitNumber === null && isSummaryHeader(filledCells)) {
     return { type: 'summary_start' };
   }
-  if (
-    filledCells.length === 1 &&
-    !isIndented &&
-    isHeading(firstCell, unitNumber, table)
-  ) {
-    return { type: 'heading', text: firstCell };
+  const text = unitCell || firstCell;
+  const isHeading =
+    isExplicitBuilding(text) ||
+    OUTLINE_MARKER_PATTERN.test(text) ||
+    (filledCells.length === 1 && isLoneHeading(firstIndex, unitNumber, table));
+  if (isHeading) {
+    return { type: 'heading', text };
   }
   if (unitNumber !== null) {
     return { type: 'unit', unitNumber };
