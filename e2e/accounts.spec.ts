@@ -75,3 +75,15 @@ test('saved branding reaches an app that is already open', async ({
     observer.page.getByRole('tab', { name: 'Live' }).locator('stop').first(),
   ).toHaveAttribute('stop-color', '#34D27B');
 });
+
+test('dragging the shade slider to dark shows the contrast warning', async ({
+  openPhone,
+}) => {
+  const phone = await openPhone('admin');
+  await openSetupRow(phone, 'Branding');
+  const slider = phone.page.getByRole('slider', { name: 'Shade' });
+
+  await slider.dragTo(slider, { targetPosition: { x: 5, y: 24 }, steps: 5 });
+
+  await expect(phone.page.getByText(/It needs 4.5:1/)).toBeVisible();
+});

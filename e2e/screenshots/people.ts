@@ -28,7 +28,9 @@ test('people list', async ({ openPhone }) => {
   await captureScreen(phone, 'people/no-match');
 });
 
-test('people list under stress', async ({ openPhone }) => {
+test('people list with a long name, and with an error', async ({
+  openPhone,
+}) => {
   const phone = await openPhone('admin', { settings: { textScale: 1.3 } });
   await phone.failRoute('/invitations');
   await phone.stubRoute('/users', {
@@ -93,6 +95,9 @@ test('invite', async ({ page, openPhone }) => {
     .fill(createUniqueEmail('casey'));
   await phone.page.getByRole('radio', { name: 'Manager' }).click();
   await captureScreen(phone, 'people/invite');
+  await phone.updateSettings({ textScale: 1.3 });
+  await captureScreen(phone, 'people/invite-large-text');
+  await phone.updateSettings({ textScale: 1 });
   await pressButton(phone, 'Send invitation');
   await captureScreen(phone, 'people/invite-sent');
 });

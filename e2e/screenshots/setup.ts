@@ -30,6 +30,7 @@ test('branding', async ({ page: webPage, openPhone }) => {
   await page.getByRole('radio', { name: 'Green' }).click();
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByText('Branding saved')).toBeVisible();
+  await expect(page.getByText('Branding saved')).toBeHidden();
   await captureScreen(phone, 'setup/branded');
 
   await phone.updateSettings({ textScale: 1.3 });

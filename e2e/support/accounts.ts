@@ -6,6 +6,7 @@ import { promisify } from 'node:util';
 import { expect, type Page } from '@playwright/test';
 
 import type { Credentials } from '../../src/types/api';
+import { getServerTime } from './api';
 import {
   DEV_TOOLS_URL,
   getTestDatabaseUrl,
@@ -32,6 +33,7 @@ export async function runCreateCompany(adminEmail: string): Promise<string> {
     process.execPath,
     [
       '--import=tsx',
+      '--import=../e2e/support/setSystemTime.mjs',
       'src/commands/createCompany.ts',
       '--name=Lakeside Valet',
       '--timezone=America/Chicago',
@@ -42,6 +44,7 @@ export async function runCreateCompany(adminEmail: string): Promise<string> {
       cwd: path.join(ROOT_DIRECTORY, 'server'),
       env: {
         ...process.env,
+        SYSTEM_TIME: await getServerTime(),
         DATABASE_URL: getTestDatabaseUrl(),
         PUBLIC_URL: SERVER_URL,
         SIGNING_SECRET: randomUUID(),

@@ -1,7 +1,7 @@
 export const branding = {
   title: 'Branding',
   subtitle: 'For the app, portal, emails and reports',
-  preview: { title: 'Colors', status: 'Active', action: 'Clock In' },
+  preview: { title: 'Preview', status: 'Active', action: 'Clock In' },
   logo: {
     add: 'Add your logo',
     replace: 'Replace logo',
@@ -16,22 +16,18 @@ export const branding = {
     green: 'Green',
     sky: 'Sky blue',
     violet: 'Violet',
-    red: 'Red',
     yellow: 'Yellow',
-    lime: 'Lime',
-    teal: 'Teal',
-    blue: 'Blue',
     pink: 'Pink',
   },
   hue: 'Hue',
   shade: 'Shade',
   hex: 'Hex code',
+  hexShort: 'Hex',
   invalidHex: 'Enter a six-character color code, like #34D27B.',
   contrast: {
     passing: 'Readable',
     failing: 'Too dark',
-    message:
-      'Contrast is {{ratio}}:1. It needs {{minRatio}}:1 to be readable at night.',
+    message: 'Contrast is {{ratio}}:1. It needs {{minRatio}}:1 or more.',
     useSuggestion: 'Use lighter {{suggestedColor}}',
   },
   saved: 'Branding saved',

@@ -78,8 +78,8 @@ export const people = {
     deactivated: 'Deactivated',
     deactivatedSince: 'Deactivated {{time}}',
     self: 'This is you',
-    upcomingAssignments_one: '{{count, number}} upcoming route',
-    upcomingAssignments_other: '{{count, number}} upcoming routes',
+    upcomingAssignments_one: '{{count, number}} upcoming assignment',
+    upcomingAssignments_other: '{{count, number}} upcoming assignments',
     editName: 'Edit name',
     nameSaved: 'Name saved',
     changeRole: 'Change role',
@@ -88,9 +88,9 @@ export const people = {
     propertiesSaved: 'Properties saved',
     access: 'Access',
     assignmentsWarning_one:
-      'They come off {{count, number}} upcoming route. Reassign it in Schedule.',
+      'They come off {{count, number}} upcoming assignment. Reassign it in Schedule.',
     assignmentsWarning_other:
-      'They come off {{count, number}} upcoming routes. Reassign those in Schedule.',
+      'They come off {{count, number}} upcoming assignments. Reassign those in Schedule.',
     selfWarning: 'This is your own account. Only another admin can undo this.',
   },
   access: {

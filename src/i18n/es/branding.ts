@@ -3,7 +3,11 @@ import type { branding as english } from '../en/branding';
 export const branding: typeof english = {
   title: 'Marca',
   subtitle: 'App, portal, correos e informes',
-  preview: { title: 'Colores', status: 'Activo', action: 'Marcar entrada' },
+  preview: {
+    title: 'Vista previa',
+    status: 'Activo',
+    action: 'Marcar entrada',
+  },
   logo: {
     add: 'Agrega tu logo',
     replace: 'Cambiar logo',
@@ -19,22 +23,18 @@ export const branding: typeof english = {
     green: 'Verde',
     sky: 'Celeste',
     violet: 'Violeta',
-    red: 'Rojo',
     yellow: 'Amarillo',
-    lime: 'Lima',
-    teal: 'Turquesa',
-    blue: 'Azul',
     pink: 'Rosa',
   },
   hue: 'Tono',
   shade: 'Brillo',
   hex: 'Código hexadecimal',
+  hexShort: 'Hex',
   invalidHex: 'Escribe un código de seis caracteres, como #34D27B.',
   contrast: {
     passing: 'Legible',
     failing: 'Oscuro',
-    message:
-      'El contraste es {{ratio}}:1. Necesita {{minRatio}}:1 para leerse de noche.',
+    message: 'El contraste es {{ratio}}:1. Necesita {{minRatio}}:1 o más.',
     useSuggestion: 'Aclarar a {{suggestedColor}}',
   },
   saved: 'Marca guardada',

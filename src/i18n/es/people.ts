@@ -80,8 +80,8 @@ export const people: typeof english = {
     deactivated: 'Inactivo',
     deactivatedSince: 'Sin acceso desde el {{time}}',
     self: 'Esta es tu cuenta',
-    upcomingAssignments_one: '{{count, number}} ruta programada',
-    upcomingAssignments_other: '{{count, number}} rutas programadas',
+    upcomingAssignments_one: '{{count, number}} asignación pendiente',
+    upcomingAssignments_other: '{{count, number}} asignaciones pendientes',
     editName: 'Editar nombre',
     nameSaved: 'Nombre guardado',
     changeRole: 'Cambiar rol',
@@ -90,9 +90,9 @@ export const people: typeof english = {
     propertiesSaved: 'Propiedades guardadas',
     access: 'Acceso',
     assignmentsWarning_one:
-      'Se le quitará {{count, number}} ruta programada. Reasígnala en el calendario.',
+      'Se le quitará {{count, number}} asignación pendiente. Reasígnala en el calendario.',
     assignmentsWarning_other:
-      'Se le quitarán {{count, number}} rutas programadas. Reasígnalas en el calendario.',
+      'Se le quitarán {{count, number}} asignaciones pendientes. Reasígnalas en el calendario.',
     selfWarning:
       'Es tu propia cuenta. Solo otro administrador puede deshacerlo.',
   },

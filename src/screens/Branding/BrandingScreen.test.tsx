@@ -1,11 +1,8 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { Refusal } from '../../../dev/server/routing';
+import { pressButton } from '../../../test/pressButton';
 import { renderApp, type TestApp } from '../../../test/renderApp';
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function openBranding(): Promise<TestApp> {
   const app = await renderApp({

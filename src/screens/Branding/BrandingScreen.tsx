@@ -7,7 +7,6 @@ import {
   CompanyLogoContext,
   Row,
   Screen,
-  SectionTitle,
   UnsavedChangesGuard,
   useToast,
 } from '../../components';
@@ -39,7 +38,7 @@ export function BrandingScreen({
   const { formState, handleSubmit, setValue, watch } = useBrandingForm();
   const values = watch();
   const logoUri = usePreviewLogoUri(values.logo);
-  // The saved color stands in for an incomplete hex code.
+  // An incomplete hex code falls back to the saved color.
   const getColor = (field: ColorField) =>
     parseHexColor(values[field]) ?? company[field];
 
@@ -86,7 +85,6 @@ export function BrandingScreen({
         <LogoCard
           onChange={logo => setValue('logo', logo, { shouldDirty: true })}
         />
-        <SectionTitle title={t('preview.title')} />
         <BrandPreview
           primaryColor={getColor('primaryColor')}
           accentColor={getColor('accentColor')}

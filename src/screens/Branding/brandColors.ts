@@ -9,14 +9,10 @@ export type ColorField = (typeof COLOR_FIELDS)[number];
 
 export const PRESET_COLORS = [
   { name: 'orange', color: DEFAULT_PRIMARY_COLOR },
+  { name: 'yellow', color: '#FACC15' },
   { name: 'green', color: '#34D27B' },
   { name: 'sky', color: DEFAULT_ACCENT_COLOR },
   { name: 'violet', color: '#B18CFF' },
-  { name: 'red', color: '#FF6B6B' },
-  { name: 'yellow', color: '#FACC15' },
-  { name: 'lime', color: '#A3E635' },
-  { name: 'teal', color: '#2DD4BF' },
-  { name: 'blue', color: '#6B9FFF' },
   { name: 'pink', color: '#F783C1' },
 ] as const;
 

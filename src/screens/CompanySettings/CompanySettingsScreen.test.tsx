@@ -1,10 +1,7 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
+import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function editCompanyName(name: string): Promise<void> {
   await renderApp({

@@ -7,6 +7,7 @@ import {
 
 import { Refusal } from '../../../dev/server/routing';
 import { buildProperty } from '../../../test/factories';
+import { pressButton } from '../../../test/pressButton';
 import { renderApp, type TestApp } from '../../../test/renderApp';
 import type { Invitation } from '../../services/invitationQueries';
 import type { UserDetail } from '../../services/userQueries';
@@ -35,17 +36,16 @@ const PORTER: UserDetail = {
   upcomingAssignmentCount: 12,
 };
 
-async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function openPeople(): Promise<TestApp> {
   let porter = PORTER;
   let invitations = [INVITATION];
   const app = await renderApp({
     role: 'admin',
     setUp({ server }) {
-      server.addProperty(PROPERTY);
+      server.setRoute('get', '/properties', () => ({
+        items: [PROPERTY],
+        nextCursor: null,
+      }));
       server.setRoute('get', '/users', () => ({
         items: [porter],
         nextCursor: null,
@@ -143,12 +143,12 @@ describe('invitations', () => {
 });
 
 describe('a profile', () => {
-  it('deactivates a porter after a warning about their routes', async () => {
+  it('deactivates a porter after a warning about their assignments', async () => {
     await openPeople();
     await pressButton(/Dana/);
 
     await pressButton(/Deactivate account/);
-    await screen.findByText(/They come off 12 upcoming routes/);
+    await screen.findByText(/They come off 12 upcoming assignments/);
     await pressButton('Deactivate');
 
     expect(await screen.findByText('Reactivate account')).toBeOnTheScreen();

@@ -27,6 +27,8 @@ export function PeopleScreen({
   const [isRolePickerVisible, setIsRolePickerVisible] = useState(false);
   const search = useDebouncedValue(searchText.trim());
   const filter = { role: role ?? undefined, search: search || undefined };
+  // A new key remounts the list, so that other results start at the top.
+  const listKey = JSON.stringify([status, filter]);
 
   return (
     <Screen
@@ -67,9 +69,9 @@ export function PeopleScreen({
       }
     >
       {status === 'invited' ? (
-        <InvitationList filter={filter} />
+        <InvitationList key={listKey} filter={filter} />
       ) : (
-        <UserList status={status} filter={filter} />
+        <UserList key={listKey} status={status} filter={filter} />
       )}
       <OptionPickerSheet<Role | null>
         visible={isRolePickerVisible}

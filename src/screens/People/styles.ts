@@ -9,5 +9,5 @@ export const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   personText: { flex: 1, gap: spacing.xxs },
-  personName: { flex: 1 },
+  personName: { flexGrow: 1, flexShrink: 1 },
 });

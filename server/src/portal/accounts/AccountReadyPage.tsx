@@ -27,7 +27,9 @@ export const AccountReadyPage: FC<AccountPageProps & { title: string }> = ({
     : text.formatAppInstruction;
   return (
     <PublicPage title={title} company={company} lang={language}>
-      <Notice tone="success">{formatInstruction(account.email)}</Notice>
+      <Notice tone="success">
+        <span class="user-text">{formatInstruction(account.email)}</span>
+      </Notice>
       {isManager && (
         <a class="button primary" href="/portal/sign-in">
           {text.signIn}

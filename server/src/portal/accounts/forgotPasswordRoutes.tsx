@@ -98,7 +98,9 @@ forgotPasswordPageRoutes.post(FORGOT_PASSWORD_PAGE_PATH, async context => {
       lang={language}
       footer={<SignInLink language={language} />}
     >
-      <Notice tone="success">{text.formatSuccess(email)}</Notice>
+      <Notice tone="success">
+        <span class="user-text">{text.formatSuccess(email)}</span>
+      </Notice>
     </PublicPage>,
   );
 });

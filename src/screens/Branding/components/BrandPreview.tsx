@@ -29,13 +29,18 @@ function PreviewContent(): ReactElement {
       <GradientFill colors={headerGradient} />
       <Row>
         <CompanyLogo size={40} companyName={company.name} />
-        <Text variant="heading" numberOfLines={1} style={styles.fill}>
-          {company.name}
-        </Text>
+        <View style={styles.fill}>
+          <Text variant="footnote" color="textMuted">
+            {t('title')}
+          </Text>
+          <Text variant="heading" numberOfLines={1}>
+            {company.name}
+          </Text>
+        </View>
         <Chip icon="walk" color="accent" label={t('status')} />
       </Row>
       <Row>
-        <ProgressRing percent={SAMPLE_PROGRESS_PCT} />
+        <ProgressRing color="primary" percent={SAMPLE_PROGRESS_PCT} />
         <Button
           icon="time"
           label={t('action')}

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Card, Icon, TextField, Touchable } from '../../../components';
 import { parseHexColor, PRESET_COLORS } from '../brandColors';
 import { styles } from '../styles';
+import { ControlRow } from './ControlRow';
 import { HueShadePicker } from './HueShadePicker';
 
 interface ColorEditorProps {
@@ -44,19 +45,22 @@ export function ColorEditor({
         ))}
       </View>
       <HueShadePicker color={color} onChange={onChange} />
-      <TextField
-        label={t('hex')}
-        icon="color-fill-outline"
-        autoCapitalize="characters"
-        autoCorrect={false}
-        autoComplete="off"
-        returnKeyType="done"
-        value={text}
-        error={
-          isSubmitted && !parseHexColor(text) ? t('invalidHex') : undefined
-        }
-        onChangeText={onChange}
-      />
+      <ControlRow label={t('hexShort')}>
+        <TextField
+          hideLabel
+          label={t('hex')}
+          icon="color-fill-outline"
+          autoCapitalize="characters"
+          autoCorrect={false}
+          autoComplete="off"
+          returnKeyType="done"
+          value={text}
+          error={
+            isSubmitted && !parseHexColor(text) ? t('invalidHex') : undefined
+          }
+          onChangeText={onChange}
+        />
+      </ControlRow>
     </Card>
   );
 }

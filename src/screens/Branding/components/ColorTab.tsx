@@ -28,7 +28,9 @@ export function ColorTab({
       onPress={onPress}
       style={[styles.colorTab, isSelected && styles.selectedColorTab]}
     >
-      <View style={[styles.swatch, { backgroundColor: color }]} />
+      <View
+        style={[styles.swatch, styles.smallSwatch, { backgroundColor: color }]}
+      />
       <View style={styles.fill}>
         <Text variant="bodyStrong">{label}</Text>
         {isPassing ? (

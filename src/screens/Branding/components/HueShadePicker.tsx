@@ -1,14 +1,14 @@
-import { useState, type ComponentProps, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Row, Slider, Text } from '../../../components';
+import { Slider } from '../../../components';
 import {
   convertHexToHsl,
   convertHslToHex,
   type HslColor,
 } from '../../../domain';
-import { styles } from '../styles';
+import { ControlRow } from './ControlRow';
 
 const MAX_HUE = 359;
 const MIN_LIGHTNESS_PCT = 15;
@@ -21,24 +21,6 @@ function getHueColor(hue: number): string {
 }
 
 const HUE_TRACK_COLORS = [0, 60, 120, 180, 240, 300, 360].map(getHueColor);
-
-function LabeledSlider(props: ComponentProps<typeof Slider>): ReactElement {
-  return (
-    <Row gap={0}>
-      <Text
-        aria-hidden
-        variant="captionStrong"
-        color="textMuted"
-        style={styles.sliderLabel}
-      >
-        {props.accessibilityLabel}
-      </Text>
-      <View style={styles.fill}>
-        <Slider {...props} />
-      </View>
-    </Row>
-  );
-}
 
 interface HueShadePickerProps {
   color: string;
@@ -63,32 +45,38 @@ export function HueShadePicker({
 
   return (
     <View>
-      <LabeledSlider
-        accessibilityLabel={t('hue')}
-        min={0}
-        max={MAX_HUE}
-        value={hsl.hue}
-        trackColors={HUE_TRACK_COLORS}
-        thumbColor={getHueColor(hsl.hue)}
-        onChange={hue =>
-          changeHsl({
-            hue,
-            saturation: Math.max(hsl.saturation, MIN_HUE_SATURATION),
-          })
-        }
-      />
-      <LabeledSlider
-        accessibilityLabel={t('shade')}
-        min={MIN_LIGHTNESS_PCT}
-        max={MAX_LIGHTNESS_PCT}
-        value={hsl.lightness * 100}
-        trackColors={[MIN_LIGHTNESS_PCT, 50, MAX_LIGHTNESS_PCT].map(
-          lightnessPct =>
-            convertHslToHex({ ...hsl, lightness: lightnessPct / 100 }),
-        )}
-        thumbColor={color}
-        onChange={lightnessPct => changeHsl({ lightness: lightnessPct / 100 })}
-      />
+      <ControlRow label={t('hue')}>
+        <Slider
+          accessibilityLabel={t('hue')}
+          min={0}
+          max={MAX_HUE}
+          value={hsl.hue}
+          trackColors={HUE_TRACK_COLORS}
+          thumbColor={getHueColor(hsl.hue)}
+          onChange={hue =>
+            changeHsl({
+              hue,
+              saturation: Math.max(hsl.saturation, MIN_HUE_SATURATION),
+            })
+          }
+        />
+      </ControlRow>
+      <ControlRow label={t('shade')}>
+        <Slider
+          accessibilityLabel={t('shade')}
+          min={MIN_LIGHTNESS_PCT}
+          max={MAX_LIGHTNESS_PCT}
+          value={hsl.lightness * 100}
+          trackColors={[MIN_LIGHTNESS_PCT, 50, MAX_LIGHTNESS_PCT].map(
+            lightnessPct =>
+              convertHslToHex({ ...hsl, lightness: lightnessPct / 100 }),
+          )}
+          thumbColor={color}
+          onChange={lightnessPct =>
+            changeHsl({ lightness: lightnessPct / 100 })
+          }
+        />
+      </ControlRow>
     </View>
   );
 }

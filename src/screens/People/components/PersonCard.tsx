@@ -29,8 +29,8 @@ export function PersonCard({
     <Card onPress={onPress} style={styles.personCard}>
       <Avatar name={person.displayName} color={color} />
       <View style={styles.personText}>
-        <Row gap={spacing.sm}>
-          <Text variant="heading" numberOfLines={2} style={styles.personName}>
+        <Row wrap gap={spacing.xs}>
+          <Text variant="heading" style={styles.personName}>
             {person.displayName}
           </Text>
           <Chip
