@@ -1,7 +1,7 @@
 import { differenceInMilliseconds } from 'date-fns';
 import { useTranslation } from 'react-i18next';
 
-import { countDoneUnits } from '../domain';
+import { countDoneUnits, type ServiceStatus } from '../domain';
 import { useFormatters } from '../i18n';
 import type {
   DashboardProperty,
@@ -67,7 +67,16 @@ export function useStatusDescription(
     case 'cancelled':
       return service.cancelReason ?? window;
     case 'unassigned':
+      return window;
     case 'not_serviced':
-      return t(`description.${status}`, { window });
+      return t('description.not_serviced', { window });
   }
+}
+
+/** Returns a sentence on the possible cause of `status`, or null when it needs none. */
+export function useStatusHint(status: ServiceStatus): string | null {
+  const { t } = useTranslation('dashboard');
+  return status === 'late' || status === 'idle' || status === 'unassigned'
+    ? t(`hint.${status}`)
+    : null;
 }

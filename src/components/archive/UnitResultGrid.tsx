@@ -36,11 +36,7 @@ function Columns({
   );
 }
 
-function ResultRow({
-  row: { startsSection, results },
-}: {
-  row: GridRow;
-}): ReactElement {
+function ResultRow({ startsSection, results }: GridRow): ReactElement {
   const { formatBuildingLabel, formatServiceDate } = useFormatters();
   return (
     <View style={styles.row}>
@@ -76,12 +72,15 @@ function GridSkeleton(): ReactElement {
 interface UnitResultGridProps {
   query: UseInfiniteQueryResult<InfiniteData<{ items: UnitResult[] }>>;
   empty: ReactNode;
+  /** For a screen whose header names the only building and date. */
+  hideSectionTitles?: boolean;
 }
 
 /** A paged thumbnail grid with a section for each building and service date. */
 export function UnitResultGrid({
   query,
   empty,
+  hideSectionTitles = false,
 }: UnitResultGridProps): ReactElement {
   const pages = query.data?.pages;
   const data = useMemo(
@@ -98,7 +97,12 @@ export function UnitResultGrid({
         `${result.serviceDate}:${result.unitId}`
       }
       getItemType={row => String(row.startsSection)}
-      renderItem={({ item }) => <ResultRow row={item} />}
+      renderItem={({ item }) => (
+        <ResultRow
+          results={item.results}
+          startsSection={item.startsSection && !hideSectionTitles}
+        />
+      )}
       keyboardDismissMode="on-drag"
       skeleton={<GridSkeleton />}
       empty={empty}

@@ -47,7 +47,6 @@ export const dashboard = {
   description: {
     late: '{{duration}} late',
     idle: '{{names}} · Nothing for {{duration}}',
-    unassigned: 'No porter · {{window}}',
     not_serviced: 'No clock-in for {{window}}',
     incomplete_one: 'Clocked out with {{count, number}} unit pending',
     incomplete_other: 'Clocked out with {{count, number}} units pending',
@@ -55,7 +54,8 @@ export const dashboard = {
     done: 'Finished {{time}}',
     no_service: 'No route runs this night',
   },
-  signalHint: {
+  hint: {
+    unassigned: 'No porter is assigned to this route.',
     late: 'No clock-in has arrived. The phone may have no signal.',
     idle: 'No pickup has arrived. The phone may have no signal.',
   },

@@ -27,7 +27,7 @@ export const dashboard: typeof english = {
     attention_other: 'por atender',
   },
   counts: {
-    collectedCount_one: '{{count, number}} recolectada',
+    collectedCount_one: '{{count, number}} recogida',
     collectedCount_other: '{{count, number}} recogidas',
     noBinCount_one: '{{count, number}} sin bote',
     noBinCount_other: '{{count, number}} sin bote',
@@ -49,7 +49,6 @@ export const dashboard: typeof english = {
   description: {
     late: '{{duration}} de retraso',
     idle: '{{names}} · Nada en {{duration}}',
-    unassigned: 'Sin recolector · {{window}}',
     not_serviced: 'Sin entrada para {{window}}',
     incomplete_one: 'Salió con {{count, number}} unidad pendiente',
     incomplete_other: 'Salió con {{count, number}} unidades pendientes',
@@ -57,7 +56,8 @@ export const dashboard: typeof english = {
     done: 'Terminó: {{time}}',
     no_service: 'No hay ruta para esta fecha',
   },
-  signalHint: {
+  hint: {
+    unassigned: 'Esta ruta no tiene recolector asignado.',
     late: 'No ha llegado la entrada. Puede que el teléfono no tenga señal.',
     idle: 'No han llegado recolecciones. Puede que el teléfono no tenga señal.',
   },

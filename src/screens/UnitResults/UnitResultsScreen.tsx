@@ -18,7 +18,7 @@ export function UnitResultsScreen({
   route,
 }: RootScreenProps<'UnitResults'>): ReactElement {
   const { t } = useTranslation('archive');
-  const { formatBuildingLabel } = useFormatters();
+  const { formatBuildingLabel, formatServiceDate } = useFormatters();
   const { propertyId, date, buildingId, filter } = route.params;
   const query = useUnitResults(route.params);
   const overview = usePropertyOverview(propertyId, date).data;
@@ -32,12 +32,16 @@ export function UnitResultsScreen({
           ? formatBuildingLabel(building.label)
           : t(`results.${filter ?? 'all'}`)
       }
-      subtitle={overview?.property.name}
+      subtitle={
+        overview &&
+        `${overview.property.name} · ${formatServiceDate(date, 'medium')}`
+      }
       onBack={navigation.goBack}
       headerContent={building && <PickupProgressBar counts={building} />}
     >
       <UnitResultGrid
         query={query}
+        hideSectionTitles={building !== undefined}
         empty={
           <EmptyState
             icon={filter ? 'checkmark-done' : 'time-outline'}

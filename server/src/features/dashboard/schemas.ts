@@ -2,7 +2,6 @@ import { z } from '@hono/zod-openapi';
 import { MAX_NAME_LENGTH } from '../../domain/limits.ts';
 import { SERVICE_STATUSES } from '../../domain/serviceStatus.ts';
 import { SHIFT_STATUSES } from '../../domain/shifts.ts';
-import { pageQuerySchema } from '../../http/pagination.ts';
 import {
   createTextSchema,
   dateQuerySchema,
@@ -15,6 +14,8 @@ import {
   propertyProgressSchema,
 } from '../progress/schemas.ts';
 import { propertySchema } from '../properties/schemas.ts';
+
+const DEFAULT_ITEM_COUNT = 30;
 
 const serviceStatusSchema = z
   .enum(SERVICE_STATUSES)
@@ -62,7 +63,7 @@ export const dashboardFilterSchema = dateQuerySchema.extend({
 export type DashboardFilter = z.infer<typeof dashboardFilterSchema>;
 
 export const dashboardQuerySchema = dashboardFilterSchema.extend({
-  limit: pageQuerySchema.shape.limit,
+  limit: z.coerce.number().int().min(1).default(DEFAULT_ITEM_COUNT),
 });
 export type DashboardQuery = z.infer<typeof dashboardQuerySchema>;
 

@@ -8,7 +8,6 @@ import {
   Card,
   QueryBoundary,
   ScrollBody,
-  ServiceStatusChip,
   Skeleton,
   useTheme,
 } from '../../../components';
@@ -57,10 +56,7 @@ function MarkerMap({ markers }: { markers: DashboardMarker[] }): ReactElement {
             })
           }
         >
-          <PropertyHeading
-            property={selected}
-            chip={<ServiceStatusChip status={selected.status} />}
-          />
+          <PropertyHeading property={selected} />
         </Card>
       )}
     </View>

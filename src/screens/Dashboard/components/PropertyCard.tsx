@@ -6,14 +6,16 @@ import {
   Button,
   Card,
   Row,
-  ServiceStatusChip,
   Text,
   Touchable,
 } from '../../../components';
 import { SERVICE_STATUS_APPEARANCE } from '../../../constants/serviceStatus';
 import { countDoneUnits, needsAttention } from '../../../domain';
 import { useStaffingAction } from '../../../hooks/useStaffingAction';
-import { useStatusDescription } from '../../../hooks/useStatusDescription';
+import {
+  useStatusDescription,
+  useStatusHint,
+} from '../../../hooks/useStatusDescription';
 import type { DashboardProperty } from '../../../services/dashboardQueries';
 import { styles } from '../styles';
 import { BuildingStrip } from './BuildingStrip';
@@ -21,24 +23,45 @@ import { PropertyHeading } from './PropertyHeading';
 
 const COUNT_NAMES = ['collectedCount', 'noBinCount', 'skippedCount'] as const;
 
-export function PropertyCard({
+function PropertyProgress({
   property,
 }: {
   property: DashboardProperty;
 }): ReactElement {
   const { t } = useTranslation('dashboard');
+  const { status, buildings, activePorters } = property;
+  const hasResults = countDoneUnits(property) > 0;
+  const isInProgress =
+    status !== 'done' && (hasResults || activePorters.length > 0);
+  return (
+    <>
+      {isInProgress && buildings.length > 0 && (
+        <BuildingStrip buildings={buildings} />
+      )}
+      {hasResults && (
+        <Text variant="caption" color="textMuted">
+          {COUNT_NAMES.filter(name => property[name] > 0)
+            .map(name => t(`counts.${name}`, { count: property[name] }))
+            .join(' · ')}
+        </Text>
+      )}
+    </>
+  );
+}
+
+export function PropertyCard({
+  property,
+}: {
+  property: DashboardProperty;
+}): ReactElement {
   const navigation = useNavigation();
   const description = useStatusDescription(property, property.timezone);
   const staffingAction = useStaffingAction(property);
-  const { status, buildings } = property;
+  const { status } = property;
+  const hint = useStatusHint(status);
   const attentionColor = needsAttention(status)
     ? SERVICE_STATUS_APPEARANCE[status].color
     : undefined;
-  const hasResults = countDoneUnits(property) > 0;
-  const isInProgress =
-    status !== 'done' &&
-    buildings.length > 0 &&
-    (hasResults || property.activePorters.length > 0);
 
   function openOverview(): void {
     navigation.navigate('PropertyOverview', {
@@ -48,41 +71,33 @@ export function PropertyCard({
   }
 
   const heading = (
-    <PropertyHeading
-      property={property}
-      chip={!staffingAction && <ServiceStatusChip status={status} />}
-    >
+    <PropertyHeading property={property}>
       <Text variant="caption" color={attentionColor ?? 'textMuted'}>
         {description}
       </Text>
     </PropertyHeading>
   );
-  return (
-    <Card
-      borderColor={attentionColor}
-      onPress={staffingAction ? undefined : openOverview}
-    >
-      {staffingAction ? (
+  if (staffingAction) {
+    return (
+      <Card borderColor={attentionColor}>
+        <Touchable onPress={openOverview}>{heading}</Touchable>
+        <PropertyProgress property={property} />
         <Row>
-          <Touchable onPress={openOverview} style={styles.fill}>
-            {heading}
-          </Touchable>
+          <Text variant="caption" color="textMuted" style={styles.fill}>
+            {hint}
+          </Text>
           <Button variant="secondary" size="small" {...staffingAction} />
         </Row>
-      ) : (
-        heading
-      )}
-      {isInProgress && <BuildingStrip buildings={buildings} />}
-      {hasResults && (
+      </Card>
+    );
+  }
+  return (
+    <Card borderColor={attentionColor} onPress={openOverview}>
+      {heading}
+      <PropertyProgress property={property} />
+      {hint !== null && (
         <Text variant="caption" color="textMuted">
-          {COUNT_NAMES.filter(name => property[name] > 0)
-            .map(name => t(`counts.${name}`, { count: property[name] }))
-            .join(' · ')}
-        </Text>
-      )}
-      {(status === 'late' || status === 'idle') && (
-        <Text variant="caption" color="textMuted">
-          {t(`signalHint.${status}`)}
+          {hint}
         </Text>
       )}
     </Card>

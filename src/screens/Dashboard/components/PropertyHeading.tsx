@@ -1,20 +1,22 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { ProgressRing, Row, Text } from '../../../components';
+import {
+  ProgressRing,
+  Row,
+  ServiceStatusChip,
+  Text,
+} from '../../../components';
 import type { DashboardMarker } from '../../../services/dashboardQueries';
 import { styles } from '../styles';
 
 interface PropertyHeadingProps {
-  property: Pick<DashboardMarker, 'name' | 'completionPct'>;
-  /** Shown beside the name, or below it when both do not fit. */
-  chip?: ReactNode;
+  property: Pick<DashboardMarker, 'name' | 'completionPct' | 'status'>;
   children?: ReactNode;
 }
 
 export function PropertyHeading({
   property,
-  chip,
   children,
 }: PropertyHeadingProps): ReactElement {
   return (
@@ -25,7 +27,7 @@ export function PropertyHeading({
           <Text variant="heading" style={styles.name}>
             {property.name}
           </Text>
-          {chip}
+          <ServiceStatusChip status={property.status} />
         </View>
         {children}
       </View>

@@ -21,7 +21,10 @@ import {
   type UnitCounts,
 } from '../../../domain';
 import { useStaffingAction } from '../../../hooks/useStaffingAction';
-import { useStatusDescription } from '../../../hooks/useStatusDescription';
+import {
+  useStatusDescription,
+  useStatusHint,
+} from '../../../hooks/useStatusDescription';
 import { useFormatters } from '../../../i18n';
 import type { PropertyOverview } from '../../../services/dashboardQueries';
 import { styles } from '../styles';
@@ -56,13 +59,13 @@ export function StatusCard({
 }: {
   overview: PropertyOverview;
 }): ReactElement {
-  const { t } = useTranslation('dashboard');
   const description = useStatusDescription(
     overview,
     overview.property.timezone,
   );
   const staffingAction = useStaffingAction(overview);
   const { status } = overview;
+  const hint = useStatusHint(status);
   return (
     <Card
       borderColor={
@@ -78,9 +81,9 @@ export function StatusCard({
             <ServiceStatusChip status={status} />
           </Row>
           <Text variant="heading">{description}</Text>
-          {(status === 'late' || status === 'idle') && (
+          {hint !== null && (
             <Text variant="caption" color="textMuted">
-              {t(`signalHint.${status}`)}
+              {hint}
             </Text>
           )}
         </View>

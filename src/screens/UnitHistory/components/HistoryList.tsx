@@ -25,10 +25,11 @@ export function HistoryList({ unit }: { unit: ArchiveUnit }): ReactElement {
   const today = getCalendarDate(useNow(), unit.timezone);
   const [endDate, setEndDate] = useState<string>();
   const query = useUnitHistory(unit, { endDate, limit: PAGE_SIZE });
-  const visits = useReturnVisits({
+  const openVisit = useReturnVisits({
     propertyId: unit.propertyId,
     unitId: unit.id,
-  }).data?.pages[0]?.items;
+    status: 'open',
+  }).data?.pages[0]?.items[0];
   return (
     <PagedList
       query={query}
@@ -40,7 +41,7 @@ export function HistoryList({ unit }: { unit: ArchiveUnit }): ReactElement {
       header={
         <>
           {!unit.active && <Banner message={t('history.inactive')} />}
-          {visits?.some(visit => visit.status === 'open') && (
+          {openVisit && (
             <Banner
               tone="warning"
               icon="return-up-back"

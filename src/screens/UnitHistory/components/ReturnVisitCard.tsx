@@ -22,20 +22,18 @@ const STATUS_APPEARANCE = {
 
 interface ReturnVisitCardProps {
   visit: ReturnVisit;
-  timezone: string;
   onWithdraw: () => void;
 }
 
 export function ReturnVisitCard({
   visit,
-  timezone,
   onWithdraw,
 }: ReturnVisitCardProps): ReactElement {
   const { t } = useTranslation('archive');
   const { formatDateTime, formatShortName } = useFormatters();
   const navigation = useNavigation();
   const user = useCurrentUser();
-  const { status, pickup } = visit;
+  const { status, pickup, timezone } = visit;
   const canWithdraw =
     status === 'open' &&
     (user.role === 'admin' || user.id === visit.requesterId);

@@ -42,7 +42,7 @@ export function ReturnVisitList({ unit }: { unit: ArchiveUnit }): ReactElement {
         renderItem={({ item }) => (
           <ReturnVisitCard
             visit={item}
-            timezone={unit.timezone}
+
             onWithdraw={() => setSelectedVisitId(item.id)}
           />
         )}

@@ -1,0 +1,110 @@
+import { captureScreen, connectApi, readData, test } from '../support';
+
+/** Returns the seeded return visit, whose unit also has a correction. */
+async function getCompletedVisit() {
+  const api = await connectApi('manager');
+  const [property] = (await readData(api.GET('/properties'))).items;
+  const query = {
+    propertyId: property?.id ?? '',
+    status: 'completed',
+  } as const;
+  const [visit] = (
+    await readData(api.GET('/return-visits', { params: { query } }))
+  ).items;
+  if (!visit?.pickup) {
+    throw new Error(
+      `property ${query.propertyId} has no completed return visit`,
+    );
+  }
+  return { ...visit, pickupId: visit.pickup.id };
+}
+
+test('photo archive', async ({ openPhone }) => {
+  const phone = await openPhone('manager');
+  const { page } = phone;
+  await page.getByRole('button', { name: 'Photos' }).click();
+  await captureScreen(phone, 'archive/start');
+
+  await page.getByRole('button', { name: 'Choose a property' }).click();
+  await page.getByRole('radio', { name: /Alder Creek/ }).click();
+  await captureScreen(phone, 'archive/grid');
+
+  await page.getByRole('textbox').fill('204');
+  await page.getByText('Building 2 · Unit 204').waitFor();
+  await captureScreen(phone, 'archive/matches');
+
+  await page.getByRole('textbox').fill('9999');
+  await page.getByText('No unit').waitFor();
+  await captureScreen(phone, 'archive/no-matches');
+});
+
+test('unit history', async ({ openPhone }) => {
+  const visit = await getCompletedVisit();
+  const phone = await openPhone('manager');
+  const { page } = phone;
+  await page.getByRole('button', { name: 'Photos' }).click();
+  await page.getByRole('textbox').fill(visit.unitNumber);
+  await page.getByText(`Building 1 · Unit ${visit.unitNumber}`).click();
+  await captureScreen(phone, 'archive/history');
+
+  await page.getByRole('button', { name: /Wednesday, Jan 6/ }).click();
+  await captureScreen(phone, 'archive/pickup');
+  await page.getByRole('button', { name: /full screen/ }).click();
+  await captureScreen(phone, 'archive/viewer');
+  await page.getByRole('button', { name: 'Close' }).click();
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await page.getByRole('radio', { name: 'Issues' }).click();
+  await captureScreen(phone, 'archive/unit-issues');
+
+  await page.getByRole('button', { name: 'Report a missed pickup' }).click();
+  await page.getByRole('textbox').fill('Two bags are still at the door.');
+  await captureScreen(phone, 'archive/return-visit-form');
+  await page.getByRole('button', { name: 'Request a return visit' }).click();
+  await captureScreen(phone, 'archive/return-visits');
+  await page.getByRole('button', { name: 'Withdraw request' }).click();
+  await page.getByRole('button', { name: 'Withdraw', exact: true }).click();
+  await page.getByText('Request withdrawn').waitFor();
+});
+
+for (const state of ['loading', 'error'] as const) {
+  test(`archive and overview ${state}`, async ({ openPhone }) => {
+    const { propertyId, unitId, unitNumber, pickupId } =
+      await getCompletedVisit();
+    const phone = await openPhone('manager');
+    const { page } = phone;
+    for (const path of [
+      `/properties/${propertyId}/overview`,
+      '/archive/results',
+      `/archive/units/${unitId}/history`,
+      `/archive/pickups/${pickupId}`,
+    ]) {
+      await (state === 'loading'
+        ? phone.holdRoute(path)
+        : phone.failRoute(path));
+    }
+    await page.getByRole('button', { name: /Alder Creek/ }).click();
+    await captureScreen(phone, `overview/${state}`);
+    await page.getByRole('button', { name: 'Photo archive' }).click();
+    await captureScreen(phone, `archive/grid-${state}`);
+    await page.getByRole('textbox').fill(unitNumber);
+    await page.getByText(`Building 1 · Unit ${unitNumber}`).click();
+    await captureScreen(phone, `archive/history-${state}`);
+    await page.getByRole('radio', { name: 'Return visits' }).click();
+    await page.getByRole('button', { name: /Collected/ }).click();
+    await captureScreen(phone, `archive/pickup-${state}`);
+  });
+}
+
+test('archive and overview offline', async ({ openPhone }) => {
+  const phone = await openPhone('manager');
+  const { page } = phone;
+  await page.getByRole('button', { name: /Alder Creek/ }).click();
+  await page.getByRole('heading', { name: 'Buildings' }).waitFor();
+  await phone.updateSettings({ isOnline: false });
+  await page.getByText("You're offline").last().waitFor({ timeout: 20_000 });
+  await captureScreen(phone, 'overview/offline');
+  await page.getByRole('button', { name: 'Photo archive' }).click();
+  await page.getByText('as soon as you have a signal').waitFor();
+  await captureScreen(phone, 'archive/offline');
+});
