@@ -11,12 +11,12 @@ async function getCompletedVisit() {
   const [visit] = (
     await readData(api.GET('/return-visits', { params: { query } }))
   ).items;
-  if (!visit?.pickup) {
+  if (!visit) {
     throw new Error(
       `property ${query.propertyId} has no completed return visit`,
     );
   }
-  return { ...visit, pickupId: visit.pickup.id };
+  return visit;
 }
 
 test('photo archive', async ({ openPhone }) => {
@@ -69,16 +69,15 @@ test('unit history', async ({ openPhone }) => {
 
 for (const state of ['loading', 'error'] as const) {
   test(`archive and overview ${state}`, async ({ openPhone }) => {
-    const { propertyId, unitId, unitNumber, pickupId } =
-      await getCompletedVisit();
+    const { unitNumber } = await getCompletedVisit();
     const phone = await openPhone('manager');
     const { page } = phone;
     for (const path of [
-      `/properties/${propertyId}/overview`,
+      '/properties/{id}/overview',
       '/archive/results',
-      `/archive/units/${unitId}/history`,
-      `/archive/pickups/${pickupId}`,
-    ]) {
+      '/archive/units/{id}/history',
+      '/archive/pickups/{id}',
+    ] as const) {
       await (state === 'loading'
         ? phone.holdRoute(path)
         : phone.failRoute(path));

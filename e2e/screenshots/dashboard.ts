@@ -43,13 +43,13 @@ test('dashboard statuses', async ({ openPhone }) => {
     'incomplete',
     'not_serviced',
     'cancelled',
-  ];
+  ] as const;
   const phone = await openPhone();
   await phone.stubRoute(REQUEST_PATH, {
     ...dashboard,
     items: dashboard.items.map((item, index) => ({
       ...item,
-      status: statuses[index],
+      status: statuses[index] ?? item.status,
     })),
   });
   await phone.signIn('admin');
@@ -75,6 +75,10 @@ test('dashboard states', async ({ openPhone }) => {
     ...dashboard,
     items: [],
     totals: { ...dashboard.totals, propertyCount: 0 },
+  });
+  await phone.stubRoute('/setup/status', {
+    nextStep: 'property',
+    propertyId: null,
   });
   await phone.restart();
   await captureScreen(phone, 'dashboard/empty');

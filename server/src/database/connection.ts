@@ -20,6 +20,8 @@ export function connectDatabase(databaseUrl: string, logger: Logger): Database {
     connectionString: databaseUrl,
     max: MAX_CONNECTION_COUNT,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // Every query is short, and a high row estimate alone can trigger a much longer JIT compilation.
+    options: '-c jit=off',
   });
   // Without these listeners, a dropped connection terminates the process.
   const logError = (error: Error): void =>

@@ -65,7 +65,6 @@ export const dashboard = {
     action: 'Show all properties',
   },
   noProperties: {
-    adminTitle: 'Add your first property.',
     title: 'No properties yet',
     message: 'Ask {{companyName}} to link your property to your account.',
   },

@@ -14,6 +14,10 @@ export const setup = {
     },
     People: { title: 'People', subtitle: 'Invitations, roles and access' },
     Hours: { title: 'Hours', subtitle: 'Weekly shifts and payroll export' },
+    PhotoArchive: {
+      title: 'Photo archive',
+      subtitle: 'Proof by unit and night',
+    },
     CompanySettings: {
       title: 'Company settings',
       subtitle: 'Name, time zone and report time',

@@ -67,7 +67,6 @@ export const dashboard: typeof english = {
     action: 'Ver todas las propiedades',
   },
   noProperties: {
-    adminTitle: 'Agrega tu primera propiedad.',
     title: 'Aún no hay propiedades',
     message: 'Pide a {{companyName}} que vincule tu propiedad a tu cuenta.',
   },

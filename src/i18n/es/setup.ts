@@ -16,6 +16,10 @@ export const setup: typeof english = {
     },
     People: { title: 'Personas', subtitle: 'Invitaciones, roles y acceso' },
     Hours: { title: 'Horas', subtitle: 'Turnos semanales y nómina' },
+    PhotoArchive: {
+      title: 'Archivo de fotos',
+      subtitle: 'Fotos por unidad y noche',
+    },
     CompanySettings: {
       title: 'Datos de la empresa',
       subtitle: 'Nombre, zona horaria e informes',

@@ -215,8 +215,13 @@ describe('property overview', () => {
 it('asks the admin of a new company to add a property', async () => {
   await renderApp({
     role: 'admin',
-    setUp: ({ server }) =>
-      server.setRoute('get', '/dashboard', () => buildDashboard([])),
+    setUp: ({ server }) => {
+      server.setRoute('get', '/dashboard', () => buildDashboard([]));
+      server.setRoute('get', '/setup/status', () => ({
+        nextStep: 'property',
+        propertyId: null,
+      }));
+    },
   });
 
   expect(await screen.findByText('Add your first property.')).toBeOnTheScreen();

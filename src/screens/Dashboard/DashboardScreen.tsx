@@ -11,6 +11,7 @@ import {
 } from '../../components';
 import { NotificationBell } from '../../components/NotificationBell';
 import { MAX_NAME_LENGTH } from '../../domain';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useFormatters } from '../../i18n';
 import {
@@ -19,6 +20,7 @@ import {
   type Dashboard,
   type DashboardFilter,
 } from '../../services/dashboardQueries';
+import { useSetupStatus } from '../../services/propertySetupQueries';
 import { DashboardMap } from './components/DashboardMap';
 import {
   DashboardToolbar,
@@ -27,6 +29,7 @@ import {
 import { DashboardTotals } from './components/DashboardTotals';
 import { NoProperties } from './components/NoProperties';
 import { PropertyCard } from './components/PropertyCard';
+import { SetupProgress } from './components/SetupProgress';
 
 export function DashboardScreen(): ReactElement {
   const { t } = useTranslation(['dashboard', 'common']);
@@ -42,12 +45,15 @@ export function DashboardScreen(): ReactElement {
   };
   const query = useDashboard(filter, limit);
   const { data } = query;
+  const isAdmin = useCurrentUser().role === 'admin';
+  const setupStatus = useSetupStatus({ enabled: isAdmin }).data;
   const isSearchOpen = searchText !== null;
   const hasNoProperties =
     data?.totals.propertyCount === 0 &&
     !query.isPlaceholderData &&
     !filter.region &&
     !filter.search;
+  const isEmpty = hasNoProperties || Boolean(setupStatus?.nextStep);
   const otherDate =
     data?.serviceDate !== data?.currentServiceDate
       ? data?.serviceDate
@@ -70,7 +76,7 @@ export function DashboardScreen(): ReactElement {
         />
       );
     }
-    return hasNoProperties ? null : <DashboardTotals totals={data?.totals} />;
+    return isEmpty ? null : <DashboardTotals totals={data?.totals} />;
   }
 
   function renderProperties(dashboard: Dashboard): ReactElement {
@@ -126,7 +132,7 @@ export function DashboardScreen(): ReactElement {
       headerContent={renderHeaderContent()}
       actions={
         <>
-          {!hasNoProperties && (
+          {!isEmpty && (
             <IconButton
               icon={isSearchOpen ? 'close' : 'search'}
               accessibilityLabel={t(
@@ -141,8 +147,8 @@ export function DashboardScreen(): ReactElement {
     >
       <QueryBoundary
         query={query}
-        isEmpty={() => hasNoProperties}
-        empty={<NoProperties />}
+        isEmpty={() => isEmpty}
+        empty={isAdmin ? <SetupProgress /> : <NoProperties />}
       >
         {renderProperties}
       </QueryBoundary>

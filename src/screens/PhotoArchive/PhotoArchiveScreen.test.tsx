@@ -49,7 +49,10 @@ async function openUnitHistory(entry = buildHistoryEntry()) {
         visits.push(visit);
         return visit;
       });
-      server.setRoute('delete', '/return-visits/{id}', () => { visits.pop(); return undefined; });
+      server.setRoute('delete', '/return-visits/{id}', () => {
+        visits.pop();
+        return undefined;
+      });
     },
   });
   await pressButton('Photos');

@@ -18,7 +18,10 @@ export const SETUP_SECTIONS: SetupSection[] = [
   },
   {
     key: 'records',
-    rows: [{ route: 'Hours', icon: 'time', color: 'success' }],
+    rows: [
+      { route: 'Hours', icon: 'time', color: 'success' },
+      { route: 'PhotoArchive', icon: 'images', color: 'accent' },
+    ],
   },
   {
     key: 'company',

@@ -19,7 +19,8 @@ const FILTER_CONDITIONS = {
     eq(unitResults.status, 'pending'),
     eq(unitResults.isScheduled, true),
   ),
-  flagged: sql`exists (select from pickups where pickups.id = pickup_id and anomaly_codes <> '{}')`,
+  // A scalar subquery, because PostgreSQL may plan `exists` as a scan of every pickup.
+  flagged: sql`(select anomaly_codes <> '{}' from pickups where pickups.id = pickup_id)`,
 };
 
 /** Returns the outcome of each `unit_results` row. */

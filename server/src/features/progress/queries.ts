@@ -5,10 +5,12 @@ import { getSingleRow, selectLocalDate } from '../../database/sqlHelpers.ts';
 import type { UnitCounts } from '../../domain/completion.ts';
 import type { PropertyDate } from '../summaries/queries.ts';
 
+// These subqueries count rows: PostgreSQL may plan `exists` as a scan of every service date.
+
 /** Matches the `properties` rows with a service of their local date that has started. */
 export function hasStartedLocalDate(now: Date): SQL<boolean> {
-  return sql<boolean>`exists (
-    select from scheduled_services
+  return sql<boolean>`(
+    select count(*) > 0 from scheduled_services
     where property_id = properties.id and service_date = ${selectLocalDate(now, sql`properties.timezone`)}
       and (window_start_at <= ${now} or snapshot_building_ids is not null)
   )`;
@@ -23,11 +25,11 @@ export function selectCurrentServiceDate(now: Date): SQL<string> {
   return sql<string>`(
     case
       when ${hasStartedLocalDate(now)} then ${localDate}
-      when exists (
-        select from scheduled_services
+      when (
+        select count(*) > 0 from scheduled_services
         where property_id = properties.id and service_date = ${localDate} - 1 and window_end_at > ${now}
-      ) or exists (
-        select from shifts
+      ) or (
+        select count(*) > 0 from shifts
         where property_id = properties.id and service_date = ${localDate} - 1 and status = 'open'
       ) then ${localDate} - 1
       else ${localDate}
@@ -60,29 +62,31 @@ export function selectTargets(propertyDates: readonly PropertyDate[]): SQL {
  * Before its snapshot, a building counts its active units.
  */
 function selectCounts(propertyDates: readonly PropertyDate[]): SQL {
+  const isTarget = (table: SQL): SQL =>
+    sql`(${table}.property_id, ${table}.service_date) = (targets.property_id, targets.service_date)`;
+  // The lateral join makes one index lookup for each target, however long the history is.
   return sql`(
-    select property_id, building_id, unit_count, collected_count, no_bin_count, skipped_count
-    from ${selectTargets(propertyDates)}
-    join building_summaries using (property_id, service_date)
-    where not is_cancelled
-    union all
-    select
-      planned.property_id,
-      planned.building_id,
-      coalesce(unit_count, (select count(*)::int from units where units.building_id = buildings.id and units.active)),
-      coalesce(collected_count, 0),
-      coalesce(no_bin_count, 0),
-      coalesce(skipped_count, 0)
-    from (
-      select distinct targets.property_id, service_date, unnest(building_order) as building_id
-      from ${selectTargets(propertyDates)}
-      join scheduled_services using (property_id, service_date)
-      join service_routes on service_routes.id = service_route_id
-      where snapshot_building_ids is null and cancelled_at is null
-    ) as planned
-    left join building_summaries using (property_id, service_date, building_id)
-    join buildings on buildings.id = planned.building_id and buildings.active
-    where is_cancelled is not false
+    select targets.property_id, target_counts.*
+    from ${selectTargets(propertyDates)}, lateral (
+      select building_id, unit_count, collected_count, no_bin_count, skipped_count
+      from building_summaries as summary
+      where ${isTarget(sql`summary`)} and not is_cancelled
+      union all
+      select
+        buildings.id,
+        coalesce(unit_count, (select count(*)::int from units where units.building_id = buildings.id and units.active)),
+        coalesce(collected_count, 0),
+        coalesce(no_bin_count, 0),
+        coalesce(skipped_count, 0)
+      from buildings
+      left join building_summaries as summary on ${isTarget(sql`summary`)} and building_id = buildings.id
+      where buildings.active and is_cancelled is not false and buildings.id = any(array(
+        select unnest(building_order)
+        from scheduled_services as service
+        join service_routes on service_routes.id = service_route_id
+        where ${isTarget(sql`service`)} and snapshot_building_ids is null and cancelled_at is null
+      ))
+    ) as target_counts
   ) as counts`;
 }
 

@@ -6,15 +6,7 @@ import { useCurrentUser } from '../../../hooks/useCurrentUser';
 
 export function NoProperties(): ReactElement {
   const { t } = useTranslation('dashboard');
-  const { role, company } = useCurrentUser();
-  if (role === 'admin') {
-    return (
-      <EmptyState
-        icon="business-outline"
-        title={t('noProperties.adminTitle')}
-      />
-    );
-  }
+  const { company } = useCurrentUser();
   return (
     <EmptyState
       icon="business-outline"

@@ -2,13 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Button,
-  Card,
-  Row,
-  Text,
-  Touchable,
-} from '../../../components';
+import { Button, Card, Row, Text, Touchable } from '../../../components';
 import { SERVICE_STATUS_APPEARANCE } from '../../../constants/serviceStatus';
 import { countDoneUnits, needsAttention } from '../../../domain';
 import { useStaffingAction } from '../../../hooks/useStaffingAction';
