@@ -1,38 +1,13 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
-import { sumUnitCounts, type PickupStatus, type UnitCounts } from '../domain';
-import type {
-  Assignment,
-  AssignmentBuilding,
-  AssignmentUnit,
-  CurrentUser,
-  Shift,
-} from '../types/api';
-import {
-  getBuildingKey,
-  type BuildingPickups,
-  type QueueIndex,
-} from './queueIndex';
-import type { PickupItem, ShiftItem } from './queueItem';
-import {
-  calculateUnitResult,
-  type PhotoSources,
-  type UnitResult,
-} from './unitOverlay';
+import { sumUnitCounts, type UnitCounts } from '../domain';
+import type { Assignment, CurrentUser, Shift } from '../types/api';
+import { overlayBuilding, type RouteBuilding } from './buildingOverlay';
+import { getBuildingKey, type QueueIndex } from './queueIndex';
+import type { ShiftItem } from './queueItem';
+import type { OverlayContext, PhotoSources } from './unitOverlay';
 
-export interface RouteUnit extends UnitResult {
-  id: string;
-  number: string;
-  buildingId: string;
-  buildingLabel: string;
-}
-
-export interface RouteBuilding {
-  id: string;
-  label: string;
-  units: RouteUnit[];
-  counts: UnitCounts;
-}
+export type { RouteBuilding, RouteUnit } from './buildingOverlay';
 
 export type RouteShift = Pick<
   Shift,
@@ -50,52 +25,6 @@ export interface CurrentAssignment extends Omit<
   shifts: RouteShift[];
   openShift: RouteShift | null;
 }
-
-// Each level is memoized by the identity of its arguments. A change to one pickup therefore
-// recomputes one unit and one building, and every other object keeps its identity.
-
-const overlayUnit = weakMapMemoize(
-  (
-    unit: AssignmentUnit,
-    items: PickupItem[] | undefined,
-    user: CurrentUser,
-    photoSources: PhotoSources,
-    buildingId: string,
-    buildingLabel: string,
-  ): RouteUnit => ({
-    id: unit.id,
-    number: unit.number,
-    buildingId,
-    buildingLabel,
-    ...calculateUnitResult(unit, items ?? [], user, photoSources),
-  }),
-);
-
-function countUnits(units: RouteUnit[]): UnitCounts {
-  const countStatus = (status: PickupStatus): number =>
-    units.filter(unit => unit.status === status).length;
-  return {
-    unitCount: units.length,
-    collectedCount: countStatus('collected'),
-    noBinCount: countStatus('no_bin'),
-    skippedCount: countStatus('skipped'),
-  };
-}
-
-const overlayBuilding = weakMapMemoize(
-  (
-    building: AssignmentBuilding,
-    pickups: BuildingPickups | undefined,
-    user: CurrentUser,
-    photoSources: PhotoSources,
-  ): RouteBuilding => {
-    const { id, label } = building;
-    const units = building.units.map(unit =>
-      overlayUnit(unit, pickups?.[unit.id], user, photoSources, id, label),
-    );
-    return { id, label, units, counts: countUnits(units) };
-  },
-);
 
 function applyClockOut(shift: RouteShift, items: ShiftItem[]): RouteShift {
   const clockOut = items.find(
@@ -132,6 +61,13 @@ const overlayShifts = weakMapMemoize(
   },
 );
 
+const getOverlayContext = weakMapMemoize(
+  (user: CurrentUser, photoSources: PhotoSources): OverlayContext => ({
+    user,
+    photoSources,
+  }),
+);
+
 export const overlayAssignment = weakMapMemoize(
   (
     assignment: Assignment,
@@ -139,15 +75,11 @@ export const overlayAssignment = weakMapMemoize(
     user: CurrentUser,
     photoSources: PhotoSources,
   ): CurrentAssignment => {
+    const context = getOverlayContext(user, photoSources);
     const shifts = overlayShifts(assignment.shifts, shiftItems, assignment.id);
     const buildings = assignment.buildings.map(building => {
       const key = getBuildingKey(assignment.serviceDate, building.id);
-      return overlayBuilding(
-        building,
-        pickupsByBuilding[key],
-        user,
-        photoSources,
-      );
+      return overlayBuilding(building, pickupsByBuilding[key], context);
     });
     return {
       ...assignment,

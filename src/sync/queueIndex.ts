@@ -7,9 +7,12 @@ import type {
 } from './queueItem';
 
 /** Each unit's pickups, by unit id, in the order of their revisions. */
-export type BuildingPickups = Record<string, PickupItem[]>;
+export type PickupBucket = Record<string, PickupItem[]>;
 
-/** Queue items, grouped so that a change to one pickup copies only the entries of its building. */
+/** Keyed by `getBucketKey`. */
+export type BuildingPickups = Record<string, PickupBucket>;
+
+/** Queue items, grouped so that a change to one pickup copies only the entries of its bucket. */
 export interface QueueIndex {
   shiftItems: ShiftItem[];
   /** Keyed by `getBuildingKey`. */
@@ -25,6 +28,11 @@ export function getBuildingKey(
   return `${serviceDate}/${buildingId}`;
 }
 
+/** Spreads a building's units over 16 buckets, by the last hexadecimal digit of `unitId`. */
+export function getBucketKey(unitId: string): string {
+  return unitId.slice(-1);
+}
+
 function upsertById<Item extends QueueItem>(items: Item[], item: Item): void {
   const index = items.findIndex(({ id }) => id === item.id);
   items[index === -1 ? items.length : index] = item;
@@ -36,7 +44,8 @@ export function upsertItem(index: QueueIndex, item: QueueItem): void {
     case 'pickup': {
       const key = getBuildingKey(item.serviceDate, item.unit.buildingId);
       const buildingPickups = (index.pickupsByBuilding[key] ??= {});
-      const unitPickups = (buildingPickups[item.unit.id] ??= []);
+      const bucket = (buildingPickups[getBucketKey(item.unit.id)] ??= {});
+      const unitPickups = (bucket[item.unit.id] ??= []);
       return upsertById(unitPickups, item);
     }
     case 'issue':
@@ -49,8 +58,8 @@ export function upsertItem(index: QueueIndex, item: QueueItem): void {
 }
 
 export function listItems(index: QueueIndex): QueueItem[] {
-  const pickups = Object.values(index.pickupsByBuilding).flatMap(
-    buildingPickups => Object.values(buildingPickups).flat(),
-  );
+  const pickups = Object.values(index.pickupsByBuilding)
+    .flatMap(buildingPickups => Object.values(buildingPickups))
+    .flatMap(bucket => Object.values(bucket).flat());
   return [...index.shiftItems, ...pickups, ...index.issues, ...index.messages];
 }

@@ -67,25 +67,39 @@ function isStoppedByRefusal(unsentItems: ItemsById, item: QueueItem): boolean {
   );
 }
 
+function isFirstInSeries(unsentItems: ItemsById, item: QueueItem): boolean {
+  const seriesKey = getSeriesKey(item);
+  for (const other of unsentItems.values()) {
+    // A retake must not wait for the photo that was refused.
+    if (
+      getSeriesKey(other) === seriesKey &&
+      !isStoppedByRefusal(unsentItems, other)
+    ) {
+      return other === item;
+    }
+  }
+  return false;
+}
+
+function isReady(unsentItems: ItemsById, item: QueueItem): boolean {
+  return (
+    item.syncState === 'local' &&
+    item.retryAtMs === null &&
+    !findUnsentDependency(unsentItems, item) &&
+    isFirstInSeries(unsentItems, item)
+  );
+}
+
 /** Returns the first item by `compareItems` that can be sent now. `unsentItems` is in the order of recording. */
 export function selectNextItem(
   unsentItems: ItemsById,
   compareItems: (first: QueueItem, second: QueueItem) => number,
 ): QueueItem | null {
-  const occupiedSeriesKeys = new Set<string>();
   let nextItem: QueueItem | null = null;
   for (const item of unsentItems.values()) {
-    // Such an item does not hold back its series: a retake must not wait for the photo that was refused.
-    if (isStoppedByRefusal(unsentItems, item)) {
-      continue;
-    }
-    const seriesKey = getSeriesKey(item);
-    const isReady =
-      item.retryAtMs === null &&
-      !findUnsentDependency(unsentItems, item) &&
-      !occupiedSeriesKeys.has(seriesKey);
-    occupiedSeriesKeys.add(seriesKey);
-    if (isReady && (nextItem === null || compareItems(item, nextItem) < 0)) {
+    const isEarlier: boolean =
+      nextItem === null || compareItems(item, nextItem) < 0;
+    if (isEarlier && isReady(unsentItems, item)) {
       nextItem = item;
     }
   }

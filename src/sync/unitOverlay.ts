@@ -34,6 +34,11 @@ export interface UnitResult {
 
 export type PhotoSources = Pick<AppDependencies, 'apiUrl' | 'photoFiles'>;
 
+export interface OverlayContext {
+  user: CurrentUser;
+  photoSources: PhotoSources;
+}
+
 interface Candidate extends PickupCandidate {
   pickup: UnitPickup;
 }
@@ -121,8 +126,7 @@ function getOpenReturnVisit(
 export function calculateUnitResult(
   unit: AssignmentUnit,
   items: readonly PickupItem[],
-  user: CurrentUser,
-  photoSources: PhotoSources,
+  { user, photoSources }: OverlayContext,
 ): UnitResult {
   const keptItems = items.filter(item => item.syncState !== 'discarded');
   const latestItem = keptItems.at(-1);
