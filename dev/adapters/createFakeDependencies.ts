@@ -114,7 +114,6 @@ export function createFakeDependencies({
     deviceInfo: {
       appVersion: '1.0.0 (1)',
       deviceModel: 'Simulated phone',
-      getInstallationId: async () => disk.installationId,
     },
     deviceLocale: createFakeDeviceLocale(),
     disk,

@@ -10,7 +10,6 @@ export type FileBytes = Uint8Array<ArrayBuffer>;
 
 /** What survives an app restart. Pass one disk to two sets of fakes to simulate a restart. */
 export interface FakeDisk {
-  installationId: string;
   storageEntries: DiskStore<string>;
   keychainEntries: DiskStore<string>;
   /** The documents directory, by relative path. */
@@ -19,7 +18,6 @@ export interface FakeDisk {
 
 export function createFakeDisk(): FakeDisk {
   return {
-    installationId: crypto.randomUUID(),
     storageEntries: new Map(),
     keychainEntries: new Map(),
     documentFiles: new Map(),

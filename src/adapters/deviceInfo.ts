@@ -3,6 +3,4 @@ export interface DeviceInfo {
   appVersion: string;
   /** For example "Google Pixel 8". ASCII, so valid in an HTTP header. */
   deviceModel: string;
-  /** Returns an id of this app on this device that is stable across restarts and users. */
-  getInstallationId(): Promise<string>;
 }

@@ -1,7 +1,7 @@
 import { openDB, type IDBPDatabase } from 'idb';
 import type { DiskStore, FakeDisk } from '../../adapters/fakeDisk';
 
-const STORE_NAMES = ['device', 'storage', 'keychain', 'documents'] as const;
+const STORE_NAMES = ['storage', 'keychain', 'documents'] as const;
 
 export interface BrowserDisk extends FakeDisk {
   deleteContents(): Promise<void>;
@@ -15,12 +15,8 @@ export async function openBrowserDisk(
     upgrade: newDatabase =>
       STORE_NAMES.forEach(name => newDatabase.createObjectStore(name)),
   });
-  const installationId: string =
-    (await database.get('device', 'installationId')) ?? crypto.randomUUID();
-  await database.put('device', installationId, 'installationId');
 
   return {
-    installationId,
     storageEntries: await loadStore(database, 'storage'),
     keychainEntries: await loadStore(database, 'keychain'),
     documentFiles: await loadStore(database, 'documents'),
