@@ -37,6 +37,7 @@ export function createFakeFilePicker(
   return {
     pickSpreadsheet: pickFile,
     pickLogo: pickFile,
+    deleteCopy: async file => fileSystem.deleteCacheFile(file.uri),
     setNextSelection(selection) {
       nextSelection = selection;
     },

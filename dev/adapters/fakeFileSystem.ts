@@ -9,6 +9,7 @@ export type FileUriFactory = (absolutePath: string, bytes: FileBytes) => string;
 export interface FakeFileSystem extends PhotoFiles {
   /** Writes to the cache directory and returns the URI. */
   writeCacheFile(bytes: FileBytes): string;
+  deleteCacheFile(uri: string): void;
   /** Throws when `uri` names no file. */
   readFile(uri: string): FileBytes;
   /** Makes file and key-value writes fail with `StorageFullError`. */
@@ -89,6 +90,7 @@ export function createFakeFileSystem(
       cacheFilesByUri.set(uri, bytes);
       return uri;
     },
+    deleteCacheFile: uri => cacheFilesByUri.delete(uri),
     setStorageFull(isFull) {
       isStorageFull = isFull;
     },

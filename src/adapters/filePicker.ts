@@ -5,10 +5,12 @@ export interface PickedFile extends LocalFile {
   sizeBytes: number | null;
 }
 
-/** Each method resolves to null when the user cancels. */
+/** Each pick resolves to null when the user cancels. */
 export interface FilePicker {
   /** Picks a CSV or XLSX document. */
   pickSpreadsheet(): Promise<PickedFile | null>;
   /** Picks an image from the gallery. Proof photos come only from the camera. */
   pickLogo(): Promise<PickedFile | null>;
+  /** Deletes the app's copy of a picked file. The original stays. */
+  deleteCopy(file: PickedFile): Promise<void>;
 }

@@ -1,3 +1,4 @@
+import { unlink } from '@dr.pogodin/react-native-fs';
 import {
   errorCodes,
   isErrorWithCode,
@@ -74,4 +75,9 @@ async function pickLogo(): Promise<PickedFile | null> {
   };
 }
 
-export const filePicker: FilePicker = { pickSpreadsheet, pickLogo };
+export const filePicker: FilePicker = {
+  pickSpreadsheet,
+  pickLogo,
+  // The picker returns a percent-encoded URI, and `unlink` does not decode it.
+  deleteCopy: file => unlink(decodeURIComponent(file.uri)),
+};

@@ -127,6 +127,10 @@ export const units = {
     existing_one: '{{count, number}} unit is already here and stays as it is.',
     existing_other:
       '{{count, number}} units are already here and stay as they are.',
+    repeated_one:
+      '{{count, number}} row repeats a unit number. If it is in another building, change how buildings are split.',
+    repeated_other:
+      '{{count, number}} rows repeat a unit number. If they are in other buildings, change how buildings are split.',
     noUnitsTitle: 'No units in this column',
     noUnitsMessage: 'Choose another unit column above.',
     confirm_one: 'Import {{count, number}} unit',

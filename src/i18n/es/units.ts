@@ -130,6 +130,10 @@ export const units: typeof english = {
     existing_one: '{{count, number}} unidad ya existe y se queda como está.',
     existing_other:
       '{{count, number}} unidades ya existen y se quedan como están.',
+    repeated_one:
+      '{{count, number}} fila repite un número de unidad. Si es de otro edificio, cambia cómo se separan los edificios.',
+    repeated_other:
+      '{{count, number}} filas repiten un número de unidad. Si son de otros edificios, cambia cómo se separan los edificios.',
     noUnitsTitle: 'No hay unidades en esta columna',
     noUnitsMessage: 'Elige arriba otra columna de unidades.',
     confirm_one: 'Importar {{count, number}} unidad',

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDependencies } from '../../adapters/DependenciesProvider';
@@ -12,6 +12,7 @@ import {
   useToast,
 } from '../../components';
 import { MAX_UNIT_LIST_BYTES } from '../../domain';
+import { ignoreError } from '../../services/ignoreError';
 import { usePropertySetup } from '../../services/propertySetupQueries';
 import type { RootScreenProps } from '../../types/navigation';
 import { ImportReview } from './components/ImportReview';
@@ -33,6 +34,16 @@ export function UnitImportScreen({
   const { showToast, showErrorToast } = useToast();
   const propertyName = usePropertySetup(propertyId).data?.name;
   const [file, setFile] = useState<PickedFile | null>(null);
+
+  // A rent roll holds resident names and rents, so its copy does not outlive this screen.
+  useEffect(
+    () => () => {
+      if (file) {
+        filePicker.deleteCopy(file).catch(ignoreError);
+      }
+    },
+    [file, filePicker],
+  );
 
   async function pickFile(): Promise<void> {
     try {

@@ -3,7 +3,7 @@ import { CsvError, parse } from 'csv-parse/sync';
 import { ApiError } from '../../errors.ts';
 import { isHeaderRow } from './headers.ts';
 import { assertRowCount } from './limits.ts';
-import { buildRows, normalizeCell, type Sheet } from './sheet.ts';
+import { buildRows, type Sheet } from './sheet.ts';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const SAMPLE_LINE_COUNT = 100;
@@ -11,11 +11,13 @@ const SAMPLE_LINE_COUNT = 100;
 /** Returns the delimiter that yields a header row, or else the most frequent one. */
 function detectDelimiter(lines: string[]): string | undefined {
   const candidates = DELIMITERS.map(delimiter => {
-    const rows = lines.map(line => line.replaceAll('"', '').split(delimiter));
+    const records = lines.map(line =>
+      line.replaceAll('"', '').split(delimiter),
+    );
+    const rows = buildRows(records).map(row => row.cells);
     return {
       delimiter,
-      headerWidth:
-        rows.find(cells => isHeaderRow(cells.map(normalizeCell)))?.length ?? 0,
+      headerWidth: rows.find(isHeaderRow)?.length ?? 0,
       cellCount: rows.flat().length,
     };
   });

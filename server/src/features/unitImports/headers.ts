@@ -99,6 +99,9 @@ function readHeader(
 /** Returns the first occurrence of the header with the most unit numbers below it. */
 export function findHeader(rows: SheetRow[]): Header | null {
   const headers = rows.map(readHeader).filter(header => header !== null);
+  if (headers.length < 2) {
+    return headers[0] ?? null;
+  }
   const candidates = new Map<string, { header: Header; unitCount: number }>();
   for (const [index, header] of headers.entries()) {
     const key = header.columnNames.join('');

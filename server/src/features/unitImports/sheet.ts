@@ -10,11 +10,20 @@ export interface Sheet {
   rows: SheetRow[];
 }
 
+/** No list needs more, and these bound the work for each row. */
+const MAX_COLUMN_COUNT = 256;
+const MAX_CELL_LENGTH = 256;
+
+const PLAIN_TEXT_PATTERN = /^[\w.,$/-]+(?: [\w.,$/-]+)*$/;
 /** Spreadsheets write `="0103"` or `'0103` to keep leading zeros. */
 const TEXT_MARKER_PATTERN = /^="(.*)"$|^'(\d.*)$/;
 
 /** Gives equal text to cells that look equal. */
-export function normalizeCell(text: string): string {
+function normalizeCell(cell: string): string {
+  const text = cell.trim().slice(0, MAX_CELL_LENGTH);
+  if (text === '' || PLAIN_TEXT_PATTERN.test(text)) {
+    return text;
+  }
   return text
     .normalize('NFC')
     .replace(/\p{Cf}/gu, '')
@@ -29,7 +38,7 @@ export function buildRows(records: string[][]): SheetRow[] {
   return records
     .map((record, index) => ({
       rowNumber: index + 1,
-      cells: record.map(cell => cell && normalizeCell(cell)),
+      cells: record.slice(0, MAX_COLUMN_COUNT).map(normalizeCell),
     }))
     .filter(row => row.cells.some(Boolean));
 }

@@ -17,9 +17,12 @@ import { PreviewBuilding } from './PreviewBuilding';
 export function PreviewList(props: ImportSettingsProps): ReactElement {
   const { t } = useTranslation('units');
   const { formatNumber } = useFormatters();
-  const { buildings, addedUnitCount } = props.preview;
+  const { buildings, addedUnitCount, ignoredRowCounts } = props.preview;
   const unitCount = buildings.flatMap(building => building.unitNumbers).length;
   const existingCount = unitCount - addedUnitCount;
+  const duplicateCount =
+    ignoredRowCounts.find(({ reason }) => reason === 'duplicate')?.rowCount ??
+    0;
   return (
     <ItemList
       data={buildings}
@@ -39,6 +42,12 @@ export function PreviewList(props: ImportSettingsProps): ReactElement {
           </Row>
           {existingCount > 0 && (
             <Banner message={t('import.existing', { count: existingCount })} />
+          )}
+          {buildings.length === 1 && duplicateCount > 0 && (
+            <Banner
+              tone="warning"
+              message={t('import.repeated', { count: duplicateCount })}
+            />
           )}
           <ImportSettings {...props} />
           <IgnoredRows preview={props.preview} />
