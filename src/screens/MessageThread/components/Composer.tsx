@@ -3,13 +3,14 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import { IconButton, Row, TextField, useToast } from '../../../components';
+import { IconButton, Row, TextField } from '../../../components';
 import { CameraModal } from '../../../components/camera/CameraModal';
 import { PhotoAttachments } from '../../../components/photos/PhotoAttachments';
 import { sizes, spacing } from '../../../constants/theme';
 import { MAX_ATTACHED_PHOTO_COUNT, MAX_MESSAGE_LENGTH } from '../../../domain';
 import { useEditedDraft } from '../../../hooks/useEditedDraft';
 import { useQueueActions } from '../../../hooks/useQueueActions';
+import { useSaveAction } from '../../../hooks/useSaveAction';
 import {
   getMessageDraftType,
   hasMessageContent,
@@ -43,9 +44,8 @@ export function Composer({
   const { t } = useTranslation('messages');
   const { fontScale } = useWindowDimensions();
   const { sendMessage } = useQueueActions();
-  const { showErrorToast } = useToast();
+  const { isSaving, runSave } = useSaveAction();
   const [isCameraOpen, setIsCameraOpen] = useState(false);
-  const [isSending, setIsSending] = useState(false);
   const { draft, updateDraft, addPhoto, removePhoto } = useEditedDraft(
     getMessageDraftType(property.id),
     () => storedDraft ?? EMPTY_DRAFT,
@@ -55,8 +55,6 @@ export function Composer({
     link === null ? hasMessageContent(draft) : link !== undefined;
 
   async function sendDraft(): Promise<void> {
-    setIsSending(true);
-    try {
       await sendMessage({
         ...draft,
         property,
@@ -65,11 +63,6 @@ export function Composer({
       });
       updateDraft(EMPTY_DRAFT);
       onSent();
-    } catch (error) {
-      showErrorToast(error);
-    } finally {
-      setIsSending(false);
-    }
   }
 
   return (
@@ -117,8 +110,8 @@ export function Composer({
           icon="arrow-up"
           size={sizes.porterTarget}
           accessibilityLabel={t('composer.send')}
-          disabled={!isComplete || isSending}
-          onPress={sendDraft}
+          disabled={!isComplete || isSaving}
+          onPress={() => runSave(sendDraft)}
         />
       </Row>
       <CameraModal

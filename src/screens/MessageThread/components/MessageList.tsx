@@ -69,7 +69,7 @@ export function MessageList({
 
   return (
     <>
-      <PagedList
+      <PagedList<ThreadEntry>
         inverted
         ref={listRef}
         query={{ ...query, data: entries && { pages: [{ items: entries }] } }}
