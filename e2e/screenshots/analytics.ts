@@ -70,10 +70,12 @@ test('analytics states', async ({ openPhone }) => {
   await captureScreen(phone, 'analytics/loading');
 
   await releaseRoute();
+  await phone.page.getByRole('button', { name: 'Retry' }).waitFor();
   await captureScreen(phone, 'analytics/error');
 
   await phone.stubRoute('/analytics', analytics);
-  await pressButton(phone, 'Retry');
+  await phone.restart();
+  await openAnalytics(phone);
   await captureScreen(phone, 'analytics/empty');
 
   await phone.updateSettings({ isOnline: false });
@@ -109,10 +111,11 @@ test('hours states', async ({ openPhone }) => {
   await captureScreen(phone, 'hours/loading');
 
   await releaseRoute();
+  await phone.page.getByRole('button', { name: 'Retry' }).waitFor();
   await captureScreen(phone, 'hours/error');
 
   await phone.stubRoute('/hours', { ...hours, items: [] });
-  await pressButton(phone, 'Retry');
+  await pressButton(phone, 'Previous week');
   await captureScreen(phone, 'hours/empty');
 
   await phone.updateSettings({ isOnline: false });

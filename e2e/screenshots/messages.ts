@@ -58,10 +58,12 @@ test('thread states', async ({ openPhone }) => {
   await captureScreen(phone, 'messages/thread-loading');
 
   await releaseRoute();
+  await phone.page.getByRole('button', { name: 'Retry' }).waitFor();
   await captureScreen(phone, 'messages/thread-error');
 
   await restoreRoute();
-  await phone.page.getByRole('button', { name: 'Retry' }).click();
+  await phone.restart();
+  await openThread(phone, 'The Reserve at Cañada Ridge');
   await captureScreen(phone, 'messages/thread-empty');
 });
 
@@ -74,9 +76,11 @@ test('list states', async ({ openPhone }) => {
   await captureScreen(phone, 'messages/list-loading');
 
   await releaseRoute();
+  await phone.page.getByRole('button', { name: 'Retry' }).waitFor();
   await captureScreen(phone, 'messages/list-error');
 
   await phone.stubRoute('/message-threads', { items: [], nextCursor: null });
-  await page.getByRole('button', { name: 'Retry' }).click();
+  await phone.restart();
+  await page.getByRole('tab', { name: 'Messages' }).click();
   await captureScreen(phone, 'messages/list-empty');
 });

@@ -40,14 +40,18 @@ describe('LineChart', () => {
   }
 
   it('shows the point nearest to a touch by date', async () => {
-    fireEvent(await renderChart(), 'responderGrant', { nativeEvent: { locationX: 150 } });
+    fireEvent(await renderChart(), 'responderGrant', {
+      nativeEvent: { locationX: 150 },
+    });
 
     expect(screen.getByText('Sat, Jan 9')).toBeOnTheScreen();
     expect(screen.getByText('97.5%')).toBeOnTheScreen();
   });
 
   it('labels a projected point', async () => {
-    fireEvent(await renderChart(), 'responderGrant', { nativeEvent: { locationX: 310 } });
+    fireEvent(await renderChart(), 'responderGrant', {
+      nativeEvent: { locationX: 310 },
+    });
 
     expect(screen.getByText('Jan 11, projected')).toBeOnTheScreen();
   });

@@ -51,7 +51,7 @@ export const analytics: typeof english = {
   basis: {
     completion: '{{collectedCount, number}} de {{expectedCount, number}}',
     completionDetail:
-      '{{collectedCount, number}} de {{expectedCount, number}} recolectadas · {{noBinCount, number}} sin bote',
+      '{{collectedCount, number}} de {{expectedCount, number}} recogidas · {{noBinCount, number}} sin bote',
     routes_one: '{{count, number}} ruta',
     routes_other: '{{count, number}} rutas',
     routesDetail_one: 'Según {{count, number}} ruta con salida marcada',

@@ -5,7 +5,11 @@ import type { SetUp } from '../../../test/testPhone';
 import type { AnalyticsFigures } from '../../services/analyticsQueries';
 
 const range = { startDate: '2026-12-10', endDate: '2027-01-06' };
-const week = { startDate: '2027-01-03', endDate: '2027-01-09', timezone: 'America/Chicago' };
+const week = {
+  startDate: '2027-01-03',
+  endDate: '2027-01-09',
+  timezone: 'America/Chicago',
+};
 const porter = { porterName: 'Dana Reyes', porterEmail: 'dana@example.com' };
 const figures: AnalyticsFigures = {
   unitCount: 220,
@@ -20,7 +24,11 @@ const figures: AnalyticsFigures = {
 };
 
 function buildSeries(value: number) {
-  return { actual: [{ date: range.endDate, value }], fitted: [], projected: [] };
+  return {
+    actual: [{ date: range.endDate, value }],
+    fitted: [],
+    projected: [],
+  };
 }
 
 const setUp: SetUp = ({ server }) => {
@@ -37,7 +45,11 @@ const setUp: SetUp = ({ server }) => {
   server.setRoute('get', '/analytics/breakdown', () => ({
     ...range,
     items: [
-      { key: 'a', name: 'Site A', figures: { ...figures, completionPct: null } },
+      {
+        key: 'a',
+        name: 'Site A',
+        figures: { ...figures, completionPct: null },
+      },
       { key: 'b', name: 'Site B', figures: { ...figures, completionPct: 95 } },
       { key: 'c', name: 'Site C', figures: { ...figures, completionPct: 85 } },
     ],
@@ -45,7 +57,15 @@ const setUp: SetUp = ({ server }) => {
   server.setRoute('get', '/hours', () => ({
     ...week,
     items: [
-      { ...porter, porterId: 'dana', durationMs: 0, shiftCount: 1, openCount: 0, autoClosedCount: 1, flaggedCount: 0 },
+      {
+        ...porter,
+        porterId: 'dana',
+        durationMs: 0,
+        shiftCount: 1,
+        openCount: 0,
+        autoClosedCount: 1,
+        flaggedCount: 0,
+      },
     ],
   }));
   server.setRoute('get', '/hours/shifts', () => ({
@@ -92,8 +112,12 @@ describe('Analytics', () => {
   it('shows the completion rate with its counts and change', async () => {
     await openAnalytics();
 
-    expect(await screen.findByText('180 of 200 collected · 20 with no bin out')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Down 2.1 pts vs. prior 28 nights')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('180 of 200 collected · 20 with no bin out'),
+    ).toBeOnTheScreen();
+    expect(
+      screen.getByLabelText('Down 2.1 pts vs. prior 28 nights'),
+    ).toBeOnTheScreen();
   });
 
   it('charts the measure whose tile is pressed', async () => {
@@ -101,7 +125,9 @@ describe('Analytics', () => {
 
     await pressButton(/^Average route/);
 
-    expect(screen.getByRole('slider', { name: /^Average route, .*: 2 h overall/ })).toBeOnTheScreen();
+    expect(
+      screen.getByRole('slider', { name: /^Average route, .*: 2 h overall/ }),
+    ).toBeOnTheScreen();
   });
 
   it('sorts a bar without a value last when the lowest come first', async () => {
@@ -110,7 +136,9 @@ describe('Analytics', () => {
     await pressButton('Show the lowest first');
 
     const labels = await screen.findAllByRole('button', { name: /^Site/ });
-    expect(labels.map(label => label.props.accessibilityLabel.split(',')[0])).toEqual(['Site C', 'Site B', 'Site A']);
+    expect(
+      labels.map(label => label.props.accessibilityLabel.split(',')[0]),
+    ).toEqual(['Site C', 'Site B', 'Site A']);
   });
 
   it('exports the range and filter on screen', async () => {
@@ -120,7 +148,11 @@ describe('Analytics', () => {
     await pressButton('Export CSV');
     await pressButton('By porter');
 
-    expect(await getSharedExportQuery(app)).toEqual({ ...range, propertyId: 'b', groupBy: 'porter' });
+    expect(await getSharedExportQuery(app)).toEqual({
+      ...range,
+      propertyId: 'b',
+      groupBy: 'porter',
+    });
   });
 });
 
@@ -143,6 +175,9 @@ describe('Hours', () => {
     await pressButton('Export CSV');
     await pressButton(/Totals for payroll/);
 
-    expect(await getSharedExportQuery(app)).toEqual({ date: '2026-12-27', groupBy: 'porter' });
+    expect(await getSharedExportQuery(app)).toEqual({
+      date: '2026-12-27',
+      groupBy: 'porter',
+    });
   });
 });

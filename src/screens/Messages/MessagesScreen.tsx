@@ -5,7 +5,10 @@ import { EmptyState, PagedList, Screen, SearchField } from '../../components';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useNow } from '../../hooks/useNow';
-import { useMessageThreads, type ThreadSummary } from '../../services/messageQueries';
+import {
+  useMessageThreads,
+  type ThreadSummary,
+} from '../../services/messageQueries';
 import type { TabScreenProps } from '../../types/navigation';
 import { ThreadCard } from './components/ThreadCard';
 

@@ -1,7 +1,19 @@
-import { and, eq, isNotNull, or, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  between,
+  eq,
+  isNotNull,
+  or,
+  sql,
+  type SQL,
+  type SQLWrapper,
+} from 'drizzle-orm';
 import type { Executor } from '../../database/connection.ts';
 import { users } from '../../database/schema/accounts.ts';
 import { properties } from '../../database/schema/properties.ts';
+import { scheduledServices } from '../../database/schema/schedule.ts';
+import { serviceSummaries } from '../../database/schema/serviceSummaries.ts';
+import { shifts } from '../../database/schema/shifts.ts';
 import type { RouteTimeTotals } from '../../domain/productivity.ts';
 import type {
   FigureGroup,
@@ -21,12 +33,21 @@ export interface AnalyticsScope {
   now: Date;
 }
 
-const GROUP_KEYS: Record<Grouping, SQL> = {
-  date: sql`summary.service_date`,
-  property: sql`properties.id`,
-  porter: sql`assignments.porter_id`,
-  region: sql`properties.region`,
-};
+/** A table with `property_id` and `service_date`. */
+type ServiceDateTable =
+  typeof serviceSummaries | typeof scheduledServices | typeof shifts;
+
+function selectGroupKey(
+  grouping: Grouping,
+  table: ServiceDateTable,
+): SQLWrapper {
+  return {
+    date: table.serviceDate,
+    property: properties.id,
+    porter: sql`porter_id`,
+    region: properties.region,
+  }[grouping];
+}
 
 const GROUP_NAMES: Record<Grouping, SQL> = {
   date: sql`null`,
@@ -35,47 +56,25 @@ const GROUP_NAMES: Record<Grouping, SQL> = {
   region: sql`null`,
 };
 
-function joinScopedServices(scope: AnalyticsScope): SQL {
-  return sql`
-    service_summaries as summary
-    join properties on ${and(
-      sql`properties.id = summary.property_id`,
-      sql`properties.company_id = ${scope.companyId}`,
-      sql`properties.id = ${scope.propertyId}`.if(scope.propertyId),
-      sql`properties.region = ${scope.region}`.if(scope.region),
-      sql`summary.service_date between ${scope.startDate} and ${scope.endDate}`,
-      sql`summary.window_end_at <= ${scope.now}`,
-    )}
-  `;
+function joinScopedRows(table: ServiceDateTable, scope: AnalyticsScope): SQL {
+  return sql`${table} join properties on ${and(
+    eq(properties.id, table.propertyId),
+    eq(properties.companyId, scope.companyId),
+    sql`properties.id = ${scope.propertyId}`.if(scope.propertyId),
+    sql`properties.region = ${scope.region}`.if(scope.region),
+    between(table.serviceDate, scope.startDate, scope.endDate),
+  )}`;
 }
 
-/** The date conditions only bound the scans of the two tables. */
-function joinAssignmentShifts(scope: AnalyticsScope): SQL {
-  return sql`
-    join assignments on ${and(
-      sql`assignments.scheduled_service_id = summary.scheduled_service_id`,
-      sql`assignments.porter_id = ${scope.porterId}`.if(scope.porterId),
-      sql`assignments.service_date between ${scope.startDate} and ${scope.endDate}`,
-    )}
-    left join (
-      select
-        assignment_id,
-        sum(collected_count)::int as collected_count,
-        sum(clock_out_at - clock_in_at) as duration,
-        bool_and(status = 'closed') as is_timed
-      from shifts
-      where ${and(
-        sql`property_id in (select id from properties where company_id = ${scope.companyId})`,
-        sql`property_id = ${scope.propertyId}`.if(scope.propertyId),
-        sql`porter_id = ${scope.porterId}`.if(scope.porterId),
-        sql`service_date between ${scope.startDate} and ${scope.endDate}`,
-      )}
-      group by assignment_id
-    ) as own_shifts on own_shifts.assignment_id = assignments.id
-  `;
+function joinEndedServices(scope: AnalyticsScope): SQL {
+  return sql`${joinScopedRows(serviceSummaries, scope)} and window_end_at <= ${scope.now}`;
 }
 
-export type UnitCountRow = Pick<FigureGroup, 'key' | 'name'> &
+function isScopedPorter({ porterId }: AnalyticsScope): SQL {
+  return porterId ? sql`porter_id = ${porterId}` : sql`true`;
+}
+
+type UnitCountRow = Pick<FigureGroup, 'key' | 'name'> &
   Pick<Figures, 'unitCount' | 'collectedCount' | 'noBinCount'>;
 
 export async function selectServiceUnitCounts(
@@ -85,12 +84,12 @@ export async function selectServiceUnitCounts(
 ): Promise<UnitCountRow[]> {
   const { rows } = await executor.execute<UnitCountRow>(sql`
     select
-      ${GROUP_KEYS[grouping]} as key,
+      ${selectGroupKey(grouping, serviceSummaries)} as key,
       ${GROUP_NAMES[grouping]} as name,
       sum(unit_count)::int as "unitCount",
       sum(collected_count)::int as "collectedCount",
       sum(no_bin_count)::int as "noBinCount"
-    from ${joinScopedServices(scope)}
+    from ${joinEndedServices(scope)}
     group by key
     order by name, key
   `);
@@ -112,13 +111,22 @@ export async function selectPorterUnitCounts(
   const teammateCount = sql`case when ${hasShift} then route_collected_count - ${ownCount} else 0 end`;
   const { rows } = await executor.execute<UnitCountRow>(sql`
     select
-      ${GROUP_KEYS[grouping]} as key,
+      ${selectGroupKey(grouping, serviceSummaries)} as key,
       ${GROUP_NAMES[grouping]} as name,
       sum(route_unit_count - ${teammateCount})::int as "unitCount",
       sum(${ownCount})::int as "collectedCount",
       sum(route_no_bin_count)::int as "noBinCount"
-    from ${joinScopedServices(scope)} ${joinAssignmentShifts(scope)}
-    where ${hasShift} or revoked_at is null or revoked_at >= summary.window_end_at
+    from ${joinEndedServices(scope)}
+    join assignments using (scheduled_service_id)
+    left join (
+      select assignment_id, sum(collected_count)::int as collected_count
+      from ${joinScopedRows(shifts, scope)}
+      where ${isScopedPorter(scope)}
+      group by assignment_id
+    ) as own_shifts on own_shifts.assignment_id = assignments.id
+    where ${isScopedPorter(scope)}
+      and assignments.service_date between ${scope.startDate} and ${scope.endDate}
+      and (${hasShift} or revoked_at is null or revoked_at >= window_end_at)
     group by key
     order by name, key
   `);
@@ -128,6 +136,7 @@ export async function selectPorterUnitCounts(
 type RouteTimeRow = Pick<FigureGroup, 'key'> &
   Pick<Figures, keyof RouteTimeTotals>;
 
+/** Excludes the few untimed, cancelled and running assignments, which is faster than joining all others. */
 export async function selectRouteTimes(
   executor: Executor,
   scope: AnalyticsScope,
@@ -135,12 +144,21 @@ export async function selectRouteTimes(
 ): Promise<RouteTimeRow[]> {
   const { rows } = await executor.execute<RouteTimeRow>(sql`
     select
-      ${GROUP_KEYS[grouping]} as key,
-      count(*)::int as "timedRouteCount",
-      (extract(epoch from sum(own_shifts.duration)) * 1000)::float8 as "timedDurationMs",
-      sum(own_shifts.collected_count)::int as "timedCollectedCount"
-    from ${joinScopedServices(scope)} ${joinAssignmentShifts(scope)}
-    where own_shifts.is_timed
+      ${selectGroupKey(grouping, shifts)} as key,
+      count(distinct assignment_id)::int as "timedRouteCount",
+      (extract(epoch from sum(clock_out_at - clock_in_at)) * 1000)::float8 as "timedDurationMs",
+      sum(collected_count)::int as "timedCollectedCount"
+    from ${joinScopedRows(shifts, scope)}
+    where ${isScopedPorter(scope)} and assignment_id not in (
+      select assignment_id
+      from ${joinScopedRows(shifts, scope)}
+      where status <> 'closed'
+      union all
+      select assignments.id
+      from ${joinScopedRows(scheduledServices, scope)}
+      join assignments on assignments.scheduled_service_id = scheduled_services.id
+      where cancelled_at is not null or window_end_at > ${scope.now}
+    )
     group by key
   `);
   return rows;
@@ -151,7 +169,7 @@ export async function hasEndedService(
   scope: AnalyticsScope,
 ): Promise<boolean> {
   const { rows } = await executor.execute(
-    sql`select from ${joinScopedServices(scope)} limit 1`,
+    sql`select from ${joinEndedServices(scope)} limit 1`,
   );
   return rows.length > 0;
 }

@@ -55,14 +55,14 @@ export function Composer({
     link === null ? hasMessageContent(draft) : link !== undefined;
 
   async function sendDraft(): Promise<void> {
-      await sendMessage({
-        ...draft,
-        property,
-        unit: link?.unit ?? null,
-        refPickupId: link?.pickupId ?? null,
-      });
-      updateDraft(EMPTY_DRAFT);
-      onSent();
+    await sendMessage({
+      ...draft,
+      property,
+      unit: link?.unit ?? null,
+      refPickupId: link?.pickupId ?? null,
+    });
+    updateDraft(EMPTY_DRAFT);
+    onSent();
   }
 
   return (

@@ -74,6 +74,7 @@ export function MessageList({
         ref={listRef}
         query={{ ...query, data: entries && { pages: [{ items: entries }] } }}
         keyExtractor={entry => entry.id}
+        ItemSeparatorComponent={null}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         showsVerticalScrollIndicator={false}
         keyboardDismissMode="on-drag"
