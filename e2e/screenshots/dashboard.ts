@@ -67,7 +67,10 @@ test('dashboard states', async ({ openPhone }) => {
   await captureScreen(phone, 'dashboard/loading');
 
   await phone.failRoute(REQUEST_PATH);
+  // An opening stream refetches, which shows the skeleton again.
+  await phone.failRoute('/events');
   await phone.restart();
+  await phone.page.getByRole('button', { name: 'Retry' }).waitFor();
   await captureScreen(phone, 'dashboard/error');
   await restoreRoute();
 

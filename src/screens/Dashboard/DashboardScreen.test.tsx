@@ -218,7 +218,7 @@ it('asks the admin of a new company to add a property', async () => {
     setUp: ({ server }) => {
       server.setRoute('get', '/dashboard', () => buildDashboard([]));
       server.setRoute('get', '/setup/status', () => ({
-        nextStep: 'property',
+        nextStep: 'property' as const,
         propertyId: null,
       }));
     },

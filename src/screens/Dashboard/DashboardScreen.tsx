@@ -53,7 +53,12 @@ export function DashboardScreen(): ReactElement {
     !query.isPlaceholderData &&
     !filter.region &&
     !filter.search;
-  const isEmpty = hasNoProperties || Boolean(setupStatus?.nextStep);
+  // The checklist must not hide scheduled services, for example after the last porter is deactivated.
+  const isSettingUp =
+    Boolean(setupStatus?.nextStep) &&
+    !Object.values(filter).some(Boolean) &&
+    data?.totals.unitCount === 0;
+  const isEmpty = hasNoProperties || isSettingUp;
   const otherDate =
     data?.serviceDate !== data?.currentServiceDate
       ? data?.serviceDate

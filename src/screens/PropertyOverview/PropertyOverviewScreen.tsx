@@ -8,6 +8,7 @@ import type { RootScreenProps } from '../../types/navigation';
 import { BuildingGrid } from './components/BuildingGrid';
 import { DateStepper } from './components/DateStepper';
 import { OpenReturnVisits } from './components/OpenReturnVisits';
+import { OverviewSkeleton } from './components/OverviewSkeleton';
 import { ServiceList } from './components/ServiceList';
 import { ShiftList } from './components/ShiftList';
 import { StatusCard } from './components/StatusCard';
@@ -50,7 +51,7 @@ export function PropertyOverviewScreen({
         )
       }
     >
-      <QueryBoundary query={query}>
+      <QueryBoundary query={query} skeleton={<OverviewSkeleton />}>
         {overview => (
           <>
             <StatusCard overview={overview} />
