@@ -134,6 +134,16 @@ describe('a deactivated porter', () => {
     expect(await getProgress(scenario)).toEqual(expectedProgress);
   });
 
+  it("leaves tonight's service unassigned on the dashboard", async () => {
+    const { admin, porter } = await createScenario(server);
+
+    await setActive(admin, porter, false);
+
+    expect((await admin.client.get('/dashboard')).body.items).toMatchObject([
+      { status: 'unassigned' },
+    ]);
+  });
+
   it('keeps past assignments and loses current and future ones', async () => {
     const { admin, porter } = await createScenario(server);
     server.clock.advanceTime({ days: 1 });

@@ -5,6 +5,7 @@ import { ChoiceChip, FieldFrame, Row } from '../../../components';
 import { ROLE_APPEARANCE } from '../../../constants/roles';
 import { spacing } from '../../../constants/theme';
 import { ROLES, type Role } from '../../../domain';
+import { styles } from '../styles';
 
 interface RoleFieldProps {
   value: Role;
@@ -15,7 +16,7 @@ export function RoleField({ value, onChange }: RoleFieldProps): ReactElement {
   const { t } = useTranslation('people');
   return (
     <FieldFrame label={t('role')} hint={t(`roleDescriptions.${value}`)}>
-      <Row gap={spacing.sm}>
+      <Row wrap gap={spacing.sm}>
         {ROLES.map(role => (
           <ChoiceChip
             key={role}
@@ -24,6 +25,7 @@ export function RoleField({ value, onChange }: RoleFieldProps): ReactElement {
             label={t(`shortRoles.${role}`)}
             selected={role === value}
             onPress={() => onChange(role)}
+            style={styles.roleTile}
           />
         ))}
       </Row>
