@@ -141,9 +141,13 @@ test('issue list without data', async ({ openPhone }) => {
 
   await restoreRoute();
   await captureScreen(phone, 'issues/list-error');
+});
 
+test('empty issue list and inbox', async ({ openPhone }) => {
+  const phone = await openPhone('manager');
+  const { page } = phone;
   await phone.stubRoute('/issues', EMPTY_PAGE);
-  await clickButton(page, 'Retry');
+  await openIssuesTab(page);
   await captureScreen(phone, 'issues/list-caught-up');
 
   await phone.stubRoute('/notifications', EMPTY_PAGE);

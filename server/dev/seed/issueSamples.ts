@@ -15,7 +15,7 @@ export const HAZARD_SAMPLE: IssueSample = {
   category: 'hazard',
   unitNumber: '105',
   note: 'Broken glass spilled from a torn bag across the walkway.',
-  photoSubjects: ['bags', 'bags'],
+  photoSubjects: ['bags'],
 };
 
 export const ISSUE_SAMPLES: IssueSample[] = [
@@ -24,7 +24,7 @@ export const ISSUE_SAMPLES: IssueSample[] = [
     category: 'mattress',
     unitNumber: '204',
     note: 'Mattress against the wall, blocking half the walkway.',
-    photoSubjects: ['mattress', 'mattress'],
+    photoSubjects: ['mattress', 'boxes'],
   },
   {
     type: 'violation',
@@ -59,7 +59,7 @@ export const ISSUE_SAMPLES: IssueSample[] = [
     category: 'boxes',
     unitNumber: '201',
     note: 'Moving boxes stacked next to the stairs.',
-    photoSubjects: ['boxes', 'boxes', 'bags'],
+    photoSubjects: ['boxes', 'bags', 'bin'],
   },
   {
     type: 'violation',

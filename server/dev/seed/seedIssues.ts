@@ -16,6 +16,7 @@ import { shifts } from '../../src/database/schema/shifts.ts';
 import { getSingleRow } from '../../src/database/sqlHelpers.ts';
 import {
   ISSUE_STATUSES,
+  isUnacknowledged,
   type IssueOutcome,
   type IssueStatus,
 } from '../../src/domain/issues.ts';
@@ -37,6 +38,8 @@ type NewIssue = typeof issues.$inferInsert & { status: IssueStatus };
 
 const ADMIN_EMAIL = 'alex@summitvalet.example';
 const HAZARD_PROPERTY_NAME = 'The Marlowe';
+/** Its oldest issue predates its manager, so it is still open. */
+const OPEN_ISSUE_PROPERTY_NAME = 'Juniper Flats';
 /** Indexes into a property's shifts, newest first. Each is the shift of one issue. */
 const SHIFT_INDEXES = [0, 0, 1, 2, 4, 6, 9, 11, 14, 17, 19, 22, 25];
 const RECENT_STATUSES: IssueStatus[] = [
@@ -57,6 +60,14 @@ function getCyclicItem<Item>(items: Item[], index: number): Item {
   return getSingleRow(items.slice(index % items.length));
 }
 
+function getSeededStatus(propertyName: string, index: number): IssueStatus {
+  const isOldest = index === SHIFT_INDEXES.length - 1;
+  if (isOldest && propertyName === OPEN_ISSUE_PROPERTY_NAME) {
+    return 'open';
+  }
+  return RECENT_STATUSES[index] ?? 'resolved';
+}
+
 function listSamplePhotos({
   category,
   unitNumber,
@@ -64,7 +75,7 @@ function listSamplePhotos({
 }: IssueSample) {
   return photoSubjects.map((subject, index) => ({
     storageKey: `seed/${category}-${index}.jpg`,
-    drawing: { unitNumber, subject, seed: Number(unitNumber) + index },
+    drawing: { unitNumber, subject, seed: Number(unitNumber) },
   }));
 }
 
@@ -94,8 +105,14 @@ function buildTimeline(issue: NewIssue, managerId: string, adminId: string) {
       userId: issue.reporterId,
       occurredAt: createdAt,
     },
-    { ...managerEvent, kind: 'sent', occurredAt: addSeconds(createdAt, 5) },
   ];
+  if (hasReached('sent')) {
+    events.push({
+      ...managerEvent,
+      kind: 'sent',
+      occurredAt: addSeconds(createdAt, 5),
+    });
+  }
   if (hasReached('acknowledged')) {
     events.push({ ...managerEvent, kind: 'acknowledged' });
   }
@@ -174,10 +191,10 @@ async function seedPropertyIssues(
       sha256: randomUUID(),
       uploadedAt: createdAt,
     }));
-    const status = RECENT_STATUSES[index] ?? 'resolved';
+    const status = getSeededStatus(property.name, index);
     const issue: NewIssue = {
       ...sample,
-      ...(status === 'sent' ? {} : getCyclicItem(OUTCOMES, index)),
+      ...(isUnacknowledged(status) ? {} : getCyclicItem(OUTCOMES, index)),
       id: randomUUID(),
       companyId: company.id,
       propertyId: property.id,

@@ -24,7 +24,8 @@ const styles = {
     'margin:20px 0 0;padding:12px 16px;border-radius:12px;background:#FEF3F2;color:#B42318;font-weight:600',
   paragraph: 'margin:16px 0 0;white-space:pre-line',
   photos: 'margin-top:12px',
-  photo: 'margin:8px 8px 0 0;border-radius:12px;vertical-align:top',
+  photo:
+    'max-width:46%;margin:8px 8px 0 0;border-radius:12px;vertical-align:top',
   details: 'margin-top:20px;font-size:15px',
   detailLabel:
     'padding:10px 16px 10px 0;border-top:1px solid #E3E7EC;color:#556070;word-break:normal',

@@ -16,7 +16,7 @@ import { PhotoThumbnail } from '../photos/PhotoThumbnail';
 import { Text } from '../Text';
 import { IssueChips } from './IssueChips';
 
-const THUMBNAIL_SIZE = 68;
+export const ISSUE_THUMBNAIL_SIZE = 68;
 
 /** An issue in a list. Pressing it opens the issue. */
 export function IssueCard({ issue }: { issue: DisplayedIssue }): ReactElement {
@@ -39,7 +39,7 @@ export function IssueCard({ issue }: { issue: DisplayedIssue }): ReactElement {
             uri={photo && resolveUrl(photo.thumbnailUrl)}
             icon={ISSUE_TYPE_ICONS[issue.type].outlineIcon}
             accessibilityLabel={title}
-            size={THUMBNAIL_SIZE}
+            size={ISSUE_THUMBNAIL_SIZE}
           />
         </View>
         <View style={styles.text}>
@@ -56,9 +56,16 @@ export function IssueCard({ issue }: { issue: DisplayedIssue }): ReactElement {
           {issue.unit && (
             <Text variant="caption">{formatUnitLocation(issue.unit)}</Text>
           )}
-          <Text variant="caption" color="textMuted">
-            {`${issue.propertyName} · ${formatDateTime(issue.createdAt, issue.timezone)}`}
-          </Text>
+          <Row wrap gap={0}>
+            <Text
+              variant="caption"
+              color="textMuted"
+              style={styles.property}
+            >{`${issue.propertyName} · `}</Text>
+            <Text variant="caption" color="textMuted">
+              {formatDateTime(issue.createdAt, issue.timezone)}
+            </Text>
+          </Row>
         </View>
       </Row>
       {issue.note ? (
@@ -80,4 +87,5 @@ export function IssueCard({ issue }: { issue: DisplayedIssue }): ReactElement {
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, padding: spacing.md },
   text: { flex: 1 },
+  property: { flexShrink: 1 },
 });

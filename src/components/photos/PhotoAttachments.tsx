@@ -111,6 +111,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     aspectRatio: 1,
+    paddingHorizontal: spacing.sm,
     borderStyle: 'dashed',
     borderWidth: sizes.border,
   },

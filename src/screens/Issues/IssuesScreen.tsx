@@ -11,6 +11,7 @@ import { useIssues, type IssueFilter } from '../../services/issueQueries';
 import { EmptyIssueList } from './components/EmptyIssueList';
 import { IssueFilters } from './components/IssueFilters';
 import { IssueListMenu } from './components/IssueListMenu';
+import { IssueListSkeleton } from './components/IssueListSkeleton';
 
 /** The issue list of admins and managers. It opens on the issues that await the user's action. */
 export function IssuesScreen(): ReactElement {
@@ -53,6 +54,7 @@ export function IssuesScreen(): ReactElement {
             <NotificationPermissionBanner permission={permission} />
           ) : undefined
         }
+        skeleton={<IssueListSkeleton />}
         empty={
           <EmptyIssueList filter={filter} onClearFilter={() => setFilter({})} />
         }

@@ -12,6 +12,7 @@ import { IssueCard } from '../../components/issues/IssueCard';
 import { NotificationBell } from '../../components/NotificationBell';
 import { useStoredIssueDraft } from '../../services/issueDraft';
 import type { TabScreenProps } from '../../types/navigation';
+import { IssueListSkeleton } from './components/IssueListSkeleton';
 import { useOwnIssues } from './hooks/useOwnIssues';
 
 export function PorterIssuesScreen({
@@ -43,6 +44,7 @@ export function PorterIssuesScreen({
         query={query}
         keyExtractor={issue => issue.id}
         renderItem={({ item }) => <IssueCard issue={item} />}
+        skeleton={<IssueListSkeleton />}
         empty={
           <EmptyState
             icon="alert-circle-outline"

@@ -211,6 +211,24 @@ describe('a draft', () => {
     expect(countPhotoFiles(app)).toBe(0);
   });
 
+  it('can be replaced when the form opens at another unit', async () => {
+    const app = await openForm();
+    await addPhoto();
+    await app.restart();
+    await pressControl('button', 'Resume');
+    await pressControl('button', 'Unit 102, Pending');
+    await advanceTime(1_000);
+
+    await pressControl('button', 'More');
+    await pressControl('button', /^Report an issue/);
+    await pressControl('button', 'Discard and start over');
+
+    expect(screen.getByText('0 of 5')).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', { name: /^Unit, .*102/ }),
+    ).toBeOnTheScreen();
+  });
+
   it('is not offered again when it was queued but not deleted', async () => {
     const app = await openForm();
     await addPhoto();

@@ -1,13 +1,16 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, useWindowDimensions } from 'react-native';
 
-import { PhotoThumbnail, PhotoViewer, Row } from '../../../components';
+import { PhotoThumbnail, PhotoViewer } from '../../../components';
 import { spacing } from '../../../constants/theme';
 import { useResolveUrl } from '../../../hooks/useResolveUrl';
 import type { DisplayedIssue } from '../../../types/issues';
-import { MAIN_PHOTO_ASPECT_RATIO, styles } from '../styles';
+import { PHOTO_GAP, styles } from '../styles';
 
-const THUMBNAIL_SIZE = 72;
+const PORTRAIT_ASPECT_RATIO = 3 / 4;
+/** The partly visible photo shows that the row scrolls. */
+const MAX_VISIBLE_PHOTO_COUNT = 2.25;
 
 export function IssuePhotos({
   issue,
@@ -16,39 +19,35 @@ export function IssuePhotos({
 }): ReactElement {
   const { t } = useTranslation('camera');
   const resolveUrl = useResolveUrl();
+  const rowWidth = useWindowDimensions().width - 2 * spacing.gutter;
   const [viewedIndex, setViewedIndex] = useState<number | null>(null);
-  const photos = issue.photos.map(({ url, thumbnailUrl }, index) => ({
-    index,
+  const photos = issue.photos.map(({ url }, index) => ({
     uri: resolveUrl(url),
-    thumbnailUri: resolveUrl(thumbnailUrl),
     title: t('attachments.photo', { position: index + 1 }),
   }));
-  const [mainPhoto, ...otherPhotos] = photos;
+  const visibleCount = Math.min(photos.length, MAX_VISIBLE_PHOTO_COUNT);
 
   return (
     <>
-      {mainPhoto && (
-        <PhotoThumbnail
-          uri={mainPhoto.uri}
-          accessibilityLabel={mainPhoto.title}
-          aspectRatio={MAIN_PHOTO_ASPECT_RATIO}
-          onPress={() => setViewedIndex(0)}
-          style={styles.mainPhoto}
-        />
-      )}
-      {otherPhotos.length > 0 && (
-        <Row wrap gap={spacing.sm}>
-          {otherPhotos.map(({ index, thumbnailUri, title }) => (
-            <PhotoThumbnail
-              key={index}
-              uri={thumbnailUri}
-              accessibilityLabel={title}
-              size={THUMBNAIL_SIZE}
-              onPress={() => setViewedIndex(index)}
-            />
-          ))}
-        </Row>
-      )}
+      <ScrollView
+        horizontal
+        alwaysBounceHorizontal={false}
+        showsHorizontalScrollIndicator={false}
+        style={styles.photoRow}
+        contentContainerStyle={styles.photoRowContent}
+      >
+        {photos.map(({ uri, title }, index) => (
+          <PhotoThumbnail
+            key={index}
+            uri={uri}
+            accessibilityLabel={title}
+            size={(rowWidth + PHOTO_GAP) / visibleCount - PHOTO_GAP}
+            aspectRatio={visibleCount === 1 ? 1 : PORTRAIT_ASPECT_RATIO}
+            onPress={() => setViewedIndex(index)}
+            style={styles.photo}
+          />
+        ))}
+      </ScrollView>
       <PhotoViewer
         photos={photos}
         initialIndex={viewedIndex}
