@@ -162,14 +162,20 @@ CREATE TABLE "push_requests" (
 	CONSTRAINT "push_requests_idempotency_key_unique" UNIQUE("user_id","idempotency_key")
 );
 --> statement-breakpoint
+CREATE TABLE "photo_retention_policies" (
+	"company_id" uuid PRIMARY KEY NOT NULL,
+	"retention_days" integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "photos" (
 	"photo_key" uuid PRIMARY KEY NOT NULL,
 	"uploader_id" uuid NOT NULL,
-	"storage_key" text NOT NULL,
+	"storage_key" text,
 	"sha256" text NOT NULL,
 	"uploaded_at" timestamp (3) with time zone NOT NULL,
 	"app_version" text,
-	"device_model" text
+	"device_model" text,
+	"is_reference_confirmed" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "building_summaries" (
@@ -371,6 +377,7 @@ ALTER TABLE "pending_pushes" ADD CONSTRAINT "pending_pushes_session_id_sessions_
 ALTER TABLE "pending_pushes" ADD CONSTRAINT "pending_pushes_notification_id_notifications_id_fk" FOREIGN KEY ("notification_id") REFERENCES "public"."notifications"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_registrations" ADD CONSTRAINT "push_registrations_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_requests" ADD CONSTRAINT "push_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photo_retention_policies" ADD CONSTRAINT "photo_retention_policies_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "building_summaries" ADD CONSTRAINT "building_summaries_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "building_summaries" ADD CONSTRAINT "building_summaries_building_id_buildings_id_fk" FOREIGN KEY ("building_id") REFERENCES "public"."buildings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -419,6 +426,8 @@ CREATE INDEX "pending_pushes_notification_id_index" ON "pending_pushes" USING bt
 CREATE INDEX "push_registrations_user_id_index" ON "push_registrations" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "push_requests_sent_at_index" ON "push_requests" USING btree ("sent_at");--> statement-breakpoint
 CREATE INDEX "photos_sha256_index" ON "photos" USING hash ("sha256");--> statement-breakpoint
+CREATE INDEX "photos_retention_index" ON "photos" USING btree ("uploader_id","uploaded_at") WHERE storage_key is not null;--> statement-breakpoint
+CREATE INDEX "photos_cleanup_index" ON "photos" USING btree ("uploaded_at") WHERE not is_reference_confirmed;--> statement-breakpoint
 CREATE INDEX "pickups_unit_id_service_date_index" ON "pickups" USING btree ("unit_id","service_date");--> statement-breakpoint
 CREATE INDEX "unit_results_property_id_service_date_building_id_index" ON "unit_results" USING btree ("property_id","service_date","building_id");--> statement-breakpoint
 CREATE INDEX "properties_company_id_name_index" ON "properties" USING btree ("company_id","name");--> statement-breakpoint

@@ -17,6 +17,7 @@ import { notificationRoutes } from './features/notifications/routes.ts';
 import { pickupRoutes } from './features/pickups/routes.ts';
 import { progressRoutes } from './features/progress/routes.ts';
 import { propertyRoutes } from './features/properties/routes.ts';
+import { retentionRoutes } from './features/retention/routes.ts';
 import { returnVisitRoutes } from './features/returnVisits/routes.ts';
 import { shiftRoutes } from './features/shifts/routes.ts';
 import { unitImportRoutes } from './features/unitImports/routes.ts';
@@ -46,6 +47,7 @@ const featureRouters = [
   pickupRoutes,
   progressRoutes,
   propertyRoutes,
+  retentionRoutes,
   returnVisitRoutes,
   shiftRoutes,
   unitImportRoutes,

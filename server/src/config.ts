@@ -8,7 +8,7 @@ const configSchema = z
     PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
     PUBLIC_URL: z.url({ protocol: /^https?$/ }),
     SIGNING_SECRET: z.string().min(MIN_SECRET_LENGTH),
-    MEDIA_DIRECTORY: z.string().min(1),
+    PROCESS_ROLE: z.enum(['all', 'web', 'worker']).default('all'),
     SMTP_URL: z.url({ protocol: /^smtps?$/ }),
     MAIL_FROM: z.email(),
     TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
@@ -21,24 +21,51 @@ const configSchema = z
     port: environment.PORT,
     publicUrl: new URL(environment.PUBLIC_URL).origin,
     signingSecret: environment.SIGNING_SECRET,
-    mediaDirectory: environment.MEDIA_DIRECTORY,
+    processRole: environment.PROCESS_ROLE,
     smtpUrl: environment.SMTP_URL,
     mailFrom: environment.MAIL_FROM,
     trustedProxyCount: environment.TRUSTED_PROXY_COUNT,
     logLevel: environment.LOG_LEVEL,
   }));
 
-export type Config = z.infer<typeof configSchema>;
+const diskConfigSchema = z
+  .object({
+    MEDIA_DIRECTORY: z.string('required unless S3_BUCKET_URL is set').min(1),
+  })
+  .transform(environment => ({ directory: environment.MEDIA_DIRECTORY }));
+
+const s3ConfigSchema = z
+  .object({
+    S3_BUCKET_URL: z.url({ protocol: /^https?$/ }),
+    S3_REGION: z.string().min(1).default('us-east-1'),
+    S3_ACCESS_KEY_ID: z.string().min(1),
+    S3_SECRET_ACCESS_KEY: z.string().min(1),
+  })
+  .transform(environment => ({
+    bucketUrl: environment.S3_BUCKET_URL,
+    region: environment.S3_REGION,
+    accessKeyId: environment.S3_ACCESS_KEY_ID,
+    secretAccessKey: environment.S3_SECRET_ACCESS_KEY,
+  }));
+
+export type Config = z.infer<typeof configSchema> & {
+  media: z.infer<typeof diskConfigSchema | typeof s3ConfigSchema>;
+};
 
 /** Throws an error that names each missing or invalid variable. */
 export function parseConfig(
   environment: Record<string, string | undefined>,
 ): Config {
-  const result = configSchema.safeParse(environment);
-  if (!result.success) {
+  const mediaSchema = environment.S3_BUCKET_URL
+    ? s3ConfigSchema
+    : diskConfigSchema;
+  const config = configSchema.safeParse(environment);
+  const media = mediaSchema.safeParse(environment);
+  if (!config.success || !media.success) {
+    const issues = [config, media].flatMap(({ error }) => error?.issues ?? []);
     throw new Error(
-      `invalid environment variables:\n${z.prettifyError(result.error)}`,
+      `invalid environment variables:\n${z.prettifyError({ issues })}`,
     );
   }
-  return result.data;
+  return { ...config.data, media: media.data };
 }

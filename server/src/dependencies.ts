@@ -7,6 +7,7 @@ import type { Mailer } from './adapters/mailer.ts';
 import type { MediaStore } from './adapters/mediaStore.ts';
 import { createPostgresEventBus } from './adapters/postgresEventBus.ts';
 import type { PushGateway } from './adapters/pushGateway.ts';
+import { createS3MediaStore } from './adapters/s3MediaStore.ts';
 import { createSmtpMailer } from './adapters/smtpMailer.ts';
 import type { Config } from './config.ts';
 import { connectDatabase, type Database } from './database/connection.ts';
@@ -36,7 +37,10 @@ export async function createDependencies(
     clock: systemClock,
     database,
     eventBus,
-    mediaStore: createDiskMediaStore(config.mediaDirectory),
+    mediaStore:
+      'bucketUrl' in config.media
+        ? createS3MediaStore(config.media)
+        : createDiskMediaStore(config.media.directory),
     mailer: createSmtpMailer(config),
     pushGateway: createInboxPushGateway(database, eventBus),
   };

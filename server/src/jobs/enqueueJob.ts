@@ -8,7 +8,12 @@ export async function enqueueJob<Payload>(
   jobType: JobType<Payload>,
   payload: Payload,
 ): Promise<void> {
-  await transaction.execute(
-    sql`select graphile_worker.add_job(${jobType.name}, ${JSON.stringify(payload)}::json, priority := ${jobType.priority ?? 0})`,
-  );
+  await transaction.execute(sql`
+    select graphile_worker.add_job(
+      ${jobType.name},
+      ${JSON.stringify(payload)}::json,
+      queue_name := ${jobType.queueName ?? null},
+      priority := ${jobType.priority ?? 0}
+    )
+  `);
 }

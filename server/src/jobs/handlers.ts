@@ -4,12 +4,16 @@ import { invitationJobHandlers } from '../features/invitations/jobs.ts';
 import { rateLimitJobHandlers } from '../features/rateLimits/jobs.ts';
 import { issueJobHandlers } from '../features/issues/jobs.ts';
 import { notificationJobHandlers } from '../features/notifications/jobs.ts';
+import { retentionJobHandlers } from '../features/retention/jobs.ts';
 import { returnVisitJobHandlers } from '../features/returnVisits/jobs.ts';
 import { scheduleJobHandlers } from '../features/schedule/jobs.ts';
 import { shiftJobHandlers } from '../features/shifts/jobs.ts';
+import { abandonedJobHandler } from './abandonedJobs.ts';
 import type { JobHandler } from './jobTypes.ts';
 
 export const jobHandlers: JobHandler[] = [
+  abandonedJobHandler,
+  ...retentionJobHandlers,
   ...authJobHandlers,
   ...invitationJobHandlers,
   ...rateLimitJobHandlers,

@@ -10,6 +10,8 @@ export interface JobType<Payload> {
   /** Lower values run first; the default is 0. */
   priority?: number;
   payloadSchema: z.ZodType<Payload>;
+  /** Jobs with the same `queueName` run one at a time, so that bulk work cannot occupy every worker. */
+  queueName?: string;
 }
 
 /** `run` must be safe to call twice with one payload. Throwing schedules a retry. */

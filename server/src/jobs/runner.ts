@@ -7,6 +7,7 @@ import {
 } from 'graphile-worker';
 import type { Dependencies } from '../dependencies.ts';
 import { createWorkerLogger, unwrapQueryError } from '../logger.ts';
+import { createRunnerEvents } from './abandonedJobs.ts';
 import { jobHandlers } from './handlers.ts';
 
 const CONCURRENT_JOB_COUNT = 6;
@@ -48,6 +49,7 @@ export function startJobRunner(dependencies: Dependencies): Promise<Runner> {
   return run({
     ...createRunnerOptions(dependencies),
     concurrency: CONCURRENT_JOB_COUNT,
+    events: createRunnerEvents(dependencies.logger),
     parsedCronItems: parseCronItems(cronItems),
   });
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { mkdir, readdir } from 'node:fs/promises';
+import { mkdir } from 'node:fs/promises';
 import { request } from 'node:http';
 import path from 'node:path';
 import sharp from 'sharp';
@@ -9,7 +9,12 @@ import { photos } from '../../src/database/schema/photos.ts';
 import { MAX_PHOTO_BYTES } from '../../src/domain/limits.ts';
 import { createSession } from '../../src/features/auth/service.ts';
 import { readPhoto } from '../../src/features/media/service.ts';
-import { buildUploadForm, createJpeg, uploadPhoto } from '../support/photos.ts';
+import {
+  buildUploadForm,
+  countMediaFiles,
+  createJpeg,
+  uploadPhoto,
+} from '../support/photos.ts';
 import { createScenario } from '../support/scenarios.ts';
 import { startTestServer } from '../support/testServer.ts';
 
@@ -18,14 +23,9 @@ const server = await startTestServer();
 const NOTHING_STORED = { rowCount: 0, fileCount: 0 };
 
 async function countStoredPhotos() {
-  await mkdir(server.config.mediaDirectory, { recursive: true });
-  const entries = await readdir(server.config.mediaDirectory, {
-    recursive: true,
-    withFileTypes: true,
-  });
   return {
     rowCount: await server.database.$count(photos),
-    fileCount: entries.filter(entry => entry.isFile()).length,
+    fileCount: await countMediaFiles(server),
   };
 }
 
@@ -213,7 +213,7 @@ describe('POST /media refusals', () => {
 
 describe('disk media store', () => {
   it('leaves no partial file when a write fails', async () => {
-    await mkdir(path.join(server.config.mediaDirectory, 'directory.jpg'), {
+    await mkdir(path.join(server.mediaDirectory, 'directory.jpg'), {
       recursive: true,
     });
 

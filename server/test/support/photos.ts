@@ -1,7 +1,9 @@
 import { randomBytes } from 'node:crypto';
+import { mkdir, readdir } from 'node:fs/promises';
 import sharp from 'sharp';
 import { expect } from 'vitest';
 import type { TestClient } from './testClient.ts';
+import type { TestServer } from './testServer.ts';
 
 /** Returns a small JPEG that differs from every other. */
 export function createJpeg(width = 16, height = 12): Promise<Buffer> {
@@ -34,4 +36,15 @@ export async function uploadPhoto(
   );
   expect(response).toMatchObject({ status: 200 });
   return response.body.photoKey;
+}
+
+export async function countMediaFiles({
+  mediaDirectory,
+}: TestServer): Promise<number> {
+  await mkdir(mediaDirectory, { recursive: true });
+  const entries = await readdir(mediaDirectory, {
+    recursive: true,
+    withFileTypes: true,
+  });
+  return entries.filter(entry => entry.isFile()).length;
 }

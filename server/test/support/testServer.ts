@@ -38,6 +38,7 @@ function createFakes() {
 export type TestServer = Dependencies &
   ReturnType<typeof createFakes> & {
     url: string;
+    mediaDirectory: string;
     /** A client that is not signed in. */
     client: TestClient;
   };
@@ -90,7 +91,11 @@ export async function startTestServer(
     await closeDependencies(originals);
     await deleteMedia();
   });
-  return Object.assign(dependencies, { url, client: new TestClient(url) });
+  return Object.assign(dependencies, {
+    url,
+    mediaDirectory,
+    client: new TestClient(url),
+  });
 }
 
 /** Runs the queued jobs until none is due. A job that fails stays queued; see `retryFailedJobs`. */

@@ -39,6 +39,6 @@ export async function getUploadProperty(
       `unit ${unitId} of property ${propertyId}`,
     );
   }
-  await assertOwnPhotos(database, actor, photoKeys);
+  await assertOwnPhotos(database, actor, photoKeys, clock.now());
   return property;
 }

@@ -1,32 +1,34 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, gt, inArray, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/connection.ts';
 import { photos } from '../../database/schema/photos.ts';
 
-type PhotoRow = typeof photos.$inferSelect;
-
-/** Returns false when `photoKey` exists with another uploader or content. */
+/** Returns the photo's `storageKey`, or null when `photoKey` exists with another uploader or content. */
 export async function upsertPhoto(
   executor: Executor,
-  photo: PhotoRow,
-): Promise<boolean> {
-  const { rowCount } = await executor
+  photo: typeof photos.$inferInsert,
+): Promise<string | null> {
+  const [stored] = await executor
     .insert(photos)
     .values(photo)
     .onConflictDoUpdate({
       target: photos.photoKey,
-      set: { uploadedAt: photo.uploadedAt },
+      set: {
+        uploadedAt: photo.uploadedAt,
+        storageKey: sql`coalesce(${photos.storageKey}, excluded.storage_key)`,
+      },
       setWhere: and(
         eq(photos.uploaderId, photo.uploaderId),
         eq(photos.sha256, photo.sha256),
       ),
-    });
-  return rowCount === 1;
+    })
+    .returning({ storageKey: photos.storageKey });
+  return stored?.storageKey ?? null;
 }
 
 export async function findStorageKey(
   executor: Executor,
   photoKey: string,
-): Promise<string | undefined> {
+): Promise<string | null | undefined> {
   const [photo] = await executor
     .select({ storageKey: photos.storageKey })
     .from(photos)
@@ -34,11 +36,12 @@ export async function findStorageKey(
   return photo?.storageKey;
 }
 
-/** Returns those of `photoKeys` that `uploaderId` uploaded. */
+/** Returns those of `photoKeys` that `uploaderId` uploaded after `uploadedAfter`. */
 export async function selectOwnPhotoKeys(
   executor: Executor,
   uploaderId: string,
   photoKeys: string[],
+  uploadedAfter: Date,
 ): Promise<string[]> {
   const rows = await executor
     .select({ photoKey: photos.photoKey })
@@ -47,6 +50,7 @@ export async function selectOwnPhotoKeys(
       and(
         inArray(photos.photoKey, photoKeys),
         eq(photos.uploaderId, uploaderId),
+        gt(photos.uploadedAt, uploadedAfter),
       ),
     );
   return rows.map(row => row.photoKey);

@@ -1,3 +1,5 @@
+import { fileURLToPath } from 'node:url';
+import { serveStatic } from '@hono/node-server/serve-static';
 import { createRoute } from '@hono/zod-openapi';
 import { MAX_PHOTO_BYTES } from '../../domain/limits.ts';
 import { ROLES } from '../../domain/roles.ts';
@@ -15,10 +17,21 @@ import {
   photoUploadFieldsSchema,
   signedQuerySchema,
 } from './schemas.ts';
-import { readPhoto, storePhoto } from './service.ts';
+import { isPhotoExpired, readPhoto, storePhoto } from './service.ts';
 import { SIGNING_PERIOD_SECONDS, verifySignedUrl } from './signedUrls.ts';
 
+const PLACEHOLDER_NAME = 'photo-expired.png';
+const PLACEHOLDER_FILE_URL = new URL(
+  `../../../assets/${PLACEHOLDER_NAME}`,
+  import.meta.url,
+);
+
 export const mediaRoutes = createRouter();
+
+mediaRoutes.get(
+  `/media/${PLACEHOLDER_NAME}`,
+  serveStatic({ path: fileURLToPath(PLACEHOLDER_FILE_URL) }),
+);
 
 mediaRoutes.openapi(
   createRoute({
@@ -50,6 +63,7 @@ mediaRoutes.openapi(
     method: 'get',
     path: '/media/{photoKey}',
     summary: 'Download a photo through a signed URL',
+    description: 'Redirects to a placeholder image after the retention period.',
     request: { params: photoKeySchema, query: signedQuerySchema },
     responses: describeFileResponses('image/jpeg'),
   }),
@@ -59,6 +73,9 @@ mediaRoutes.openapi(
     const query = context.req.valid('query');
     verifySignedUrl(dependencies, photoKey, query);
     const jpeg = await readPhoto(dependencies, photoKey, query.size);
+    if (!jpeg && (await isPhotoExpired(dependencies, photoKey))) {
+      return context.redirect(PLACEHOLDER_NAME);
+    }
     return context.body(requireFound(jpeg, `photo ${photoKey}`), 200, {
       'Content-Type': 'image/jpeg',
       'Cache-Control': `private, max-age=${SIGNING_PERIOD_SECONDS}, immutable`,

@@ -1,4 +1,5 @@
 import { createHash, randomUUID } from 'node:crypto';
+import { subDays } from 'date-fns';
 import type { Executor } from '../../database/connection.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../errors.ts';
@@ -8,6 +9,13 @@ import type { Actor } from '../auth/actor.ts';
 import { createThumbnail, sanitizeJpeg } from './jpeg.ts';
 import * as queries from './queries.ts';
 import type { PhotoSize, PhotoUploadFields } from './schemas.ts';
+
+/** A record can refer to an upload for this long. After that, the client uploads the photo again. */
+export const UPLOAD_LIFETIME_DAYS = 14;
+
+export function getThumbnailKey(storageKey: string): string {
+  return `thumbnails/${storageKey}`;
+}
 
 /** Stores a photo durably and returns its `photoKey`. Idempotent by `fields.id`. */
 export async function storePhoto(
@@ -24,10 +32,10 @@ export async function storePhoto(
     );
   }
   const photoKey = fields.id ?? randomUUID();
-  // The uploader and the hash are part of the key, so a reused id cannot overwrite another photo.
-  const storageKey = `photos/${actor.userId}/${photoKey}-${sha256}.jpg`;
+  // Each upload gets its own object, so neither a reused id nor a pending deletion can affect it.
+  const storageKey = `photos/${actor.userId}/${randomUUID()}.jpg`;
   await mediaStore.put(storageKey, await sanitizeJpeg(content));
-  const isStored = await queries.upsertPhoto(database, {
+  const storedKey = await queries.upsertPhoto(database, {
     photoKey,
     uploaderId: actor.userId,
     storageKey,
@@ -36,8 +44,10 @@ export async function storePhoto(
     appVersion,
     deviceModel,
   });
-  if (!isStored) {
+  if (storedKey !== storageKey) {
     await mediaStore.delete(storageKey);
+  }
+  if (!storedKey) {
     throw new ApiError(
       'id_conflict',
       `id ${photoKey} belongs to a different photo`,
@@ -59,7 +69,7 @@ export async function readPhoto(
   if (size === 'full') {
     return mediaStore.get(storageKey);
   }
-  const thumbnailKey = `thumbnails/${storageKey}`;
+  const thumbnailKey = getThumbnailKey(storageKey);
   const storedThumbnail = await mediaStore.get(thumbnailKey);
   if (storedThumbnail) {
     return storedThumbnail;
@@ -73,22 +83,32 @@ export async function readPhoto(
   return thumbnail;
 }
 
-/** Throws `photo_not_found` unless `actor` uploaded each of `photoKeys`. */
+/** Returns true when the retention period has removed the photo's file. */
+export async function isPhotoExpired(
+  { database }: Dependencies,
+  photoKey: string,
+): Promise<boolean> {
+  return (await queries.findStorageKey(database, photoKey)) === null;
+}
+
+/** Throws `photo_not_found` unless `actor` uploaded each of `photoKeys` within the upload lifetime. */
 export async function assertOwnPhotos(
   executor: Executor,
   actor: Actor,
   photoKeys: string[],
+  now: Date,
 ): Promise<void> {
   const ownKeys = await queries.selectOwnPhotoKeys(
     executor,
     actor.userId,
     photoKeys,
+    subDays(now, UPLOAD_LIFETIME_DAYS),
   );
   const unknownKey = photoKeys.find(photoKey => !ownKeys.includes(photoKey));
   if (unknownKey) {
     throw new ApiError(
       'photo_not_found',
-      `photoKey ${unknownKey} is not an upload of user ${actor.userId}`,
+      `photoKey ${unknownKey} is not a recent upload of user ${actor.userId}`,
     );
   }
 }

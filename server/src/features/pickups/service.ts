@@ -124,7 +124,7 @@ export async function recordPickup(
     serviceDate,
   };
   if (input.photoKey) {
-    await assertOwnPhotos(database, actor, [input.photoKey]);
+    await assertOwnPhotos(database, actor, [input.photoKey], receivedAt);
   }
   const anomalyCodes = detectAnomalies({
     property,
