@@ -1,5 +1,8 @@
 import type { Page } from '@playwright/test';
 
+import { readData } from '../../src/services/apiClient';
+import { createCompanyAdmin } from './accounts';
+import { connectApi } from './api';
 import {
   lookUpUnit,
   openSection,
@@ -75,7 +78,13 @@ export const PORTAL_STATE_SEQUENCES: Record<string, StateSequence> = {
     await inspectState('photos-building');
     await lookUpUnit(page, '202');
     await page.getByRole('link', { name: 'Building 2' }).click();
+    await page
+      .getByLabel('Note for the porter')
+      .fill('The resident says that one bag is still outside.');
+    await clickButton(page, 'Request a return visit');
     await inspectState('unit');
+    await clickButton(page, 'Withdraw request');
+    await page.getByText('Request withdrawn').waitFor();
     await lookUpUnit(page, '9999');
     await inspectState('lookup-no-match');
   },
@@ -112,5 +121,31 @@ export const PORTAL_STATE_SEQUENCES: Record<string, StateSequence> = {
     await openSection(page, 'Issues');
     await openFirstIssue(page);
     await inspectState('issue-admin');
+  },
+
+  async 'new company'(page, inspectState) {
+    const admin = await createCompanyAdmin(page);
+    const api = await connectApi(admin);
+    await api.PUT('/company/branding', {
+      body: { primaryColor: '#3B82F6', accentColor: '#34D27B' },
+    });
+    await signInToPortal(page, admin);
+    await inspectState('empty-properties');
+    const property = await readData(
+      api.POST('/properties', {
+        body: {
+          name: 'The Residences at Cañada Ridge Lakeshore Commons, Phase II',
+          address: '12000 Cañada Ridge Pkwy',
+          lat: 32.7,
+          lng: -96.8,
+        },
+      }),
+    );
+    await page.goto(`/portal/properties/${property.id}`);
+    await inspectState('empty-overview');
+    for (const section of ['issues', 'photos', 'compliance', 'messages']) {
+      await page.goto(`/portal/properties/${property.id}/${section}`);
+      await inspectState(`empty-${section}`);
+    }
   },
 };

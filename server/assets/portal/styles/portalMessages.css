@@ -98,7 +98,7 @@
   }
   .thread {
     flex: none;
-    max-height: 55dvh;
+    max-height: 380px;
   }
   .composer-actions {
     grid-template-columns: minmax(0, 1fr);

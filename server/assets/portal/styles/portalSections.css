@@ -60,7 +60,7 @@ a.card:is(:hover, :active) {
   flex: none;
   place-items: center;
   width: 112px;
-  font-size: 1.625rem;
+  font-size: 1.5rem;
 }
 .ring > * {
   grid-area: 1 / 1;
@@ -264,7 +264,7 @@ tr > :first-child {
   }
   .ring {
     width: 88px;
-    font-size: 1.25rem;
+    font-size: 1.125rem;
   }
   .figure {
     font-size: 1.5rem;

@@ -8,12 +8,18 @@ import {
   MAX_PHOTO_BYTES,
 } from '../../domain/limits.ts';
 import type { ThreadReader } from '../../features/messages/schemas.ts';
+import { formatCount } from '../../formatting/quantities.ts';
 import { TextAreaField, TextField } from '../components/fields.tsx';
 import { Icon } from '../components/Icon.tsx';
 import { ReferenceLink, type MessageReference } from './Thread.tsx';
 
-const BODY_ERROR = `Write a message of at most ${MAX_MESSAGE_LENGTH} characters.`;
+const EMPTY_BODY_ERROR = 'Write a message or add a photo.';
+const LONG_BODY_ERROR = `Use at most ${formatCount(MAX_MESSAGE_LENGTH, 'character')}.`;
 const PHOTOS_ERROR = `Choose up to ${MAX_ATTACHED_PHOTO_COUNT} JPEG photos of at most ${MAX_PHOTO_BYTES / BYTES_PER_MEGABYTE} MB each.`;
+
+function getBodyError(body = ''): string {
+  return body.trim() ? LONG_BODY_ERROR : EMPTY_BODY_ERROR;
+}
 
 /** The state of a refused submission. */
 export interface ComposerState {
@@ -64,7 +70,7 @@ export const Composer: FC<ComposerProps> = ({
       value={body}
       maxlength={MAX_MESSAGE_LENGTH}
       autofocus={Boolean(reference ?? invalidField)}
-      error={invalidField === 'body' ? BODY_ERROR : undefined}
+      error={invalidField === 'body' ? getBodyError(body) : undefined}
     />
     <div class="composer-actions">
       <TextField

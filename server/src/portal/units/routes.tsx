@@ -61,6 +61,12 @@ async function renderUnitPage(
     listReturnVisits(dependencies, actor, recentItemQuery),
     listIssues(dependencies, actor, recentItemQuery),
   ]);
+  // A second request would replace the note of the actor's open one.
+  const canRequestVisit =
+    unit.active &&
+    !visits.items.some(
+      visit => visit.status === 'open' && visit.requesterId === actor.userId,
+    );
   return renderPortalPage(context, {
     property,
     section: 'photos',
@@ -76,10 +82,11 @@ async function renderUnitPage(
             timezone={unit.timezone}
             actor={actor}
           />
-          {unit.active || formState ? (
-            <MissedPickupForm {...formState} />
-          ) : (
+          {!unit.active && (
             <Notice tone="info">This unit is no longer serviced.</Notice>
+          )}
+          {(canRequestVisit || formState) && (
+            <MissedPickupForm {...formState} />
           )}
           <a
             class="button"
