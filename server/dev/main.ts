@@ -11,6 +11,7 @@ import {
 } from './databaseAdmin.ts';
 import { parseDevConfig } from './devConfig.ts';
 import { seedDatabase } from './seed/seedDatabase.ts';
+import { createSeededMediaStore } from './seed/seedReports.ts';
 import { startToolsServer } from './tools/toolsServer.ts';
 
 const { values: options } = parseArgs({
@@ -33,6 +34,7 @@ if (options['start-time']) {
 }
 await migrateDatabase(dependencies.database, dependencies.logger);
 await seedDatabase(dependencies);
+dependencies.mediaStore = createSeededMediaStore(dependencies);
 const toolsUrl = await startToolsServer(dependencies);
 await startHttpServer(dependencies);
 await startJobRunner(dependencies);

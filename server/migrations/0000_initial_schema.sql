@@ -263,6 +263,45 @@ CREATE TABLE "units" (
 	CONSTRAINT "units_number_unique" UNIQUE("building_id","number")
 );
 --> statement-breakpoint
+CREATE TABLE "nightly_reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"property_id" uuid NOT NULL,
+	"service_date" date NOT NULL,
+	"revision" integer NOT NULL,
+	"is_superseded" boolean DEFAULT false NOT NULL,
+	"pdf_key" text NOT NULL,
+	"is_serviced" boolean NOT NULL,
+	"unit_count" integer NOT NULL,
+	"collected_count" integer NOT NULL,
+	"no_bin_count" integer NOT NULL,
+	"skipped_count" integer NOT NULL,
+	"issue_count" integer NOT NULL,
+	"generated_at" timestamp (3) with time zone NOT NULL,
+	"delivered_at" timestamp (3) with time zone,
+	CONSTRAINT "nightly_reports_revision_unique" UNIQUE("property_id","service_date","revision")
+);
+--> statement-breakpoint
+CREATE TABLE "report_deliveries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"report_id" uuid NOT NULL,
+	"manager_id" uuid NOT NULL,
+	"failure_count" integer DEFAULT 0 NOT NULL,
+	"accepted_at" timestamp (3) with time zone,
+	CONSTRAINT "report_deliveries_manager_unique" UNIQUE("report_id","manager_id")
+);
+--> statement-breakpoint
+CREATE TABLE "report_requests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"property_id" uuid NOT NULL,
+	"service_date" date NOT NULL,
+	"changed_at" timestamp (3) with time zone NOT NULL,
+	"is_queued" boolean DEFAULT false NOT NULL,
+	"next_attempt_at" timestamp (3) with time zone NOT NULL,
+	"failure_count" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "report_requests_date_unique" UNIQUE("property_id","service_date")
+);
+--> statement-breakpoint
 CREATE TABLE "return_visits" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"unit_id" uuid NOT NULL,
@@ -325,7 +364,8 @@ CREATE TABLE "service_summaries" (
 	"no_bin_count" integer NOT NULL,
 	"route_unit_count" integer NOT NULL,
 	"route_collected_count" integer NOT NULL,
-	"route_no_bin_count" integer NOT NULL
+	"route_no_bin_count" integer NOT NULL,
+	"is_report_requested" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "shifts" (
@@ -390,6 +430,10 @@ ALTER TABLE "properties" ADD CONSTRAINT "properties_company_id_companies_id_fk" 
 ALTER TABLE "property_managers" ADD CONSTRAINT "property_managers_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "property_managers" ADD CONSTRAINT "property_managers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "units" ADD CONSTRAINT "units_building_id_buildings_id_fk" FOREIGN KEY ("building_id") REFERENCES "public"."buildings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "nightly_reports" ADD CONSTRAINT "nightly_reports_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "report_deliveries" ADD CONSTRAINT "report_deliveries_report_id_nightly_reports_id_fk" FOREIGN KEY ("report_id") REFERENCES "public"."nightly_reports"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "report_deliveries" ADD CONSTRAINT "report_deliveries_manager_id_users_id_fk" FOREIGN KEY ("manager_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "report_requests" ADD CONSTRAINT "report_requests_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "return_visits" ADD CONSTRAINT "return_visits_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "return_visits" ADD CONSTRAINT "return_visits_requester_id_users_id_fk" FOREIGN KEY ("requester_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "return_visits" ADD CONSTRAINT "return_visits_pickup_id_pickups_id_fk" FOREIGN KEY ("pickup_id") REFERENCES "public"."pickups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -434,6 +478,7 @@ CREATE INDEX "properties_company_id_name_index" ON "properties" USING btree ("co
 CREATE INDEX "property_managers_user_id_index" ON "property_managers" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "units_number_search_index" ON "units" USING gin (array_remove(regexp_split_to_array(lower("number"), '[^[:alnum:]]+|(?<=[0-9])(?=[[:alpha:]])|(?<=[[:alpha:]])(?=[0-9])'), ''));--> statement-breakpoint
 CREATE INDEX "units_active_index" ON "units" USING btree ("building_id") WHERE active;--> statement-breakpoint
+CREATE INDEX "nightly_reports_company_id_service_date_index" ON "nightly_reports" USING btree ("company_id","service_date");--> statement-breakpoint
 CREATE INDEX "return_visits_unit_id_index" ON "return_visits" USING btree ("unit_id");--> statement-breakpoint
 CREATE INDEX "return_visits_property_id_requested_at_index" ON "return_visits" USING btree ("property_id","requested_at");--> statement-breakpoint
 CREATE INDEX "assignments_porter_id_service_date_index" ON "assignments" USING btree ("porter_id","service_date");--> statement-breakpoint
@@ -442,6 +487,7 @@ CREATE INDEX "scheduled_services_window_end_at_index" ON "scheduled_services" US
 CREATE INDEX "scheduled_services_snapshot_due_index" ON "scheduled_services" USING btree ("window_start_at") WHERE snapshot_building_ids is null and cancelled_at is null;--> statement-breakpoint
 CREATE INDEX "service_routes_property_id_index" ON "service_routes" USING btree ("property_id");--> statement-breakpoint
 CREATE INDEX "service_summaries_property_id_service_date_index" ON "service_summaries" USING btree ("property_id","service_date");--> statement-breakpoint
+CREATE INDEX "service_summaries_report_due_index" ON "service_summaries" USING btree ("window_end_at") WHERE not is_report_requested;--> statement-breakpoint
 CREATE INDEX "shifts_assignment_id_index" ON "shifts" USING btree ("assignment_id");--> statement-breakpoint
 CREATE INDEX "shifts_property_id_service_date_index" ON "shifts" USING btree ("property_id","service_date");--> statement-breakpoint
 CREATE INDEX "shifts_porter_id_service_date_index" ON "shifts" USING btree ("porter_id","service_date");--> statement-breakpoint

@@ -18,6 +18,7 @@ import { pickupRoutes } from './features/pickups/routes.ts';
 import { progressRoutes } from './features/progress/routes.ts';
 import { propertyRoutes } from './features/properties/routes.ts';
 import { retentionRoutes } from './features/retention/routes.ts';
+import { reportRoutes } from './features/reports/routes.ts';
 import { returnVisitRoutes } from './features/returnVisits/routes.ts';
 import { shiftRoutes } from './features/shifts/routes.ts';
 import { unitImportRoutes } from './features/unitImports/routes.ts';
@@ -48,6 +49,7 @@ const featureRouters = [
   progressRoutes,
   propertyRoutes,
   retentionRoutes,
+  reportRoutes,
   returnVisitRoutes,
   shiftRoutes,
   unitImportRoutes,

@@ -8,6 +8,7 @@ import { seedMessages } from './seedMessages.ts';
 import { seedOperations } from './seedOperations.ts';
 import { seedDoorstepPhotos } from './seedPhotos.ts';
 import { listUnitNumbers, seedProperty } from './seedProperty.ts';
+import { seedReports } from './seedReports.ts';
 import { seedServices } from './seedServices.ts';
 
 /** Fills an empty database with a sample company. Does nothing when a company exists. */
@@ -35,6 +36,7 @@ export async function seedDatabase({
     await seedOperations(transaction, company, now);
     await seedIssues(transaction, mediaStore, company);
     await seedMessages(transaction, company, now);
+    await seedReports(transaction, now);
   });
   await database.execute('analyze');
 }

@@ -5,6 +5,7 @@ import { rateLimitJobHandlers } from '../features/rateLimits/jobs.ts';
 import { issueJobHandlers } from '../features/issues/jobs.ts';
 import { notificationJobHandlers } from '../features/notifications/jobs.ts';
 import { retentionJobHandlers } from '../features/retention/jobs.ts';
+import { reportJobHandlers } from '../features/reports/jobs.ts';
 import { returnVisitJobHandlers } from '../features/returnVisits/jobs.ts';
 import { scheduleJobHandlers } from '../features/schedule/jobs.ts';
 import { shiftJobHandlers } from '../features/shifts/jobs.ts';
@@ -23,4 +24,5 @@ export const jobHandlers: JobHandler[] = [
   ...shiftJobHandlers,
   ...dashboardJobHandlers,
   ...returnVisitJobHandlers,
+  ...reportJobHandlers,
 ];

@@ -1,4 +1,12 @@
-import { date, index, integer, pgTable, uuid } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  date,
+  index,
+  integer,
+  pgTable,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { instant } from '../columns.ts';
 import { scheduledServices } from './schedule.ts';
 
@@ -21,6 +29,13 @@ export const serviceSummaries = pgTable(
     routeUnitCount: integer().notNull(),
     routeCollectedCount: integer().notNull(),
     routeNoBinCount: integer().notNull(),
+    /** Each recount resets it, so that the report scheduler finds new and changed figures. */
+    isReportRequested: boolean().notNull().default(false),
   },
-  table => [index().on(table.propertyId, table.serviceDate)],
+  table => [
+    index().on(table.propertyId, table.serviceDate),
+    index('service_summaries_report_due_index')
+      .on(table.windowEndAt)
+      .where(sql`not is_report_requested`),
+  ],
 );

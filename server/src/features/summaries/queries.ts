@@ -51,7 +51,8 @@ async function recountServices(
       no_bin_count = excluded.no_bin_count,
       route_unit_count = excluded.route_unit_count,
       route_collected_count = excluded.route_collected_count,
-      route_no_bin_count = excluded.route_no_bin_count
+      route_no_bin_count = excluded.route_no_bin_count,
+      is_report_requested = false
   `);
 }
 

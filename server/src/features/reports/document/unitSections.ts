@@ -1,0 +1,124 @@
+import type { Column, Content, TableCell } from 'pdfmake/interfaces.js';
+import { formatTime } from '../../../formatting/dates.ts';
+import {
+  formatBuildingLabel,
+  formatPickupReason,
+} from '../../../formatting/labels.ts';
+import { formatCount } from '../../../formatting/quantities.ts';
+import type { UncollectedUnit } from '../contentQueries.ts';
+import type { ReportContent } from '../contentService.ts';
+import { listStatusCounts } from '../wording.ts';
+import {
+  buildMutedText,
+  buildSection,
+  buildThumbnail,
+  collapseWhitespace,
+} from './elements.ts';
+
+// Widths are explicit, so that a long word wraps instead of widening its column.
+const COLUMN_WIDTHS = [90, 432];
+const THUMBNAIL_WIDTH = 56;
+const CAPTION_WIDTH = 108;
+const PHOTOS_PER_ROW = 3;
+
+function groupUnits(
+  units: UncollectedUnit[],
+  getKey: (unit: UncollectedUnit) => string,
+): [string, UncollectedUnit[]][] {
+  const groups = new Map<string, UncollectedUnit[]>();
+  for (const unit of units) {
+    const group = groups.get(getKey(unit)) ?? [];
+    group.push(unit);
+    groups.set(getKey(unit), group);
+  }
+  return [...groups];
+}
+
+function formatReason({ reason }: UncollectedUnit): string {
+  return collapseWhitespace(formatPickupReason(reason ?? ''));
+}
+
+/** Returns one row for each building, with one line of unit numbers for each reason. */
+function buildListRows(units: UncollectedUnit[]): TableCell[][] {
+  return groupUnits(units, unit => unit.buildingLabel).map(
+    ([buildingLabel, buildingUnits]) => [
+      { text: formatBuildingLabel(buildingLabel), bold: true },
+      groupUnits(buildingUnits, formatReason).map(([reason, reasonUnits]) => ({
+        text: [
+          buildMutedText(reason && `${reason}: `),
+          reasonUnits.map(unit => unit.number).join(', '),
+        ],
+      })),
+    ],
+  );
+}
+
+function buildPhotoColumns(
+  content: ReportContent,
+  unit: UncollectedUnit,
+): Column[] {
+  const { photoKey, capturedAt } = unit;
+  if (!photoKey || !capturedAt) {
+    return [];
+  }
+  const time = formatTime(capturedAt, content.property.timezone);
+  return [
+    {
+      width: THUMBNAIL_WIDTH,
+      stack: [buildThumbnail(content, photoKey, THUMBNAIL_WIDTH)],
+    },
+    {
+      width: CAPTION_WIDTH,
+      stack: [
+        { text: `Unit ${unit.number}`, bold: true },
+        {
+          ...buildMutedText(
+            `${formatBuildingLabel(unit.buildingLabel)} · ${time}`,
+          ),
+          fontSize: 8,
+        },
+        { text: formatReason(unit), marginTop: 3 },
+      ],
+    },
+  ];
+}
+
+function buildPhotoRows(
+  content: ReportContent,
+  units: UncollectedUnit[],
+): TableCell[][] {
+  const rows: TableCell[][] = [];
+  for (let index = 0; index < units.length; index += PHOTOS_PER_ROW) {
+    const columns = units
+      .slice(index, index + PHOTOS_PER_ROW)
+      .flatMap(unit => buildPhotoColumns(content, unit));
+    rows.push([
+      { colSpan: 2, columns, columnGap: 8, margin: [0, 2, 0, 3] },
+      {},
+    ]);
+  }
+  return rows;
+}
+
+/** Returns the sections of the units that were not visited, skipped, and had no bin out. */
+export function buildUnitSections(content: ReportContent): Content[] {
+  return listStatusCounts(content.progress)
+    .reverse()
+    .map(({ status, label }) => {
+      const units = content.uncollectedUnits.filter(
+        unit => unit.status === status,
+      );
+      return buildSection(content, {
+        title: label,
+        detail: formatCount(units.length, 'unit'),
+        widths: [...COLUMN_WIDTHS],
+        rows: [
+          ...buildListRows(units.filter(unit => !unit.photoKey)),
+          ...buildPhotoRows(
+            content,
+            units.filter(unit => unit.photoKey),
+          ),
+        ],
+      });
+    });
+}
