@@ -102,7 +102,7 @@ export const routeRun = {
   },
   introduction: {
     position: 'Step {{position}} of {{total}}',
-    next: 'Next',
+    next: 'Continue',
     finish: 'Got it',
     photo: {
       title: 'One tap a door',

@@ -55,13 +55,13 @@ export const porterHome: typeof english = {
     },
     denied: {
       title: 'Sin acceso a la ubicación',
-      message: 'Sin él no puedes marcar entrada ni trabajar una ruta.',
+      message: 'Lo necesitas para marcar entrada y trabajar una ruta.',
       action: 'Permitir ubicación',
     },
     blocked: {
       title: 'Sin acceso a la ubicación',
       message:
-        'Sin él no puedes marcar entrada ni trabajar una ruta. En los ajustes, permite la ubicación mientras usas la app.',
+        'Lo necesitas para marcar entrada y trabajar una ruta. En los ajustes, permite la ubicación mientras usas la app.',
       action: 'Abrir ajustes',
     },
     approximate: {

@@ -103,7 +103,7 @@ export const routeRun: typeof english = {
   },
   introduction: {
     position: 'Paso {{position}} de {{total}}',
-    next: 'Siguiente',
+    next: 'Continuar',
     finish: 'Entendido',
     photo: {
       title: 'Un toque por puerta',
@@ -111,9 +111,9 @@ export const routeRun: typeof english = {
         'Toma la foto y la cámara pasa a la siguiente unidad. ¿No hay nada? Toca Sin bote. ¿Puerta equivocada? Toca Cambiar.',
     },
     gestures: {
-      title: 'Desliza o mantén presionado',
+      title: 'Desliza o presiona',
       message:
-        'En la lista, desliza a la derecha para Sin bote y a la izquierda para omitir. Mantén presionada una unidad para ver sus opciones.',
+        'En la lista, desliza a la derecha para Sin bote y a la izquierda para omitir. Mantén presionado para ver más.',
     },
     offline: {
       title: '¿Sin señal? Sigue adelante',

@@ -22,6 +22,8 @@ interface SwipeActionsProps {
   isEnabled: boolean;
   /** Receives `no_bin` for a swipe to the right, and `skipped` for one to the left. */
   onSwipe: (status: ExceptionStatus) => void;
+  /** True from the start of a swipe until the row is back in place. */
+  onSlidingChange: (isSliding: boolean) => void;
   children: ReactNode;
 }
 
@@ -29,20 +31,30 @@ interface SwipeActionsProps {
 export function SwipeActions({
   isEnabled,
   onSwipe,
+  onSlidingChange,
   children,
 }: SwipeActionsProps): ReactElement {
   const offset = useSharedValue(0);
+
+  function finishSwipe(distance: number): void {
+    setTimeout(() => onSlidingChange(false), motion.durationMs);
+    if (Math.abs(distance) >= TRIGGER_DISTANCE) {
+      onSwipe(distance > 0 ? 'no_bin' : 'skipped');
+    }
+  }
+
   const panGesture = usePanGesture({
     enabled: isEnabled,
     activeOffsetX: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
     failOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
+    onActivate: () => {
+      scheduleOnRN(onSlidingChange, true);
+    },
     onUpdate: event => {
       offset.set(clamp(event.translationX, -MAX_DISTANCE, MAX_DISTANCE));
     },
     onDeactivate: ({ translationX, canceled }) => {
-      if (!canceled && Math.abs(translationX) >= TRIGGER_DISTANCE) {
-        scheduleOnRN(onSwipe, translationX > 0 ? 'no_bin' : 'skipped');
-      }
+      scheduleOnRN(finishSwipe, canceled ? 0 : translationX);
       offset.set(withTiming(0, { duration: motion.durationMs }));
     },
   });

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -72,6 +72,8 @@ function UnitRowContent({
   const { t } = useTranslation(['routeRun', 'common']);
   const theme = useTheme();
   const description = useUnitDescription(unit, timezone);
+  // Lifting the finger after a swipe must not count as a press.
+  const [isSliding, setIsSliding] = useState(false);
   const isDue = needsVisit(unit);
   const statusAppearance = PICKUP_STATUS_APPEARANCE[unit.status];
   const nextHighlight = isNext ? HIGHLIGHTS.next : null;
@@ -101,7 +103,11 @@ function UnitRowContent({
   }
 
   return (
-    <SwipeActions isEnabled={exceptionStatuses.length > 0} onSwipe={selectUnit}>
+    <SwipeActions
+      isEnabled={exceptionStatuses.length > 0}
+      onSwipe={selectUnit}
+      onSlidingChange={setIsSliding}
+    >
       <Touchable
         aria-label={[unitLabel, statusLabel, description]
           .filter(Boolean)
@@ -114,6 +120,7 @@ function UnitRowContent({
         onAccessibilityAction={event =>
           selectUnit(event.nativeEvent.actionName)
         }
+        disabled={isSliding}
         onPress={() => (isDue ? onOpenCamera(unit.id) : selectUnit())}
         onLongPress={() => selectUnit()}
         style={[
