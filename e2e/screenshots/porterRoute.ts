@@ -39,7 +39,7 @@ test('route run', async ({ openPhone }) => {
   await captureScreen(phone, 'routeRun/jump');
 
   await findButton(phone, 'Find a unit').click();
-  await page.getByRole('textbox').fill('21');
+  await page.getByRole('textbox').fill('204');
   await captureScreen(phone, 'routeRun/search');
   await page.getByRole('textbox').fill('999');
   await captureScreen(phone, 'routeRun/search-empty');

@@ -2,12 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
+  Card,
+  DetailRow,
+  Divider,
   EmptyState,
+  ListRow,
   PagedList,
-  Row,
   Screen,
   SectionTitle,
-  StatCard,
 } from '../../components';
 import { addServiceDays, DAYS_PER_WEEK } from '../../domain';
 import { useCompanyDate } from '../../hooks/useCompanyDate';
@@ -36,17 +38,20 @@ export function OwnShiftsScreen({
         header={
           shifts.length > 0 ? (
             <>
-              <Row>
-                <StatCard
-                  label={t('shifts.thisWeek')}
-                  color="primary"
-                  value={formatWeekTotal(today)}
+              <Card dense>
+                <ListRow
+                  icon="time"
+                  titleVariant="headline"
+                  titleColor="primary"
+                  title={formatWeekTotal(today)}
+                  subtitle={t('shifts.thisWeek')}
                 />
-                <StatCard
+                <Divider />
+                <DetailRow
                   label={t('shifts.lastWeek')}
                   value={formatWeekTotal(addServiceDays(today, -DAYS_PER_WEEK))}
                 />
-              </Row>
+              </Card>
               <SectionTitle title={t('shifts.recent')} />
             </>
           ) : undefined

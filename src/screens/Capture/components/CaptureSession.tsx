@@ -1,14 +1,18 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDependencies } from '../../../adapters/DependenciesProvider';
-import { Button, EmptyState, type SheetAction } from '../../../components';
+import {
+  Banner,
+  Button,
+  EmptyState,
+  type SheetAction,
+} from '../../../components';
 import {
   CameraAccessState,
   CameraErrorState,
 } from '../../../components/camera/CameraStates';
-import { useCameraCapture } from '../../../components/camera/useCameraCapture';
 import { ClockOutSheet } from '../../../components/route/ClockOutSheet';
 import { RouteChangeBanner } from '../../../components/route/RouteChangeBanner';
 import {
@@ -23,12 +27,8 @@ import type {
 } from '../../../hooks/useOpenAssignment';
 import { usePermission } from '../../../hooks/usePermission';
 import { usePreference } from '../../../hooks/usePreference';
-import {
-  useRecordResult,
-  type ResultInput,
-} from '../../../hooks/useRecordResult';
-import { useSaveAction } from '../../../hooks/useSaveAction';
 import { listUnits } from '../../../utils/routeProgress';
+import { useCaptureRecorder } from '../hooks/useCaptureRecorder';
 import {
   useCaptureSequence,
   type CaptureTarget,
@@ -62,30 +62,20 @@ export function CaptureSession({
   const [isReversed] = usePreference('isWalkingOrderReversed');
   const units = listUnits(assignment.buildings, isReversed);
   const sequence = useCaptureSequence(units, initialTarget);
-  const { unit, lastUnit, followingUnit, exception } = sequence;
+  const { unit, lastUnit, followingUnit } = sequence;
   const permission = usePermission('camera');
   const isCameraNeeded = unit !== null && permission.status === 'granted';
-  const camera = useCameraCapture(useIsFocused() && isCameraNeeded);
-  const recordResult = useRecordResult(assignment);
+  const recorder = useCaptureRecorder(assignment, sequence, isCameraNeeded);
+  const { camera, isRecording, failureMessage } = recorder;
   const clockOut = useClockOut(assignment);
-  const { isSaving, runSave } = useSaveAction();
   const [selection, setSelection] = useState<UnitSelection | null>(null);
   const isPermissionMissing =
     permission.status !== null && permission.status !== 'granted';
   const isCameraAvailable = !isPermissionMissing && !camera.hasFailed;
   const hasViewfinder = isCameraNeeded && !camera.hasFailed;
-  const isRecording = isSaving || camera.isCapturing;
   const isLocked = sequence.isLocked || isRecording;
   useLocationWatch();
   useUnitAnnouncement(sequence);
-
-  async function saveResult(
-    target: RouteUnit,
-    result: ResultInput,
-  ): Promise<void> {
-    await recordResult(target, result);
-    sequence.handleRecorded(target, result.status);
-  }
 
   function renderUnitControls(target: RouteUnit): ReactElement {
     if (!isCameraAvailable) {
@@ -103,15 +93,11 @@ export function CaptureSession({
         unitNumber={target.number}
         isLocked={isLocked}
         canCapture={camera.canCapture}
-        onCapture={() =>
-          camera.capturePhoto(photoUri =>
-            saveResult(target, { status: 'collected', ...exception, photoUri }),
-          )
-        }
+        onCapture={() => recorder.recordWithPhoto(target)}
         onNoBin={() =>
           target.returnVisit
             ? sequence.selectUnit(target.id, DEFAULT_NO_BIN_RESULT)
-            : runSave(() => saveResult(target, DEFAULT_NO_BIN_RESULT))
+            : recorder.recordWithoutPhoto(target, DEFAULT_NO_BIN_RESULT)
         }
         onMore={() => setSelection({ unitId: target.id })}
       />
@@ -173,6 +159,9 @@ export function CaptureSession({
         )
       }
     >
+      {failureMessage !== null && (
+        <Banner tone="error" message={failureMessage} />
+      )}
       {unit ? (
         <>
           <RouteChangeBanner assignment={assignment} />
@@ -209,7 +198,7 @@ export function CaptureSession({
         }
         onSelectionChange={setSelection}
         onOpenCamera={sequence.selectUnit}
-        onRecord={(target, result) => runSave(() => saveResult(target, result))}
+        onRecord={recorder.recordWithoutPhoto}
       />
       <ClockOutSheet clockOut={clockOut} />
     </CaptureLayout>
