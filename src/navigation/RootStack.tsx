@@ -39,6 +39,9 @@ import { TABS_BY_ROLE } from './RoleTabs';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+/** From iOS 26 a swipe to the right anywhere goes back, which conflicts with the swipe on a unit. */
+const EDGE_SWIPE_OPTIONS = { fullScreenGestureEnabled: false };
+
 export function RootStack(): ReactElement {
   const { role } = useCurrentUser();
   const isDeactivated = useAppSelector(state => state.auth.isDeactivated);
@@ -54,7 +57,11 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="BuildingOrder" component={BuildingOrderScreen} />
       <Stack.Screen name="Buildings" component={BuildingsScreen} />
       <Stack.Screen name="BuildingUnits" component={BuildingUnitsScreen} />
-      <Stack.Screen name="Capture" component={CaptureScreen} />
+      <Stack.Screen
+        name="Capture"
+        component={CaptureScreen}
+        options={EDGE_SWIPE_OPTIONS}
+      />
       <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
       <Stack.Screen name="CompanySettings" component={CompanySettingsScreen} />
       <Stack.Screen name="Hours" component={HoursScreen} />
@@ -75,7 +82,11 @@ export function RootStack(): ReactElement {
       />
       <Stack.Screen name="PropertySetup" component={PropertySetupScreen} />
       <Stack.Screen name="ReportIssue" component={ReportIssueScreen} />
-      <Stack.Screen name="RouteRun" component={RouteRunScreen} />
+      <Stack.Screen
+        name="RouteRun"
+        component={RouteRunScreen}
+        options={EDGE_SWIPE_OPTIONS}
+      />
       <Stack.Screen name="ShiftSummary" component={ShiftSummaryScreen} />
       <Stack.Screen name="Sync" component={SyncScreen} />
       <Stack.Screen name="UnitHistory" component={UnitHistoryScreen} />
