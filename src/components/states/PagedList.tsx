@@ -26,6 +26,8 @@ interface PagedListProps<Item> extends Omit<
   skeleton?: ReactNode;
   /** Scrolls with the items, and is also shown above `empty`. */
   header?: ReactElement;
+  /** Loads the next page at the top, as a conversation does. Its progress replaces `header`. */
+  isPagedAtStart?: boolean;
 }
 
 /** An infinite list of `{ items, nextCursor }` pages, with every state of QueryBoundary. */
@@ -34,6 +36,7 @@ export function PagedList<Item>({
   empty,
   skeleton,
   header,
+  isPagedAtStart = false,
   ...listProps
 }: PagedListProps<Item>): ReactElement {
   const { t } = useTranslation();
@@ -47,7 +50,7 @@ export function PagedList<Item>({
     isFetchingNextPage,
   } = query;
   const items = useMemo(() => data?.pages.flatMap(page => page.items), [data]);
-  // The footer reports a failed next page.
+  // `renderPagingState` reports a failed next page.
   const error = isFetchNextPageError ? null : query.error;
 
   function loadNextPage(): void {
@@ -56,7 +59,7 @@ export function PagedList<Item>({
     }
   }
 
-  function renderFooter(): ReactElement | null {
+  function renderPagingState(): ReactElement | null {
     if (isFetchingNextPage) {
       return (
         <ActivityIndicator
@@ -77,6 +80,20 @@ export function PagedList<Item>({
     return null;
   }
 
+  const pagingProps = isPagedAtStart
+    ? {
+        onStartReached: loadNextPage,
+        onStartReachedThreshold: 1,
+        ListHeaderComponent: renderPagingState(),
+      }
+    : {
+        onRefresh: refetch,
+        onEndReached: loadNextPage,
+        onEndReachedThreshold: 1,
+        ListHeaderComponent: header,
+        ListFooterComponent: renderPagingState(),
+      };
+
   return (
     <QueryBoundary
       query={{ data: items, error, fetchStatus, refetch }}
@@ -90,15 +107,7 @@ export function PagedList<Item>({
       }
     >
       {loadedItems => (
-        <ItemList
-          data={loadedItems}
-          onRefresh={refetch}
-          onEndReached={loadNextPage}
-          onEndReachedThreshold={1}
-          ListHeaderComponent={header}
-          ListFooterComponent={renderFooter()}
-          {...listProps}
-        />
+        <ItemList data={loadedItems} {...pagingProps} {...listProps} />
       )}
     </QueryBoundary>
   );

@@ -68,7 +68,7 @@ export const analytics = {
     region: 'By region',
   },
   empty: {
-    title: 'No figures for these four weeks',
+    title: 'No recent nights',
     message: 'A night appears here when its service window ends.',
   },
   noMatches: {

@@ -78,7 +78,7 @@ export const analytics: typeof english = {
     region: 'Por región',
   },
   empty: {
-    title: 'No hay datos de estas cuatro semanas',
+    title: 'No hay noches recientes',
     message: 'Cada noche aparece aquí cuando termina su horario de servicio.',
   },
   noMatches: {

@@ -60,7 +60,7 @@ function Thread({ navigation, route }: ThreadProps): ReactElement {
 
   function showSentMessage(): void {
     removeLink();
-    listRef.current?.scrollToOffset({ offset: 0 });
+    listRef.current?.scrollToEnd();
   }
 
   return (

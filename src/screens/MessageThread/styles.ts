@@ -7,8 +7,7 @@ export const INPUT_HEIGHT = sizes.porterTarget - 2 * sizes.border;
 
 export const styles = StyleSheet.create({
   fill: { flex: 1 },
-  // An inverted FlashList puts its separator on the wrong side of an item, so padding replaces it.
-  entry: { gap: spacing.md, paddingTop: spacing.md },
+  entry: { gap: spacing.md },
   bubble: {
     alignSelf: 'flex-start',
     gap: 6,

@@ -75,7 +75,7 @@ function convertQueueItem(
   };
 }
 
-/** Merges `messages` (newest first) and `queueItems` (oldest first) into entries, newest first. */
+/** Merges `messages` (newest first) and `queueItems` (oldest first) into entries, oldest first. */
 export function buildThreadEntries(
   messages: readonly Message[],
   queueItems: readonly MessageItem[],
@@ -93,14 +93,12 @@ export function buildThreadEntries(
         senderId !== context.userId && sequence > context.lastReadSequence,
     )
     .at(-1);
-  return [
-    ...queueItems
-      .filter(item => !isOnUnloadedPage(item))
-      .map(item => convertQueueItem(item, context))
-      .reverse(),
-    ...messages.map(message => ({
-      ...convertMessage(message, context),
-      isFirstUnread: message === firstUnreadMessage,
-    })),
-  ];
+  const receivedEntries = messages.map(message => ({
+    ...convertMessage(message, context),
+    isFirstUnread: message === firstUnreadMessage,
+  }));
+  const queuedEntries = queueItems
+    .filter(item => !isOnUnloadedPage(item))
+    .map(item => convertQueueItem(item, context));
+  return [...receivedEntries.reverse(), ...queuedEntries];
 }

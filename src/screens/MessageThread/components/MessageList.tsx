@@ -21,8 +21,11 @@ import type { ThreadEntry } from '../threadEntries';
 import { EntryHeading } from './EntryHeading';
 import { MessageBubble } from './MessageBubble';
 
-// The list is inverted, so its top is the newest message: follow new ones only from near there.
-const SCROLL_ANCHORING = { autoscrollToTopThreshold: 120 };
+// Follows a new message only while the reader is within 30% of a screen from the end.
+const SCROLL_ANCHORING = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: 0.3,
+};
 
 function ThreadSkeleton(): ReactElement {
   return (
@@ -70,15 +73,12 @@ export function MessageList({
   return (
     <>
       <PagedList<ThreadEntry>
-        inverted
+        isPagedAtStart
         ref={listRef}
         query={{ ...query, data: entries && { pages: [{ items: entries }] } }}
         keyExtractor={entry => entry.id}
-        ItemSeparatorComponent={null}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
-        showsVerticalScrollIndicator={false}
         keyboardDismissMode="on-drag"
-        onRefresh={undefined}
         skeleton={<ThreadSkeleton />}
         empty={
           <EmptyState
@@ -91,7 +91,7 @@ export function MessageList({
           <View style={styles.entry}>
             <EntryHeading
               entry={entry}
-              previousEntry={entries?.[index + 1]}
+              previousEntry={entries?.[index - 1]}
               timezone={timezone}
               now={now}
             />
