@@ -1,4 +1,5 @@
 import {
+  boolean,
   date,
   index,
   integer,
@@ -70,7 +71,10 @@ export const scheduledServices = pgTable(
     /** The route's buildings at window start or first clock-in; null until then. */
     snapshotBuildingIds: uuid().array(),
     cancelledAt: instant(),
+    /** Null when a setup change, such as removing the route, cancelled the service. */
     cancelReason: text(),
+    /** Whether an admin chose this service's porters. A route edit then keeps them. */
+    isReassigned: boolean().notNull().default(false),
   },
   table => [
     unique('scheduled_services_date_unique').on(

@@ -1,5 +1,6 @@
 import type { Executor } from '../../database/connection.ts';
 import type { Dependencies } from '../../dependencies.ts';
+import { SCHEDULE_HORIZON_DAYS } from '../../domain/schedule.ts';
 import {
   addServiceDays,
   getWeekday,
@@ -7,8 +8,6 @@ import {
 } from '../../domain/serviceDates.ts';
 import * as queries from './generationQueries.ts';
 import { getLocalDate, getServiceWindow } from './serviceWindow.ts';
-
-const SCHEDULE_HORIZON_DAYS = 35;
 
 /**
  * Generates a route's scheduled services and default assignments up to the horizon.

@@ -8,8 +8,8 @@ import {
 } from '../../database/schema/schedule.ts';
 import { isAnyId } from '../../database/sqlHelpers.ts';
 
-type ServiceRow = typeof scheduledServices.$inferSelect;
-type RouteRow = typeof serviceRoutes.$inferSelect;
+export type ServiceRow = typeof scheduledServices.$inferSelect;
+export type RouteRow = typeof serviceRoutes.$inferSelect;
 
 /** Matches the services that have started or that a porter could have seen by `localDate`. */
 export function isHistoricalService(localDate: string, now: Date): SQL {
@@ -41,10 +41,18 @@ export function lockPropertyRoutes(
     .for('no key update');
 }
 
+export type RemovalScope = { routeIds: string[] } | { serviceIds: string[] };
+
+function isInRemovalScope(scope: RemovalScope): SQL {
+  return 'routeIds' in scope
+    ? isAnyId(scheduledServices.serviceRouteId, scope.routeIds)
+    : isAnyId(scheduledServices.id, scope.serviceIds);
+}
+
 /** Keeps cancelled services, so that a holiday stays cancelled after a restore. */
 export async function deleteFutureServices(
   transaction: Executor,
-  propertyId: string,
+  scope: RemovalScope,
   localDate: string,
   now: Date,
 ): Promise<void> {
@@ -52,21 +60,25 @@ export async function deleteFutureServices(
     .delete(scheduledServices)
     .where(
       and(
-        eq(scheduledServices.propertyId, propertyId),
+        isInRemovalScope(scope),
         isNull(scheduledServices.cancelledAt),
         not(isHistoricalService(localDate, now)),
       ),
     );
+}
+
+/** Makes the next generation start at each route's first window that has not ended. */
+export async function resetGeneratedThroughDates(transaction: Executor, routeIds: string[]): Promise<void> {
   await transaction
     .update(serviceRoutes)
     .set({ generatedThroughDate: null })
-    .where(eq(serviceRoutes.propertyId, propertyId));
+    .where(isAnyId(serviceRoutes.id, routeIds));
 }
 
 /** Cancels, without a reason, the services that have neither ended nor had a shift. */
 export async function cancelUnworkedServices(
   transaction: Executor,
-  propertyId: string,
+  scope: RemovalScope,
   now: Date,
 ): Promise<ServiceRow[]> {
   const services = await transaction
@@ -74,7 +86,7 @@ export async function cancelUnworkedServices(
     .set({ cancelledAt: now })
     .where(
       and(
-        eq(scheduledServices.propertyId, propertyId),
+        isInRemovalScope(scope),
         isNull(scheduledServices.cancelledAt),
         gt(scheduledServices.windowEndAt, now),
         sql`not exists (

@@ -1,5 +1,6 @@
 import { TZDate } from '@date-fns/tz';
 import { addHours, format } from 'date-fns';
+import { isOvernightWindow } from '../../domain/schedule.ts';
 import { addServiceDays } from '../../domain/serviceDates.ts';
 
 const AUTO_CLOSE_DELAY_HOURS = 10;
@@ -40,7 +41,6 @@ export function getZonedInstant(
   return new Date(zonedDate.getTime());
 }
 
-/** A `windowEnd` at or before `windowStart` is on the day after `serviceDate`. */
 export function getServiceWindow({
   timezone,
   serviceDate,
@@ -48,7 +48,7 @@ export function getServiceWindow({
   windowEnd,
 }: ServiceWindowInput): ServiceWindow {
   const endDate =
-    windowEnd <= windowStart ? addServiceDays(serviceDate, 1) : serviceDate;
+    isOvernightWindow(windowStart, windowEnd) ? addServiceDays(serviceDate, 1) : serviceDate;
   const windowEndAt = getZonedInstant(endDate, windowEnd, timezone);
   return {
     windowStartAt: getZonedInstant(serviceDate, windowStart, timezone),
