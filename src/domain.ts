@@ -18,6 +18,7 @@ export * from '../server/src/domain/pickups.ts';
 export * from '../server/src/domain/properties.ts';
 export * from '../server/src/domain/returnVisits.ts';
 export * from '../server/src/domain/roles.ts';
+export * from '../server/src/domain/schedule.ts';
 export * from '../server/src/domain/search.ts';
 export * from '../server/src/domain/serviceDates.ts';
 export * from '../server/src/domain/serviceStatus.ts';

@@ -339,6 +339,7 @@ CREATE TABLE "scheduled_services" (
 	"snapshot_building_ids" uuid[],
 	"cancelled_at" timestamp (3) with time zone,
 	"cancel_reason" text,
+	"is_reassigned" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "scheduled_services_date_unique" UNIQUE("service_route_id","service_date")
 );
 --> statement-breakpoint

@@ -20,6 +20,8 @@ import { propertyRoutes } from './features/properties/routes.ts';
 import { retentionRoutes } from './features/retention/routes.ts';
 import { reportRoutes } from './features/reports/routes.ts';
 import { returnVisitRoutes } from './features/returnVisits/routes.ts';
+import { scheduleRoutes } from './features/schedule/routes.ts';
+import { serviceRouteRoutes } from './features/serviceRoutes/routes.ts';
 import { shiftRoutes } from './features/shifts/routes.ts';
 import { unitImportRoutes } from './features/unitImports/routes.ts';
 import { buildingRoutes } from './features/units/buildingRoutes.ts';
@@ -51,6 +53,8 @@ const featureRouters = [
   retentionRoutes,
   reportRoutes,
   returnVisitRoutes,
+  scheduleRoutes,
+  serviceRouteRoutes,
   shiftRoutes,
   unitImportRoutes,
   unitRoutes,

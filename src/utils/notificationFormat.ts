@@ -4,6 +4,7 @@ import { getLanguage } from '../i18n/useLanguage';
 import type { Schemas } from '../types/api';
 import { createDateFormatters } from './dateFormat';
 import { formatIssueTitle } from './issueFormat';
+import { formatWeekdayList } from './weekdayFormat';
 
 type NotificationText = Pick<Schemas['Notification'], 'title' | 'body'>;
 
@@ -27,11 +28,20 @@ function formatBody(
       messageBody,
     });
   }
-  const { formatServiceDate } = createDateFormatters(getLanguage(i18n));
+  const { formatServiceDate, formatWeekday, formatWindow } =
+    createDateFormatters(getLanguage(i18n));
   const date =
     'serviceDate' in content
       ? formatServiceDate(content.serviceDate, 'medium')
       : '';
+  if (content.kind === 'route_changed') {
+    const { weekdays, windowStart, windowEnd } = content;
+    return t(weekdays.length > 0 ? content.kind : 'route_without_weekdays', {
+      date,
+      weekdays: formatWeekdayList(weekdays, formatWeekday),
+      window: formatWindow(windowStart, windowEnd),
+    });
+  }
   return t(content.kind, { replace: { ...content, date } }).trim();
 }
 

@@ -1,9 +1,22 @@
 import { describe, expect, it } from 'vitest';
 import { serviceSummaries } from '../../src/database/schema/serviceSummaries.ts';
 import { createProperty, createServiceRoute } from '../support/factories.ts';
-import { createOpenShift, createScenario, openShift } from '../support/scenarios.ts';
-import { collectPushes, getService, listServices, postCancellation } from '../support/schedule.ts';
-import { runQueuedJobs, SERVICE_DATE, startTestServer } from '../support/testServer.ts';
+import {
+  createOpenShift,
+  createScenario,
+  openShift,
+} from '../support/scenarios.ts';
+import {
+  collectPushes,
+  getService,
+  listServices,
+  postCancellation,
+} from '../support/schedule.ts';
+import {
+  runQueuedJobs,
+  SERVICE_DATE,
+  startTestServer,
+} from '../support/testServer.ts';
 import { eq } from 'drizzle-orm';
 
 const server = await startTestServer();
@@ -14,9 +27,17 @@ const WINDOW_END = '2027-01-09T05:00:00Z';
 
 /** Creates "Alder Creek" in North and "Birch Park" in South, with one porter. */
 async function createTwoRegions(): Promise<Scenario> {
-  const scenario = await createScenario(server, { property: { region: 'North' } });
-  const property = await createProperty(server, { companyId: scenario.company.id, name: 'Birch Park', region: 'South' });
-  await createServiceRoute(server, property, { porterIds: [scenario.porter.id] });
+  const scenario = await createScenario(server, {
+    property: { region: 'North' },
+  });
+  const property = await createProperty(server, {
+    companyId: scenario.company.id,
+    name: 'Birch Park',
+    region: 'South',
+  });
+  await createServiceRoute(server, property, {
+    porterIds: [scenario.porter.id],
+  });
   return scenario;
 }
 
@@ -29,7 +50,10 @@ function postRestore({ admin }: Scenario) {
 }
 
 function selectSummaries({ property }: Scenario) {
-  return server.database.select().from(serviceSummaries).where(eq(serviceSummaries.propertyId, property.id));
+  return server.database
+    .select()
+    .from(serviceSummaries)
+    .where(eq(serviceSummaries.propertyId, property.id));
 }
 
 describe('POST /schedule/cancel', () => {
@@ -59,14 +83,25 @@ describe('POST /schedule/cancel', () => {
     expect(await listStatuses(other)).toEqual(['scheduled']);
   });
 
-  it.each(['porter', 'manager'] as const)('notifies the %s once for a property with two routes', async role => {
-    const scenario = await createScenario(server);
-    await createServiceRoute(server, scenario.property, { porterIds: [scenario.porter.id] });
+  it.each(['porter', 'manager'] as const)(
+    'notifies the %s once for a property with two routes',
+    async role => {
+      const scenario = await createScenario(server);
+      await createServiceRoute(server, scenario.property, {
+        porterIds: [scenario.porter.id],
+      });
 
-    await postCancellation(scenario);
+      await postCancellation(scenario);
 
-    expect(await collectPushes(server, scenario[role])).toMatchObject([{ kind: 'service_cancelled', propertyName: 'Alder Creek', reason: 'Ice storm' }]);
-  });
+      expect(await collectPushes(server, scenario[role])).toMatchObject([
+        {
+          kind: 'service_cancelled',
+          propertyName: 'Alder Creek',
+          reason: 'Ice storm',
+        },
+      ]);
+    },
+  );
 
   it('emails the manager once for a property with two routes', async () => {
     const scenario = await createScenario(server);
@@ -75,8 +110,15 @@ describe('POST /schedule/cancel', () => {
     await postCancellation(scenario);
     await runQueuedJobs(server);
 
-    expect(server.mailer.sentMails.filter(mail => mail.to === scenario.manager.email)).toMatchObject([
-      { subject: 'Service cancelled · Alder Creek', text: expect.stringContaining('No service on Fri, Jan 8: Ice storm') },
+    expect(
+      server.mailer.sentMails.filter(
+        mail => mail.to === scenario.manager.email,
+      ),
+    ).toMatchObject([
+      {
+        subject: 'Service cancelled · Alder Creek',
+        text: expect.stringContaining('No service on Fri, Jan 8: Ice storm'),
+      },
     ]);
   });
 
@@ -87,7 +129,9 @@ describe('POST /schedule/cancel', () => {
 
     await postCancellation(scenario, { scheduledServiceId: id });
 
-    expect(await collectPushes(server, scenario.manager)).toMatchObject([{ propertyName: 'Alder Creek (Evening route)' }]);
+    expect(await collectPushes(server, scenario.manager)).toMatchObject([
+      { propertyName: 'Alder Creek (Evening route)' },
+    ]);
   });
 
   it('removes a started service from the figures', async () => {
@@ -116,17 +160,22 @@ describe('POST /schedule/cancel', () => {
     expect(await listStatuses(scenario)).toEqual(['ended']);
   });
 
-  it.each([{ reason: ' ' }, { region: '' }, { regionName: 'North' }])('refuses %o', async overrides => {
-    const scenario = await createScenario(server);
+  it.each([{ reason: ' ' }, { region: '' }, { regionName: 'North' }])(
+    'refuses %o',
+    async overrides => {
+      const scenario = await createScenario(server);
 
-    expect((await postCancellation(scenario, overrides)).status).toBe(400);
-  });
+      expect((await postCancellation(scenario, overrides)).status).toBe(400);
+    },
+  );
 
   it("answers 404 for another company's property", async () => {
     const scenario = await createScenario(server);
     const { property } = await createScenario(server);
 
-    expect((await postCancellation(scenario, { propertyId: property.id })).status).toBe(404);
+    expect(
+      (await postCancellation(scenario, { propertyId: property.id })).status,
+    ).toBe(404);
   });
 
   it('refuses a manager', async () => {
@@ -140,9 +189,17 @@ describe('GET /schedule/cancellation-preview', () => {
   it('counts a porter of two properties once', async () => {
     const scenario = await createTwoRegions();
 
-    const { body } = await scenario.admin.client.get(`/schedule/cancellation-preview?serviceDate=${SERVICE_DATE}`);
+    const { body } = await scenario.admin.client.get(
+      `/schedule/cancellation-preview?serviceDate=${SERVICE_DATE}`,
+    );
 
-    expect(body).toEqual({ serviceCount: 2, propertyCount: 2, porterCount: 1, openShiftCount: 0, restorableCount: 0 });
+    expect(body).toEqual({
+      serviceCount: 2,
+      propertyCount: 2,
+      porterCount: 1,
+      openShiftCount: 0,
+      restorableCount: 0,
+    });
   });
 });
 
@@ -154,7 +211,9 @@ describe('POST /schedule/restore', () => {
 
     await postRestore(scenario);
 
-    expect(await selectSummaries(scenario)).toMatchObject([{ unitCount: 3, collectedCount: 1 }]);
+    expect(await selectSummaries(scenario)).toMatchObject([
+      { unitCount: 3, collectedCount: 1 },
+    ]);
   });
 
   it('notifies the porter', async () => {
@@ -164,7 +223,10 @@ describe('POST /schedule/restore', () => {
 
     await postRestore(scenario);
 
-    expect(await collectPushes(server, scenario.porter)).toMatchObject([{ kind: 'service_cancelled' }, { kind: 'service_restored' }]);
+    expect(await collectPushes(server, scenario.porter)).toMatchObject([
+      { kind: 'service_cancelled' },
+      { kind: 'service_restored' },
+    ]);
   });
 
   it('leaves a service whose window has ended', async () => {

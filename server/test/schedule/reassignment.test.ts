@@ -1,8 +1,18 @@
 import { describe, expect, it } from 'vitest';
 import { recordEventStream } from '../support/eventStream.ts';
 import { getAssignmentId } from '../support/factories.ts';
-import { createOpenShift, createScenario, openShift } from '../support/scenarios.ts';
-import { collectPushes, createSecondPorter, getService, postCancellation, putPorters } from '../support/schedule.ts';
+import {
+  createOpenShift,
+  createScenario,
+  openShift,
+} from '../support/scenarios.ts';
+import {
+  collectPushes,
+  createSecondPorter,
+  getService,
+  postCancellation,
+  putPorters,
+} from '../support/schedule.ts';
 import { startTestServer } from '../support/testServer.ts';
 
 const server = await startTestServer();
@@ -14,8 +24,12 @@ describe('PUT /scheduled-services/{id}/porters', () => {
 
     await putPorters(scenario, [substitute]);
 
-    expect((await substitute.client.get('/assignments')).body.items).toHaveLength(1);
-    expect((await scenario.porter.client.get('/assignments')).body.items).toEqual([]);
+    expect(
+      (await substitute.client.get('/assignments')).body.items,
+    ).toHaveLength(1);
+    expect(
+      (await scenario.porter.client.get('/assignments')).body.items,
+    ).toEqual([]);
   });
 
   it('notifies the added and the removed porter once when the request is repeated', async () => {
@@ -25,8 +39,12 @@ describe('PUT /scheduled-services/{id}/porters', () => {
     await putPorters(scenario, [substitute]);
     await putPorters(scenario, [substitute]);
 
-    expect(await collectPushes(server, substitute)).toMatchObject([{ kind: 'assignment_added' }]);
-    expect(await collectPushes(server, scenario.porter)).toMatchObject([{ kind: 'assignment_removed' }]);
+    expect(await collectPushes(server, substitute)).toMatchObject([
+      { kind: 'assignment_added' },
+    ]);
+    expect(await collectPushes(server, scenario.porter)).toMatchObject([
+      { kind: 'assignment_removed' },
+    ]);
   });
 
   it('sends an event to the porter who lost access to the property', async () => {
@@ -35,7 +53,9 @@ describe('PUT /scheduled-services/{id}/porters', () => {
 
     await putPorters(scenario, []);
 
-    await expect.poll(() => stream.changes.map(change => change.topic), { timeout: 5000 }).toContain('assignments');
+    await expect
+      .poll(() => stream.changes.map(change => change.topic), { timeout: 5000 })
+      .toContain('assignments');
   });
 
   it("shows a porter who joins mid-shift the teammate's results", async () => {
@@ -54,7 +74,9 @@ describe('PUT /scheduled-services/{id}/porters', () => {
 
     const { body } = await putPorters(scenario, []);
 
-    expect(body.porters).toMatchObject([{ isAssigned: false, hasOpenShift: true }]);
+    expect(body.porters).toMatchObject([
+      { isAssigned: false, hasOpenShift: true },
+    ]);
   });
 
   it('accepts work that a removed porter recorded offline', async () => {
@@ -73,7 +95,9 @@ describe('PUT /scheduled-services/{id}/porters', () => {
     await putPorters(scenario, []);
     await putPorters(scenario, [scenario.porter]);
 
-    expect((await scenario.porter.client.get('/assignments')).body.items).toMatchObject([{ id, revokedAt: null }]);
+    expect(
+      (await scenario.porter.client.get('/assignments')).body.items,
+    ).toMatchObject([{ id, revokedAt: null }]);
   });
 
   it('refuses a service whose window has ended', async () => {
@@ -93,14 +117,20 @@ describe('PUT /scheduled-services/{id}/porters', () => {
   it('refuses a user who is not a porter', async () => {
     const scenario = await createScenario(server);
 
-    expect((await putPorters(scenario, [scenario.manager])).body.code).toBe('porter_unavailable');
+    expect((await putPorters(scenario, [scenario.manager])).body.code).toBe(
+      'porter_unavailable',
+    );
   });
 
   it('refuses a deactivated porter', async () => {
     const scenario = await createScenario(server);
-    await scenario.admin.client.patch(`/users/${scenario.porter.id}`, { active: false });
+    await scenario.admin.client.patch(`/users/${scenario.porter.id}`, {
+      active: false,
+    });
 
-    expect((await putPorters(scenario, [scenario.porter])).body.code).toBe('porter_unavailable');
+    expect((await putPorters(scenario, [scenario.porter])).body.code).toBe(
+      'porter_unavailable',
+    );
   });
 
   it("answers 404 for another company's porter", async () => {
@@ -114,7 +144,10 @@ describe('PUT /scheduled-services/{id}/porters', () => {
     const { id } = await getService(await createScenario(server));
     const { admin } = await createScenario(server);
 
-    const response = await admin.client.put(`/scheduled-services/${id}/porters`, { porterIds: [] });
+    const response = await admin.client.put(
+      `/scheduled-services/${id}/porters`,
+      { porterIds: [] },
+    );
 
     expect(response.status).toBe(404);
   });

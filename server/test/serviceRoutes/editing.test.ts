@@ -1,7 +1,15 @@
 import { describe, expect, it } from 'vitest';
 import { getProgress } from '../support/progress.ts';
 import { createScenario, openShift } from '../support/scenarios.ts';
-import { collectPushes, createSecondPorter, getService, listServices, NEXT_DATE, postCancellation, putPorters } from '../support/schedule.ts';
+import {
+  collectPushes,
+  createSecondPorter,
+  getService,
+  listServices,
+  NEXT_DATE,
+  postCancellation,
+  putPorters,
+} from '../support/schedule.ts';
 import { SERVICE_DATE, startTestServer } from '../support/testServer.ts';
 import { putRoute } from './support.ts';
 
@@ -15,10 +23,12 @@ describe('editing a route', () => {
 
     await putRoute(scenario, { windowStart: '19:00' });
 
-    expect(await listServices(scenario, SERVICE_DATE, NEXT_DATE)).toMatchObject([
-      { windowStartAt: '2027-01-09T02:00:00.000Z' },
-      { windowStartAt: '2027-01-10T01:00:00.000Z' },
-    ]);
+    expect(await listServices(scenario, SERVICE_DATE, NEXT_DATE)).toMatchObject(
+      [
+        { windowStartAt: '2027-01-09T02:00:00.000Z' },
+        { windowStartAt: '2027-01-10T01:00:00.000Z' },
+      ],
+    );
   });
 
   it('assigns a new default porter only to services that have not started', async () => {
@@ -27,15 +37,24 @@ describe('editing a route', () => {
 
     await putRoute(scenario, { porterIds: [id] });
 
-    expect(await listServices(scenario, SERVICE_DATE, NEXT_DATE)).toMatchObject([{ porters: [{ id: scenario.porter.id }] }, { porters: [{ id }] }]);
+    expect(await listServices(scenario, SERVICE_DATE, NEXT_DATE)).toMatchObject(
+      [{ porters: [{ id: scenario.porter.id }] }, { porters: [{ id }] }],
+    );
   });
 
   it('replaces the services of a removed weekday with those of an added one', async () => {
-    const scenario = await createScenario(server, { route: { serviceDays: [1] } });
+    const scenario = await createScenario(server, {
+      route: { serviceDays: [1] },
+    });
 
     await putRoute(scenario, { serviceDays: [2] });
 
-    expect(await listServices(scenario, '2027-01-01', '2027-01-19')).toMatchObject([{ serviceDate: '2027-01-12' }, { serviceDate: '2027-01-19' }]);
+    expect(
+      await listServices(scenario, '2027-01-01', '2027-01-19'),
+    ).toMatchObject([
+      { serviceDate: '2027-01-12' },
+      { serviceDate: '2027-01-19' },
+    ]);
   });
 
   it('keeps the porters of a reassigned service', async () => {
@@ -45,7 +64,9 @@ describe('editing a route', () => {
 
     await putRoute(scenario, { windowStart: '19:00' });
 
-    expect((await getService(scenario, NEXT_DATE)).porters).toMatchObject([{ id: substitute.id }]);
+    expect((await getService(scenario, NEXT_DATE)).porters).toMatchObject([
+      { id: substitute.id },
+    ]);
   });
 
   it('keeps a cancellation when its weekday is removed and added again', async () => {
@@ -55,7 +76,9 @@ describe('editing a route', () => {
     await putRoute(scenario, { serviceDays: [1] });
     await putRoute(scenario);
 
-    expect((await getService(scenario, NEXT_DATE)).cancelReason).toBe('Ice storm');
+    expect((await getService(scenario, NEXT_DATE)).cancelReason).toBe(
+      'Ice storm',
+    );
   });
 
   it("accepts offline work after the current date's weekday is removed", async () => {
@@ -73,16 +96,25 @@ describe('editing a route', () => {
     await putRoute(scenario, { serviceDays: [1] });
     await putRoute(scenario);
 
-    expect(await getService(scenario)).toMatchObject({ status: 'scheduled', porters: [{ id: scenario.porter.id }] });
+    expect(await getService(scenario)).toMatchObject({
+      status: 'scheduled',
+      porters: [{ id: scenario.porter.id }],
+    });
   });
 
   it('keeps the figures of a past service', async () => {
     const scenario = await createScenario(server);
     server.clock.setTime('2027-01-09T16:00:00Z');
 
-    await putRoute(scenario, { serviceDays: [1], buildingOrder: scenario.route.buildingOrder.slice(1) });
+    await putRoute(scenario, {
+      serviceDays: [1],
+      buildingOrder: scenario.route.buildingOrder.slice(1),
+    });
 
-    expect(await getProgress(scenario)).toMatchObject({ unitCount: 3, completionPct: 0 });
+    expect(await getProgress(scenario)).toMatchObject({
+      unitCount: 3,
+      completionPct: 0,
+    });
   });
 
   it('sends an affected porter one notification', async () => {
@@ -91,7 +123,12 @@ describe('editing a route', () => {
     await putRoute(scenario, { serviceDays: [1, 3], windowStart: '19:00' });
 
     expect(await collectPushes(server, scenario.porter)).toMatchObject([
-      { kind: 'route_changed', serviceDate: NEXT_DATE, weekdays: [1, 3], windowStart: '19:00' },
+      {
+        kind: 'route_changed',
+        serviceDate: NEXT_DATE,
+        weekdays: [1, 3],
+        windowStart: '19:00',
+      },
     ]);
   });
 

@@ -1,9 +1,26 @@
 import { describe, expect, it } from 'vitest';
 import { getProgress } from '../support/progress.ts';
-import { createOpenShift, createScenario, openShift } from '../support/scenarios.ts';
-import { collectPushes, createSecondPorter, listServices } from '../support/schedule.ts';
-import { runScheduler, SERVICE_DATE, startTestServer } from '../support/testServer.ts';
-import { buildRouteInput, postRoute, putRoute, type RouteOverrides } from './support.ts';
+import {
+  createOpenShift,
+  createScenario,
+  openShift,
+} from '../support/scenarios.ts';
+import {
+  collectPushes,
+  createSecondPorter,
+  listServices,
+} from '../support/schedule.ts';
+import {
+  runScheduler,
+  SERVICE_DATE,
+  startTestServer,
+} from '../support/testServer.ts';
+import {
+  buildRouteInput,
+  postRoute,
+  putRoute,
+  type RouteOverrides,
+} from './support.ts';
 
 const server = await startTestServer();
 
@@ -14,16 +31,24 @@ describe('creating a route', () => {
 
     const { body } = await postRoute(scenario, overrides);
 
-    expect(body).toMatchObject({ ...buildRouteInput(scenario, overrides), nextService: { serviceDate: '2027-01-11', status: 'scheduled' } });
+    expect(body).toMatchObject({
+      ...buildRouteInput(scenario, overrides),
+      nextService: { serviceDate: '2027-01-11', status: 'scheduled' },
+    });
   });
 
   it("gives the default porter the current service, in the route's building order", async () => {
     const scenario = await createScenario(server);
     const porter = await createSecondPorter(server, scenario);
 
-    await postRoute(scenario, { porterIds: [porter.id], buildingOrder: scenario.route.buildingOrder.toReversed() });
+    await postRoute(scenario, {
+      porterIds: [porter.id],
+      buildingOrder: scenario.route.buildingOrder.toReversed(),
+    });
 
-    expect((await porter.client.get('/assignments')).body.items).toMatchObject([{ buildings: [{ label: '2' }, { label: '1' }] }]);
+    expect((await porter.client.get('/assignments')).body.items).toMatchObject([
+      { buildings: [{ label: '2' }, { label: '1' }] },
+    ]);
   });
 
   it.each<RouteOverrides>([
@@ -51,12 +76,16 @@ describe('creating a route', () => {
     const scenario = await createScenario(server);
     const { porter } = await createScenario(server);
 
-    expect((await postRoute(scenario, { porterIds: [porter.id] })).status).toBe(404);
+    expect((await postRoute(scenario, { porterIds: [porter.id] })).status).toBe(
+      404,
+    );
   });
 
   it('refuses an archived property', async () => {
     const scenario = await createScenario(server);
-    await scenario.admin.client.post(`/properties/${scenario.property.id}/archive`);
+    await scenario.admin.client.post(
+      `/properties/${scenario.property.id}/archive`,
+    );
 
     expect((await postRoute(scenario)).body.code).toBe('property_archived');
   });
@@ -69,7 +98,9 @@ describe('removing a route', () => {
     await scenario.admin.client.delete(`/routes/${scenario.route.id}`);
     await runScheduler(server);
 
-    expect(await listServices(scenario, SERVICE_DATE, '2027-03-01')).toEqual([]);
+    expect(await listServices(scenario, SERVICE_DATE, '2027-03-01')).toEqual(
+      [],
+    );
   });
 
   it('notifies its porter once', async () => {
@@ -77,7 +108,9 @@ describe('removing a route', () => {
 
     await admin.client.delete(`/routes/${route.id}`);
 
-    expect(await collectPushes(server, porter)).toMatchObject([{ kind: 'route_changed', weekdays: [] }]);
+    expect(await collectPushes(server, porter)).toMatchObject([
+      { kind: 'route_changed', weekdays: [] },
+    ]);
   });
 
   it('keeps a service that has a shift', async () => {
@@ -86,11 +119,16 @@ describe('removing a route', () => {
     await scenario.admin.client.delete(`/routes/${scenario.route.id}`);
     await scenario.shift.postPickup('101');
 
-    expect(await getProgress(scenario)).toMatchObject({ unitCount: 3, collectedCount: 1 });
+    expect(await getProgress(scenario)).toMatchObject({
+      unitCount: 3,
+      collectedCount: 1,
+    });
   });
 
   it('accepts work that was recorded offline', async () => {
-    const scenario = await createScenario(server, { route: { windowStart: '22:00' } });
+    const scenario = await createScenario(server, {
+      route: { windowStart: '22:00' },
+    });
 
     await scenario.admin.client.delete(`/routes/${scenario.route.id}`);
     const shift = await openShift(server, scenario);

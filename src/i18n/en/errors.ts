@@ -44,11 +44,17 @@ export const errors = {
     'This photo already belongs to another pickup. Take a new one.',
   photo_not_found: "The photo didn't reach the server. Send it again.",
   photo_required: 'Take a photo to mark this unit collected.',
+  porter_unavailable:
+    'One of these people is no longer an active porter. Choose the porters again.',
+  property_archived:
+    'This property is archived. Restore it to change its routes.',
   property_has_history:
     'This property has service history, so nothing in it can be deleted. Archive or deactivate instead.',
   rate_limited: 'Too many attempts. Wait a few minutes and try again.',
   reason_required: 'Choose a reason first.',
   return_visit_completed: 'The porter has already made this return visit.',
+  service_closed:
+    "This night is over or cancelled, so its porters can't change.",
   service_unavailable: 'The server is unavailable. Try again in a moment.',
   unit_column_not_found:
     'No column is headed “Unit” or “Apt”. Choose the column that holds the unit numbers.',

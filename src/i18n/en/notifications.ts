@@ -16,6 +16,7 @@ export const notifications = {
     message_received: 'New message',
     assignment_added: 'Route assigned',
     assignment_removed: 'Route removed',
+    route_changed: 'Schedule update',
     service_cancelled: 'Service cancelled',
     service_restored: 'Service is back on',
     late_start: 'No clock-in yet',
@@ -34,6 +35,10 @@ export const notifications = {
     message_without_text: '{{senderName}} sent an attachment.',
     assignment_added: "You're on this route for {{date}}.",
     assignment_removed: "You're no longer on this route for {{date}}.",
+    route_changed:
+      'Your nights here: {{weekdays}}, {{window}}. Starts {{date}}.',
+    route_without_weekdays:
+      'From {{date}}, this is no longer one of your regular routes.',
     service_cancelled: 'No service on {{date}}: {{reason}}',
     service_restored: 'Service on {{date}} will run as scheduled.',
     late_start:

@@ -38,12 +38,18 @@ export const errors: typeof english = {
     'Esta foto ya pertenece a otra recolección. Toma una nueva.',
   photo_not_found: 'La foto no llegó al servidor. Envíala de nuevo.',
   photo_required: 'Toma una foto para marcar esta unidad como recolectada.',
+  porter_unavailable:
+    'Una de estas personas ya no es un recolector activo. Vuelve a elegir los recolectores.',
+  property_archived:
+    'Esta propiedad está archivada. Restáurala para cambiar sus rutas.',
   property_has_history:
     'Esta propiedad tiene historial de servicio, así que no se puede eliminar nada. Archiva o desactiva en su lugar.',
   rate_limited:
     'Demasiados intentos. Espera unos minutos e inténtalo de nuevo.',
   reason_required: 'Primero elige un motivo.',
   return_visit_completed: 'El recolector ya hizo esta nueva visita.',
+  service_closed:
+    'Esta noche ya terminó o se canceló, así que no se pueden cambiar sus recolectores.',
   service_unavailable:
     'El servidor no está disponible. Inténtalo en un momento.',
   unit_column_not_found:

@@ -18,6 +18,7 @@ export const notifications: typeof english = {
     message_received: 'Nuevo mensaje',
     assignment_added: 'Ruta asignada',
     assignment_removed: 'Ruta retirada',
+    route_changed: 'Cambio de horario',
     service_cancelled: 'Servicio cancelado',
     service_restored: 'Servicio restablecido',
     late_start: 'Aún no marcan entrada',
@@ -37,6 +38,10 @@ export const notifications: typeof english = {
     message_without_text: '{{senderName}} envió un archivo adjunto.',
     assignment_added: 'Tienes esta ruta el {{date}}.',
     assignment_removed: 'Ya no tienes esta ruta el {{date}}.',
+    route_changed:
+      'Tus noches aquí: {{weekdays}}, {{window}} (desde el {{date}}).',
+    route_without_weekdays:
+      'Desde el {{date}}, esta ya no es una de tus rutas habituales.',
     service_cancelled: 'No habrá servicio el {{date}}: {{reason}}',
     service_restored: 'El servicio del {{date}} se hará como estaba previsto.',
     late_start:

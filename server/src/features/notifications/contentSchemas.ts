@@ -1,6 +1,10 @@
 import { z } from '@hono/zod-openapi';
 import { ISSUE_CATEGORIES, ISSUE_TYPES } from '../../domain/issues.ts';
-import { idSchema, serviceDateSchema } from '../../http/schemas.ts';
+import {
+  idSchema,
+  serviceDateSchema,
+  timeOfDaySchema,
+} from '../../http/schemas.ts';
 
 const propertyContentSchema = z.object({
   propertyId: idSchema,
@@ -38,6 +42,15 @@ export const notificationContentSchema = z
       scheduledServiceId: idSchema,
       serviceDate: serviceDateSchema,
       reason: z.string(),
+    }),
+    propertyContentSchema.extend({
+      kind: z.literal('route_changed'),
+      serviceDate: serviceDateSchema.describe('The first date that changed'),
+      weekdays: z
+        .array(z.int())
+        .describe('The weekdays on which the recipient is a default porter'),
+      windowStart: timeOfDaySchema,
+      windowEnd: timeOfDaySchema,
     }),
     propertyContentSchema.extend({
       kind: z.literal('report_ready'),

@@ -16,6 +16,7 @@ const TITLES: Record<NotificationContent['kind'], string> = {
   message_received: 'New message',
   assignment_added: 'Route assigned',
   assignment_removed: 'Route removed',
+  route_changed: 'Schedule update',
   service_cancelled: 'Service cancelled',
   service_restored: 'Service is back on',
   late_start: 'No clock-in yet',
@@ -48,6 +49,8 @@ export function formatNotificationBody(content: NotificationContent): string {
       return `You're on this route for ${date}.`;
     case 'assignment_removed':
       return `You're no longer on this route for ${date}.`;
+    case 'route_changed':
+      return `Your nights or hours on this route change on ${date}.`;
     case 'service_cancelled':
       return `No service on ${date}: ${content.reason}`;
     case 'service_restored':

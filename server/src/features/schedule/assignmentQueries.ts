@@ -2,7 +2,10 @@ import { and, count, eq, isNotNull, isNull, ne, not } from 'drizzle-orm';
 import type { Executor } from '../../database/connection.ts';
 import { users } from '../../database/schema/accounts.ts';
 import { properties } from '../../database/schema/properties.ts';
-import { assignments, scheduledServices } from '../../database/schema/schedule.ts';
+import {
+  assignments,
+  scheduledServices,
+} from '../../database/schema/schedule.ts';
 import { isAnyId } from '../../database/sqlHelpers.ts';
 import type { ServiceRow } from './propertyScheduleQueries.ts';
 import { isServiceProperty } from './queries.ts';
@@ -16,13 +19,23 @@ export const isActiveAssignment = and(
 );
 
 /** Assigns `porterIds` and returns those that were not assigned. A revoked assignment keeps its id. */
-export async function upsertAssignments(transaction: Executor, { id, serviceDate }: DatedService, porterIds: string[]): Promise<string[]> {
+export async function upsertAssignments(
+  transaction: Executor,
+  { id, serviceDate }: DatedService,
+  porterIds: string[],
+): Promise<string[]> {
   if (porterIds.length === 0) {
     return [];
   }
   const rows = await transaction
     .insert(assignments)
-    .values(porterIds.map(porterId => ({ scheduledServiceId: id, serviceDate, porterId })))
+    .values(
+      porterIds.map(porterId => ({
+        scheduledServiceId: id,
+        serviceDate,
+        porterId,
+      })),
+    )
     .onConflictDoUpdate({
       target: [assignments.scheduledServiceId, assignments.porterId],
       set: { revokedAt: null },
@@ -33,7 +46,12 @@ export async function upsertAssignments(transaction: Executor, { id, serviceDate
 }
 
 /** Revokes the service's assignments except those of `retainedPorterIds`, and returns their porters' ids. */
-export async function revokeOtherAssignments(transaction: Executor, serviceId: string, retainedPorterIds: string[], now: Date): Promise<string[]> {
+export async function revokeOtherAssignments(
+  transaction: Executor,
+  serviceId: string,
+  retainedPorterIds: string[],
+  now: Date,
+): Promise<string[]> {
   const rows = await transaction
     .update(assignments)
     .set({ revokedAt: now })
@@ -48,11 +66,21 @@ export async function revokeOtherAssignments(transaction: Executor, serviceId: s
   return rows.map(row => row.porterId);
 }
 
-export async function markServiceReassigned(transaction: Executor, serviceId: string): Promise<void> {
-  await transaction.update(scheduledServices).set({ isReassigned: true }).where(eq(scheduledServices.id, serviceId));
+export async function markServiceReassigned(
+  transaction: Executor,
+  serviceId: string,
+): Promise<void> {
+  await transaction
+    .update(scheduledServices)
+    .set({ isReassigned: true })
+    .where(eq(scheduledServices.id, serviceId));
 }
 
-export async function countOtherServicesByPorter(executor: Executor, companyId: string, service: DatedService): Promise<Record<string, number>> {
+export async function countOtherServicesByPorter(
+  executor: Executor,
+  companyId: string,
+  service: DatedService,
+): Promise<Record<string, number>> {
   const rows = await executor
     .select({ porterId: assignments.porterId, serviceCount: count() })
     .from(scheduledServices)
@@ -70,7 +98,11 @@ export async function countOtherServicesByPorter(executor: Executor, companyId: 
   return Object.fromEntries(rows.map(row => [row.porterId, row.serviceCount]));
 }
 
-export function selectCompanyUsers(executor: Executor, companyId: string, userIds: string[]): Promise<Pick<typeof users.$inferSelect, 'id' | 'role' | 'active'>[]> {
+export function selectCompanyUsers(
+  executor: Executor,
+  companyId: string,
+  userIds: string[],
+): Promise<Pick<typeof users.$inferSelect, 'id' | 'role' | 'active'>[]> {
   return executor
     .select({ id: users.id, role: users.role, active: users.active })
     .from(users)

@@ -68,7 +68,10 @@ export async function deleteFutureServices(
 }
 
 /** Makes the next generation start at each route's first window that has not ended. */
-export async function resetGeneratedThroughDates(transaction: Executor, routeIds: string[]): Promise<void> {
+export async function resetGeneratedThroughDates(
+  transaction: Executor,
+  routeIds: string[],
+): Promise<void> {
   await transaction
     .update(serviceRoutes)
     .set({ generatedThroughDate: null })

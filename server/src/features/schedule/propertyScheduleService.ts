@@ -35,7 +35,11 @@ export async function removeServices(
   const localDate = getLocalDate(now, property.timezone);
   await lockCurrentSummaries(transaction, property, now);
   await queries.deleteFutureServices(transaction, scope, localDate, now);
-  const services = await queries.cancelUnworkedServices(transaction, scope, now);
+  const services = await queries.cancelUnworkedServices(
+    transaction,
+    scope,
+    now,
+  );
   for (const service of services) {
     await updateCancelledBuildings(transaction, service);
   }
@@ -82,7 +86,11 @@ export async function applyRouteWindow(
   route: ZonedServiceRoute,
   now: Date,
 ): Promise<void> {
-  const services = await queries.selectUnstartedServices(transaction, route.id, now);
+  const services = await queries.selectUnstartedServices(
+    transaction,
+    route.id,
+    now,
+  );
   for (const { id, serviceDate } of services) {
     const window = getServiceWindow({ ...route, serviceDate });
     if (window.windowEndAt > now) {

@@ -1,16 +1,34 @@
 import { and, between, count, eq, sql, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../database/connection.ts';
 import { properties } from '../../database/schema/properties.ts';
-import { scheduledServices, serviceRoutes } from '../../database/schema/schedule.ts';
+import {
+  scheduledServices,
+  serviceRoutes,
+} from '../../database/schema/schedule.ts';
 import { isAnyId } from '../../database/sqlHelpers.ts';
-import type { ScheduleDay, ScheduledService, ScheduleFilter, ServicePorter, ServiceSortKey } from './schemas.ts';
+import type {
+  ScheduleDay,
+  ScheduledService,
+  ScheduleFilter,
+  ServicePorter,
+  ServiceSortKey,
+} from './schemas.ts';
 
 export type CompanyScheduleFilter = ScheduleFilter & { companyId: string };
 
-export const isServiceProperty = eq(properties.id, scheduledServices.propertyId);
+export const isServiceProperty = eq(
+  properties.id,
+  scheduledServices.propertyId,
+);
 
 /** The query must join `properties`. */
-export function matchesScheduleFilter({ companyId, startDate, endDate, region, propertyId }: CompanyScheduleFilter): SQL | undefined {
+export function matchesScheduleFilter({
+  companyId,
+  startDate,
+  endDate,
+  region,
+  propertyId,
+}: CompanyScheduleFilter): SQL | undefined {
   return and(
     eq(properties.companyId, companyId),
     between(scheduledServices.serviceDate, startDate, endDate),
@@ -87,27 +105,52 @@ function selectServices(executor: Executor, now: Date) {
       cancelReason: scheduledServices.cancelReason,
       isRestorable: isRestorable(now),
       route: { id: serviceRoutes.id, name: serviceRoutes.name },
-      property: { id: properties.id, name: properties.name, timezone: properties.timezone },
+      property: {
+        id: properties.id,
+        name: properties.name,
+        timezone: properties.timezone,
+      },
       porters: servicePorters,
     })
     .from(scheduledServices)
     .innerJoin(properties, isServiceProperty)
-    .innerJoin(serviceRoutes, eq(serviceRoutes.id, scheduledServices.serviceRouteId));
+    .innerJoin(
+      serviceRoutes,
+      eq(serviceRoutes.id, scheduledServices.serviceRouteId),
+    );
 }
 
-export async function findCompanyService(executor: Executor, companyId: string, serviceId: string, now: Date): Promise<ScheduledService | undefined> {
+export async function findCompanyService(
+  executor: Executor,
+  companyId: string,
+  serviceId: string,
+  now: Date,
+): Promise<ScheduledService | undefined> {
   const [service] = await selectServices(executor, now).where(
-    and(eq(scheduledServices.id, serviceId), eq(properties.companyId, companyId)),
+    and(
+      eq(scheduledServices.id, serviceId),
+      eq(properties.companyId, companyId),
+    ),
   );
   return service;
 }
 
-export function selectServicesById(executor: Executor, serviceIds: string[], now: Date): Promise<ScheduledService[]> {
-  return selectServices(executor, now).where(isAnyId(scheduledServices.id, serviceIds));
+export function selectServicesById(
+  executor: Executor,
+  serviceIds: string[],
+  now: Date,
+): Promise<ScheduledService[]> {
+  return selectServices(executor, now).where(
+    isAnyId(scheduledServices.id, serviceIds),
+  );
 }
 
 /** Returns, for each route of the property, the first service that is neither cancelled nor ended. */
-export function selectNextServices(executor: Executor, propertyId: string, now: Date): Promise<ScheduledService[]> {
+export function selectNextServices(
+  executor: Executor,
+  propertyId: string,
+  now: Date,
+): Promise<ScheduledService[]> {
   return selectServices(executor, now).where(sql`scheduled_services.id in (
     select distinct on (service_route_id) id
     from scheduled_services
@@ -119,23 +162,37 @@ export function selectNextServices(executor: Executor, propertyId: string, now: 
 /** Sorts unassigned services first, then by date and property name. */
 export function selectServicePage(
   executor: Executor,
-  { after, limit, ...filter }: CompanyScheduleFilter & { after: ServiceSortKey | undefined; limit: number },
+  {
+    after,
+    limit,
+    ...filter
+  }: CompanyScheduleFilter & {
+    after: ServiceSortKey | undefined;
+    limit: number;
+  },
   now: Date,
 ): Promise<ScheduledService[]> {
   const sortKey = sql`not ${isUnassigned(now)}, scheduled_services.service_date, properties.name, scheduled_services.id`;
-  const isAfterCursor = after && sql`(${sortKey}) > (${!after.isUnassigned}, ${after.serviceDate}, ${after.propertyName}, ${after.id})`;
+  const isAfterCursor =
+    after &&
+    sql`(${sortKey}) > (${!after.isUnassigned}, ${after.serviceDate}, ${after.propertyName}, ${after.id})`;
   return selectServices(executor, now)
     .where(and(matchesScheduleFilter(filter), isListed, isAfterCursor))
     .orderBy(sortKey)
     .limit(limit);
 }
 
-export function selectScheduleDays(executor: Executor, filter: CompanyScheduleFilter, now: Date): Promise<ScheduleDay[]> {
+export function selectScheduleDays(
+  executor: Executor,
+  filter: CompanyScheduleFilter,
+  now: Date,
+): Promise<ScheduleDay[]> {
   return executor
     .select({
       serviceDate: scheduledServices.serviceDate,
       serviceCount: count(),
-      unassignedCount: sql`count(*) filter (where ${isUnassigned(now)})`.mapWith(Number),
+      unassignedCount:
+        sql`count(*) filter (where ${isUnassigned(now)})`.mapWith(Number),
       cancelledCount: count(scheduledServices.cancelledAt),
     })
     .from(scheduledServices)

@@ -2,14 +2,22 @@ import { z } from '@hono/zod-openapi';
 import { MAX_REASON_LENGTH } from '../../domain/limits.ts';
 import { MAX_SERVICE_PORTER_COUNT } from '../../domain/schedule.ts';
 import { pageQuerySchema } from '../../http/pagination.ts';
-import { createTextSchema, idSchema, nameSchema, serviceDateSchema } from '../../http/schemas.ts';
+import {
+  createTextSchema,
+  idSchema,
+  nameSchema,
+  serviceDateSchema,
+} from '../../http/schemas.ts';
 import type { JobType } from '../../jobs/jobTypes.ts';
+import { notificationContentSchema } from '../notifications/contentSchemas.ts';
 
 const servicePorterSchema = z
   .object({
     id: idSchema,
     displayName: z.string(),
-    isAssigned: z.boolean().describe('False for a removed porter whose shift is still open'),
+    isAssigned: z
+      .boolean()
+      .describe('False for a removed porter whose shift is still open'),
     hasOpenShift: z.boolean(),
   })
   .openapi('ServicePorter');
@@ -25,7 +33,11 @@ export const scheduledServiceSchema = z
     cancelReason: z.string().nullable(),
     isRestorable: z.boolean(),
     route: z.object({ id: idSchema, name: z.string() }),
-    property: z.object({ id: idSchema, name: z.string(), timezone: z.string() }),
+    property: z.object({
+      id: idSchema,
+      name: z.string(),
+      timezone: z.string(),
+    }),
     porters: z.array(servicePorterSchema),
   })
   .openapi('ScheduledService');
@@ -36,10 +48,14 @@ export const scheduledServiceDetailSchema = z
     ...scheduledServiceSchema.shape,
     otherServiceCounts: z
       .record(z.string(), z.int())
-      .describe("By porter id, the number of that porter's other services on the date"),
+      .describe(
+        "By porter id, the number of that porter's other services on the date",
+      ),
   })
   .openapi('ScheduledServiceDetail');
-export type ScheduledServiceDetail = z.infer<typeof scheduledServiceDetailSchema>;
+export type ScheduledServiceDetail = z.infer<
+  typeof scheduledServiceDetailSchema
+>;
 
 export const scheduleDaySchema = z
   .object({
@@ -51,7 +67,10 @@ export const scheduleDaySchema = z
   .openapi('ScheduleDay');
 export type ScheduleDay = z.infer<typeof scheduleDaySchema>;
 
-const propertyFilterShape = { region: nameSchema.optional(), propertyId: idSchema.optional() };
+const propertyFilterShape = {
+  region: nameSchema.optional(),
+  propertyId: idSchema.optional(),
+};
 
 export const scheduleFilterSchema = z.object({
   startDate: serviceDateSchema,
@@ -60,7 +79,9 @@ export const scheduleFilterSchema = z.object({
 });
 export type ScheduleFilter = z.infer<typeof scheduleFilterSchema>;
 
-export const scheduleQuerySchema = scheduleFilterSchema.extend(pageQuerySchema.shape);
+export const scheduleQuerySchema = scheduleFilterSchema.extend(
+  pageQuerySchema.shape,
+);
 export type ScheduleQuery = z.infer<typeof scheduleQuerySchema>;
 
 export const serviceSortKeySchema = z.object({
@@ -76,7 +97,9 @@ export const porterIdsSchema = z
   .max(MAX_SERVICE_PORTER_COUNT)
   .overwrite(ids => [...new Set(ids)]);
 
-export const servicePortersInputSchema = z.object({ porterIds: porterIdsSchema });
+export const servicePortersInputSchema = z.object({
+  porterIds: porterIdsSchema,
+});
 
 // Strict, because ignoring a misspelled field would widen the scope to the whole company.
 export const cancellationScopeSchema = z.strictObject({
@@ -97,12 +120,18 @@ export const cancellationPreviewSchema = z
     propertyCount: z.int(),
     porterCount: z.int(),
     openShiftCount: z.int(),
-    restorableCount: z.int().describe('Cancelled services that restoring the same scope would affect'),
+    restorableCount: z
+      .int()
+      .describe(
+        'Cancelled services that restoring the same scope would affect',
+      ),
   })
   .openapi('CancellationPreview');
 export type CancellationPreview = z.infer<typeof cancellationPreviewSchema>;
 
-export const serviceCountSchema = z.object({ serviceCount: z.int() }).openapi('ServiceCount');
+export const serviceCountSchema = z
+  .object({ serviceCount: z.int() })
+  .openapi('ServiceCount');
 export type ServiceCount = z.infer<typeof serviceCountSchema>;
 
 const cancellationChangeSchema = z.object({
@@ -116,4 +145,16 @@ export type CancellationChange = z.infer<typeof cancellationChangeSchema>;
 export const notifyCancellationChangeJob: JobType<CancellationChange> = {
   name: 'notify_cancellation_change',
   payloadSchema: cancellationChangeSchema,
+};
+
+const cancellationMailSchema = z.object({
+  managerId: idSchema,
+  content: notificationContentSchema,
+});
+export type CancellationMail = z.infer<typeof cancellationMailSchema>;
+
+export const sendCancellationMailJob: JobType<CancellationMail> = {
+  name: 'send_cancellation_mail',
+  payloadSchema: cancellationMailSchema,
+  queueName: 'cancellation_mail',
 };

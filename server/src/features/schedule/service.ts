@@ -7,29 +7,62 @@ import { getAccessibleProperty } from '../access/service.ts';
 import type { Actor } from '../auth/actor.ts';
 import { countOtherServicesByPorter } from './assignmentQueries.ts';
 import * as queries from './queries.ts';
-import { serviceSortKeySchema, type ScheduleDay, type ScheduledService, type ScheduledServiceDetail, type ScheduleFilter, type ScheduleQuery } from './schemas.ts';
+import {
+  serviceSortKeySchema,
+  type ScheduleDay,
+  type ScheduledService,
+  type ScheduledServiceDetail,
+  type ScheduleFilter,
+  type ScheduleQuery,
+} from './schemas.ts';
 
-export async function getCompanyService(executor: Executor, { companyId }: Actor, serviceId: string, now: Date): Promise<ScheduledService> {
+export async function getCompanyService(
+  executor: Executor,
+  { companyId }: Actor,
+  serviceId: string,
+  now: Date,
+): Promise<ScheduledService> {
   return requireFound(
     await queries.findCompanyService(executor, companyId, serviceId, now),
     `scheduled service ${serviceId}`,
   );
 }
 
-export async function getServiceDetail({ database, clock }: Dependencies, actor: Actor, serviceId: string): Promise<ScheduledServiceDetail> {
-  const service = await getCompanyService(database, actor, serviceId, clock.now());
-  const otherServiceCounts = await countOtherServicesByPorter(database, actor.companyId, service);
+export async function getServiceDetail(
+  { database, clock }: Dependencies,
+  actor: Actor,
+  serviceId: string,
+): Promise<ScheduledServiceDetail> {
+  const service = await getCompanyService(
+    database,
+    actor,
+    serviceId,
+    clock.now(),
+  );
+  const otherServiceCounts = await countOtherServicesByPorter(
+    database,
+    actor.companyId,
+    service,
+  );
   return { ...service, otherServiceCounts };
 }
 
-async function assertValidFilter(dependencies: Dependencies, actor: Actor, filter: ScheduleFilter): Promise<void> {
+async function assertValidFilter(
+  dependencies: Dependencies,
+  actor: Actor,
+  filter: ScheduleFilter,
+): Promise<void> {
   assertValidDateRange(filter);
   if (filter.propertyId) {
     await getAccessibleProperty(dependencies, actor, filter.propertyId);
   }
 }
 
-export async function listScheduledServices(dependencies: Dependencies, actor: Actor, query: ScheduleQuery): Promise<Page<ScheduledService>> {
+export async function listScheduledServices(
+  dependencies: Dependencies,
+  actor: Actor,
+  query: ScheduleQuery,
+): Promise<Page<ScheduledService>> {
   await assertValidFilter(dependencies, actor, query);
   const services = await queries.selectServicePage(
     dependencies.database,
@@ -49,7 +82,11 @@ export async function listScheduledServices(dependencies: Dependencies, actor: A
   }));
 }
 
-export async function listScheduleDays(dependencies: Dependencies, actor: Actor, filter: ScheduleFilter): Promise<Page<ScheduleDay>> {
+export async function listScheduleDays(
+  dependencies: Dependencies,
+  actor: Actor,
+  filter: ScheduleFilter,
+): Promise<Page<ScheduleDay>> {
   await assertValidFilter(dependencies, actor, filter);
   const items = await queries.selectScheduleDays(
     dependencies.database,

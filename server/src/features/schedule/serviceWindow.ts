@@ -47,8 +47,9 @@ export function getServiceWindow({
   windowStart,
   windowEnd,
 }: ServiceWindowInput): ServiceWindow {
-  const endDate =
-    isOvernightWindow(windowStart, windowEnd) ? addServiceDays(serviceDate, 1) : serviceDate;
+  const endDate = isOvernightWindow(windowStart, windowEnd)
+    ? addServiceDays(serviceDate, 1)
+    : serviceDate;
   const windowEndAt = getZonedInstant(endDate, windowEnd, timezone);
   return {
     windowStartAt: getZonedInstant(serviceDate, windowStart, timezone),

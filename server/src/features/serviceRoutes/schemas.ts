@@ -1,7 +1,10 @@
 import { z } from '@hono/zod-openapi';
 import { DAYS_PER_WEEK } from '../../domain/dateRanges.ts';
 import { idSchema, nameSchema, timeOfDaySchema } from '../../http/schemas.ts';
-import { porterIdsSchema, scheduledServiceSchema } from '../schedule/schemas.ts';
+import {
+  porterIdsSchema,
+  scheduledServiceSchema,
+} from '../schedule/schemas.ts';
 
 const DUPLICATE_ERROR = 'must not contain duplicates';
 
@@ -9,23 +12,39 @@ function hasNoDuplicates(values: unknown[]): boolean {
   return new Set(values).size === values.length;
 }
 
-const weekdaySchema = z.int().min(0).max(DAYS_PER_WEEK - 1).describe('0 is Sunday');
+const weekdaySchema = z
+  .int()
+  .min(0)
+  .max(DAYS_PER_WEEK - 1)
+  .describe('0 is Sunday');
 
 const routeShape = {
   name: nameSchema,
-  buildingOrder: z.array(idSchema).min(1).refine(hasNoDuplicates, DUPLICATE_ERROR),
-  serviceDays: z.array(weekdaySchema).min(1).refine(hasNoDuplicates, DUPLICATE_ERROR),
+  buildingOrder: z
+    .array(idSchema)
+    .min(1)
+    .refine(hasNoDuplicates, DUPLICATE_ERROR),
+  serviceDays: z
+    .array(weekdaySchema)
+    .min(1)
+    .refine(hasNoDuplicates, DUPLICATE_ERROR),
   windowStart: timeOfDaySchema,
-  windowEnd: timeOfDaySchema.describe('On the next day when at or before `windowStart`'),
+  windowEnd: timeOfDaySchema.describe(
+    'On the next day when at or before `windowStart`',
+  ),
   defaultPorters: z
     .array(z.object({ weekday: weekdaySchema, porterIds: porterIdsSchema }))
-    .refine(entries => hasNoDuplicates(entries.map(entry => entry.weekday)), 'must not repeat a weekday'),
+    .refine(
+      entries => hasNoDuplicates(entries.map(entry => entry.weekday)),
+      'must not repeat a weekday',
+    ),
 };
 
 export const serviceRouteInputSchema = z
   .object(routeShape)
   .refine(
-    ({ defaultPorters, serviceDays }) => defaultPorters.every(({ weekday }) => serviceDays.includes(weekday)),
+    ({ defaultPorters, serviceDays }) =>
+      defaultPorters.every(({ weekday }) => serviceDays.includes(weekday)),
     { path: ['defaultPorters'], error: 'each weekday must be in serviceDays' },
   )
   .openapi('ServiceRouteInput');

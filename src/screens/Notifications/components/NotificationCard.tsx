@@ -17,6 +17,7 @@ const APPEARANCE_BY_KIND: Record<Notification['content']['kind'], Appearance> =
     message_received: { icon: 'chatbubble', color: 'accent' },
     assignment_added: { icon: 'calendar', color: 'accent' },
     assignment_removed: { icon: 'calendar-clear', color: 'textMuted' },
+    route_changed: { icon: 'calendar', color: 'accent' },
     service_cancelled: { icon: 'close-circle', color: 'warning' },
     service_restored: { icon: 'refresh-circle', color: 'success' },
     late_start: { icon: 'time', color: 'warning' },
