@@ -1,30 +1,10 @@
-import AxeBuilder from '@axe-core/playwright';
-import type { Page } from '@playwright/test';
-
 import { expect, test } from './support';
+import {
+  getHorizontalOverflow,
+  listAxeViolations,
+} from './support/accessibility';
 import { openSeededProperty, PORTAL_VIEWPORTS } from './support/portal';
 import { PORTAL_STATE_SEQUENCES } from './support/portalStates';
-
-const OPEN_POPOVER_SELECTOR = ':popover-open';
-
-async function listAxeViolations(page: Page): Promise<string[]> {
-  // axe takes an open popover for the background of the text that it covers.
-  const hasPopover = await page.locator(OPEN_POPOVER_SELECTOR).isVisible();
-  const { violations } = await new AxeBuilder({ page })
-    .include(hasPopover ? OPEN_POPOVER_SELECTOR : 'html')
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
-    .analyze();
-  return violations.flatMap(({ id, nodes }) =>
-    nodes.map(node => `${id}: ${node.html}`),
-  );
-}
-
-function getHorizontalOverflow(page: Page): Promise<number> {
-  return page
-    .locator('html')
-    .evaluate(html => html.scrollWidth - html.clientWidth);
-}
 
 test.use({ viewport: PORTAL_VIEWPORTS.desktop });
 

@@ -16,6 +16,7 @@ export * from '../server/src/domain/names.ts';
 export * from '../server/src/domain/numberFormat.ts';
 export * from '../server/src/domain/pickups.ts';
 export * from '../server/src/domain/properties.ts';
+export * from '../server/src/domain/residents.ts';
 export * from '../server/src/domain/returnVisits.ts';
 export * from '../server/src/domain/roles.ts';
 export * from '../server/src/domain/schedule.ts';

@@ -17,6 +17,7 @@ export function parseDevConfig(
     MEDIA_DIRECTORY: fileURLToPath(new URL('../.data/media', import.meta.url)),
     SMTP_URL: `smtp://127.0.0.1:${port + SMTP_PORT_OFFSET}`,
     MAIL_FROM: 'service@summitvalet.example',
+    SMS_WEBHOOK_SECRET: 'development-only-webhook-secret-0123456789',
     LOG_LEVEL: 'warn',
     ...environment,
   });

@@ -10,6 +10,7 @@ import {
   getDatabaseName,
 } from './databaseAdmin.ts';
 import { parseDevConfig } from './devConfig.ts';
+import { FakeSmsGateway } from './fakeSmsGateway.ts';
 import { seedDatabase } from './seed/seedDatabase.ts';
 import { createSeededMediaStore } from './seed/seedReports.ts';
 import { startToolsServer } from './tools/toolsServer.ts';
@@ -28,6 +29,8 @@ if (options.reset) {
 await createDatabaseIfMissing(getDatabaseName());
 
 const dependencies = await createDependencies(parseDevConfig(process.env));
+const smsGateway = new FakeSmsGateway();
+dependencies.smsGateway = smsGateway;
 if (options['start-time']) {
   const offsetMs = Date.parse(options['start-time']) - Date.now();
   dependencies.clock = { now: () => new Date(Date.now() + offsetMs) };
@@ -35,11 +38,11 @@ if (options['start-time']) {
 await migrateDatabase(dependencies.database, dependencies.logger);
 await seedDatabase(dependencies);
 dependencies.mediaStore = createSeededMediaStore(dependencies);
-const toolsUrl = await startToolsServer(dependencies);
+const toolsUrl = await startToolsServer(dependencies, smsGateway);
 await startHttpServer(dependencies);
 await startJobRunner(dependencies);
 
 console.log(`API: ${dependencies.config.publicUrl}`);
 console.log(`Portal: ${dependencies.config.publicUrl}/portal`);
-console.log(`Mail: ${toolsUrl}`);
+console.log(`Mail and SMS: ${toolsUrl}`);
 console.table(accounts);

@@ -302,6 +302,58 @@ CREATE TABLE "report_requests" (
 	CONSTRAINT "report_requests_date_unique" UNIQUE("property_id","service_date")
 );
 --> statement-breakpoint
+CREATE TABLE "announcements" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"property_id" uuid NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"spanish_text" text,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "inbound_sms_receipts" (
+	"id" text PRIMARY KEY NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "resident_contacts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"property_id" uuid NOT NULL,
+	"unit_number" text NOT NULL,
+	"phone_e164" text NOT NULL,
+	"language" text NOT NULL,
+	"consent_at" timestamp (3) with time zone NOT NULL,
+	"consent_text" text NOT NULL,
+	CONSTRAINT "resident_contacts_phone_unique" UNIQUE("phone_e164","property_id")
+);
+--> statement-breakpoint
+CREATE TABLE "service_notice_states" (
+	"property_id" uuid NOT NULL,
+	"service_date" date NOT NULL,
+	"is_reminder_queued" boolean NOT NULL,
+	"cancellation_key" text,
+	CONSTRAINT "service_notice_states_property_id_service_date_pk" PRIMARY KEY("property_id","service_date")
+);
+--> statement-breakpoint
+CREATE TABLE "sms_messages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"kind" text NOT NULL,
+	"status" text DEFAULT 'queued' NOT NULL,
+	"is_bulk" boolean DEFAULT false NOT NULL,
+	"contact_id" uuid,
+	"reply_phone_e164" text,
+	"service_date" date,
+	"announcement_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"next_attempt_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sms_preferences" (
+	"phone_e164" text PRIMARY KEY NOT NULL,
+	"opted_out" boolean NOT NULL,
+	"changed_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "return_visits" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"unit_id" uuid NOT NULL,
@@ -435,6 +487,12 @@ ALTER TABLE "nightly_reports" ADD CONSTRAINT "nightly_reports_property_id_proper
 ALTER TABLE "report_deliveries" ADD CONSTRAINT "report_deliveries_report_id_nightly_reports_id_fk" FOREIGN KEY ("report_id") REFERENCES "public"."nightly_reports"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "report_deliveries" ADD CONSTRAINT "report_deliveries_manager_id_users_id_fk" FOREIGN KEY ("manager_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "report_requests" ADD CONSTRAINT "report_requests_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "announcements" ADD CONSTRAINT "announcements_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "announcements" ADD CONSTRAINT "announcements_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "resident_contacts" ADD CONSTRAINT "resident_contacts_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "service_notice_states" ADD CONSTRAINT "service_notice_states_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sms_messages" ADD CONSTRAINT "sms_messages_contact_id_resident_contacts_id_fk" FOREIGN KEY ("contact_id") REFERENCES "public"."resident_contacts"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sms_messages" ADD CONSTRAINT "sms_messages_announcement_id_announcements_id_fk" FOREIGN KEY ("announcement_id") REFERENCES "public"."announcements"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "return_visits" ADD CONSTRAINT "return_visits_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "return_visits" ADD CONSTRAINT "return_visits_requester_id_users_id_fk" FOREIGN KEY ("requester_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "return_visits" ADD CONSTRAINT "return_visits_pickup_id_pickups_id_fk" FOREIGN KEY ("pickup_id") REFERENCES "public"."pickups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -480,6 +538,12 @@ CREATE INDEX "property_managers_user_id_index" ON "property_managers" USING btre
 CREATE INDEX "units_number_search_index" ON "units" USING gin (array_remove(regexp_split_to_array(lower("number"), '[^[:alnum:]]+|(?<=[0-9])(?=[[:alpha:]])|(?<=[[:alpha:]])(?=[0-9])'), ''));--> statement-breakpoint
 CREATE INDEX "units_active_index" ON "units" USING btree ("building_id") WHERE active;--> statement-breakpoint
 CREATE INDEX "nightly_reports_company_id_service_date_index" ON "nightly_reports" USING btree ("company_id","service_date");--> statement-breakpoint
+CREATE INDEX "announcements_property_id_created_at_id_index" ON "announcements" USING btree ("property_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "resident_contacts_property_id_consent_at_id_index" ON "resident_contacts" USING btree ("property_id","consent_at","id");--> statement-breakpoint
+CREATE INDEX "sms_messages_due_index" ON "sms_messages" USING btree ("is_bulk","next_attempt_at") WHERE status = 'queued';--> statement-breakpoint
+CREATE UNIQUE INDEX "sms_messages_queued_notice_unique" ON "sms_messages" USING btree ("contact_id","kind","service_date") WHERE status = 'queued';--> statement-breakpoint
+CREATE INDEX "sms_messages_contact_id_index" ON "sms_messages" USING btree ("contact_id");--> statement-breakpoint
+CREATE INDEX "sms_messages_announcement_id_created_at_index" ON "sms_messages" USING btree ("announcement_id","created_at");--> statement-breakpoint
 CREATE INDEX "return_visits_unit_id_index" ON "return_visits" USING btree ("unit_id");--> statement-breakpoint
 CREATE INDEX "return_visits_property_id_requested_at_index" ON "return_visits" USING btree ("property_id","requested_at");--> statement-breakpoint
 CREATE INDEX "assignments_porter_id_service_date_index" ON "assignments" USING btree ("porter_id","service_date");--> statement-breakpoint

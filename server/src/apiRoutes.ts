@@ -19,6 +19,7 @@ import { progressRoutes } from './features/progress/routes.ts';
 import { propertyRoutes } from './features/properties/routes.ts';
 import { retentionRoutes } from './features/retention/routes.ts';
 import { reportRoutes } from './features/reports/routes.ts';
+import { residentRoutes } from './features/residents/routes.ts';
 import { returnVisitRoutes } from './features/returnVisits/routes.ts';
 import { scheduleRoutes } from './features/schedule/routes.ts';
 import { serviceRouteRoutes } from './features/serviceRoutes/routes.ts';
@@ -52,6 +53,7 @@ const featureRouters = [
   propertyRoutes,
   retentionRoutes,
   reportRoutes,
+  residentRoutes,
   returnVisitRoutes,
   scheduleRoutes,
   serviceRouteRoutes,

@@ -11,11 +11,22 @@ const configSchema = z
     PROCESS_ROLE: z.enum(['all', 'web', 'worker']).default('all'),
     SMTP_URL: z.url({ protocol: /^smtps?$/ }),
     MAIL_FROM: z.email(),
+    SMS_GATEWAY_URL: z.url({ protocol: /^https?$/ }).optional(),
+    SMS_GATEWAY_TOKEN: z.string().min(1).optional(),
+    SMS_WEBHOOK_SECRET: z.string().min(MIN_SECRET_LENGTH).optional(),
     TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
     LOG_LEVEL: z
       .enum(['debug', 'info', 'warn', 'error', 'silent'])
       .default('info'),
   })
+  .refine(
+    environment =>
+      !environment.SMS_GATEWAY_URL || environment.SMS_WEBHOOK_SECRET,
+    {
+      path: ['SMS_WEBHOOK_SECRET'],
+      error: 'required with SMS_GATEWAY_URL, so that STOP can be received',
+    },
+  )
   .transform(environment => ({
     databaseUrl: environment.DATABASE_URL,
     port: environment.PORT,
@@ -24,6 +35,13 @@ const configSchema = z
     processRole: environment.PROCESS_ROLE,
     smtpUrl: environment.SMTP_URL,
     mailFrom: environment.MAIL_FROM,
+    smsGateway: environment.SMS_GATEWAY_URL
+      ? {
+          url: environment.SMS_GATEWAY_URL,
+          token: environment.SMS_GATEWAY_TOKEN,
+        }
+      : null,
+    smsWebhookSecret: environment.SMS_WEBHOOK_SECRET,
     trustedProxyCount: environment.TRUSTED_PROXY_COUNT,
     logLevel: environment.LOG_LEVEL,
   }));

@@ -2,12 +2,14 @@ import type { Logger } from 'pino';
 import { systemClock, type Clock } from './adapters/clock.ts';
 import { createDiskMediaStore } from './adapters/diskMediaStore.ts';
 import type { EventBus } from './adapters/eventBus.ts';
+import { createHttpSmsGateway } from './adapters/httpSmsGateway.ts';
 import { createInboxPushGateway } from './adapters/inboxPushGateway.ts';
 import type { Mailer } from './adapters/mailer.ts';
 import type { MediaStore } from './adapters/mediaStore.ts';
 import { createPostgresEventBus } from './adapters/postgresEventBus.ts';
 import type { PushGateway } from './adapters/pushGateway.ts';
 import { createS3MediaStore } from './adapters/s3MediaStore.ts';
+import type { SmsGateway } from './adapters/smsGateway.ts';
 import { createSmtpMailer } from './adapters/smtpMailer.ts';
 import type { Config } from './config.ts';
 import { connectDatabase, type Database } from './database/connection.ts';
@@ -23,6 +25,8 @@ export interface Dependencies {
   mediaStore: MediaStore;
   mailer: Mailer;
   pushGateway: PushGateway;
+  /** Null when SMS is not configured. */
+  smsGateway: SmsGateway | null;
 }
 
 export async function createDependencies(
@@ -43,6 +47,7 @@ export async function createDependencies(
         : createDiskMediaStore(config.media.directory),
     mailer: createSmtpMailer(config),
     pushGateway: createInboxPushGateway(database, eventBus),
+    smsGateway: config.smsGateway && createHttpSmsGateway(config.smsGateway),
   };
 }
 

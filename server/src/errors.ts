@@ -16,6 +16,7 @@ export const ERROR_STATUSES = {
   property_has_history: 409,
   return_visit_completed: 409,
   service_closed: 409,
+  sms_not_configured: 409,
   unit_number_in_use: 409,
   payload_too_large: 413,
   unit_list_not_utf8: 415,

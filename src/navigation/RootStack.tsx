@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useCurrentUser } from '../hooks/useCurrentUser';
 import { useAppSelector } from '../redux/hooks';
 import { AccountScreen } from '../screens/Account/AccountScreen';
+import { AnnouncementsScreen } from '../screens/Announcements/AnnouncementsScreen';
 import { BrandingScreen } from '../screens/Branding/BrandingScreen';
 import { BuildingsScreen } from '../screens/Buildings/BuildingsScreen';
 import { BuildingUnitsScreen } from '../screens/BuildingUnits/BuildingUnitsScreen';
@@ -15,6 +16,7 @@ import { HoursScreen } from '../screens/Hours/HoursScreen';
 import { InviteScreen } from '../screens/Invite/InviteScreen';
 import { IssueDetailScreen } from '../screens/IssueDetail/IssueDetailScreen';
 import { MessageThreadScreen } from '../screens/MessageThread/MessageThreadScreen';
+import { NewAnnouncementScreen } from '../screens/NewAnnouncement/NewAnnouncementScreen';
 import { NotificationsScreen } from '../screens/Notifications/NotificationsScreen';
 import { OwnShiftsScreen } from '../screens/OwnShifts/OwnShiftsScreen';
 import { PeopleScreen } from '../screens/People/PeopleScreen';
@@ -26,6 +28,8 @@ import { PropertyFormScreen } from '../screens/PropertyForm/PropertyFormScreen';
 import { PropertyOverviewScreen } from '../screens/PropertyOverview/PropertyOverviewScreen';
 import { PropertySetupScreen } from '../screens/PropertySetup/PropertySetupScreen';
 import { ReportIssueScreen } from '../screens/ReportIssue/ReportIssueScreen';
+import { ResidentContactsScreen } from '../screens/ResidentContacts/ResidentContactsScreen';
+import { ResidentQrScreen } from '../screens/ResidentQr/ResidentQrScreen';
 import { RouteRunScreen } from '../screens/RouteRun/RouteRunScreen';
 import { ShiftSummaryScreen } from '../screens/ShiftSummary/ShiftSummaryScreen';
 import { BuildingOrderScreen } from '../screens/SortOrder/BuildingOrderScreen';
@@ -53,6 +57,7 @@ export function RootStack(): ReactElement {
         <Stack.Screen name="Tabs" component={TABS_BY_ROLE[role]} />
       )}
       <Stack.Screen name="AccountSettings" component={AccountScreen} />
+      <Stack.Screen name="Announcements" component={AnnouncementsScreen} />
       <Stack.Screen name="Branding" component={BrandingScreen} />
       <Stack.Screen name="BuildingOrder" component={BuildingOrderScreen} />
       <Stack.Screen name="Buildings" component={BuildingsScreen} />
@@ -68,6 +73,7 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="Invite" component={InviteScreen} />
       <Stack.Screen name="IssueDetail" component={IssueDetailScreen} />
       <Stack.Screen name="MessageThread" component={MessageThreadScreen} />
+      <Stack.Screen name="NewAnnouncement" component={NewAnnouncementScreen} />
       <Stack.Screen name="Notifications" component={NotificationsScreen} />
       <Stack.Screen name="OwnShifts" component={OwnShiftsScreen} />
       <Stack.Screen name="People" component={PeopleScreen} />
@@ -82,6 +88,11 @@ export function RootStack(): ReactElement {
       />
       <Stack.Screen name="PropertySetup" component={PropertySetupScreen} />
       <Stack.Screen name="ReportIssue" component={ReportIssueScreen} />
+      <Stack.Screen
+        name="ResidentContacts"
+        component={ResidentContactsScreen}
+      />
+      <Stack.Screen name="ResidentQr" component={ResidentQrScreen} />
       <Stack.Screen
         name="RouteRun"
         component={RouteRunScreen}

@@ -33,6 +33,7 @@ export type TabParamList = {
 /** The screens of a signed-in user. Each opens above `Tabs`. */
 export type RootStackParamList = {
   AccountSettings: undefined;
+  Announcements: { propertyId: string };
   Branding: undefined;
   BuildingOrder: { propertyId: string };
   BuildingUnits: { buildingId: string };
@@ -53,6 +54,7 @@ export type RootStackParamList = {
     refPickupId?: string;
     refUnitId?: string;
   };
+  NewAnnouncement: { propertyId: string };
   Notifications: undefined;
   OwnShifts: undefined;
   People: undefined;
@@ -64,6 +66,8 @@ export type RootStackParamList = {
   PropertyOverview: { propertyId: string; date?: string };
   PropertySetup: { propertyId: string };
   ReportIssue: { propertyId?: string; unitId?: string };
+  ResidentContacts: { propertyId: string };
+  ResidentQr: { propertyId: string };
   RouteRun: { assignmentId: string };
   Routes: { propertyId: string };
   ScheduledService: { scheduledServiceId: string };

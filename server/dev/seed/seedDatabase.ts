@@ -9,6 +9,7 @@ import { seedOperations } from './seedOperations.ts';
 import { seedDoorstepPhotos } from './seedPhotos.ts';
 import { listUnitNumbers, seedProperty } from './seedProperty.ts';
 import { seedReports } from './seedReports.ts';
+import { seedResidents } from './seedResidents.ts';
 import { seedServices } from './seedServices.ts';
 
 /** Fills an empty database with a sample company. Does nothing when a company exists. */
@@ -36,6 +37,7 @@ export async function seedDatabase({
     await seedOperations(transaction, company, now);
     await seedIssues(transaction, mediaStore, company);
     await seedMessages(transaction, company, now);
+    await seedResidents(transaction, now);
     await seedReports(transaction, now);
   });
   await database.execute('analyze');

@@ -1,7 +1,10 @@
 import { raw } from 'hono/html';
 import type { FC, PropsWithChildren } from 'hono/jsx';
 
-const PAGES = [{ title: 'Mail', path: '/mail' }];
+const PAGES = [
+  { title: 'Mail', path: '/mail' },
+  { title: 'SMS', path: '/sms' },
+];
 
 export const ToolsLayout: FC<PropsWithChildren<{ title: string }>> = ({
   title,

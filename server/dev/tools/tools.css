@@ -117,3 +117,50 @@ p {
 .mail-parts a:hover {
   border-color: #ffa13d;
 }
+
+.sms {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: start;
+  gap: 24px;
+  width: min(100%, 960px);
+  margin: 0 auto;
+  padding: 24px;
+}
+.sms a {
+  text-decoration: underline;
+}
+.sms form {
+  flex: 1 1 260px;
+}
+.sms label {
+  display: grid;
+  gap: 4px;
+  font-weight: 600;
+}
+.sms input {
+  padding: 8px 12px;
+  border: 1px solid #556070;
+  border-radius: 12px;
+  font: inherit;
+  font-weight: 400;
+}
+.sms-list {
+  display: grid;
+  flex: 2 1 420px;
+  gap: 12px;
+}
+.sms-card {
+  display: grid;
+  gap: 10px;
+  padding: 16px 20px;
+  border: 1px solid #e3e7ec;
+  border-radius: 16px;
+  background: #fff;
+  overflow-wrap: anywhere;
+  white-space: pre-line;
+}
+.sms-card header {
+  display: flex;
+  justify-content: space-between;
+}

@@ -8,6 +8,7 @@ export const EVENT_TOPICS = [
   'progress',
   'properties',
   'reports',
+  'residents',
   'returnVisits',
   'schedule',
   'users',

@@ -6,6 +6,7 @@ import { issueJobHandlers } from '../features/issues/jobs.ts';
 import { notificationJobHandlers } from '../features/notifications/jobs.ts';
 import { retentionJobHandlers } from '../features/retention/jobs.ts';
 import { reportJobHandlers } from '../features/reports/jobs.ts';
+import { residentJobHandlers } from '../features/residents/jobs.ts';
 import { returnVisitJobHandlers } from '../features/returnVisits/jobs.ts';
 import { scheduleJobHandlers } from '../features/schedule/jobs.ts';
 import { shiftJobHandlers } from '../features/shifts/jobs.ts';
@@ -23,6 +24,7 @@ export const jobHandlers: JobHandler[] = [
   ...scheduleJobHandlers,
   ...shiftJobHandlers,
   ...dashboardJobHandlers,
+  ...residentJobHandlers,
   ...returnVisitJobHandlers,
   ...reportJobHandlers,
 ];

@@ -11,6 +11,7 @@ import { parseDevConfig } from '../../dev/devConfig.ts';
 import { FakeClock } from '../../dev/fakeClock.ts';
 import { FakeMailer } from '../../dev/fakeMailer.ts';
 import { FakePushGateway } from '../../dev/fakePushGateway.ts';
+import { FakeSmsGateway } from '../../dev/fakeSmsGateway.ts';
 import type { Database } from '../../src/database/connection.ts';
 import {
   closeDependencies,
@@ -31,6 +32,7 @@ function createFakes() {
     clock: new FakeClock(START_TIME),
     mailer: new FakeMailer(),
     pushGateway: new FakePushGateway(),
+    smsGateway: new FakeSmsGateway(),
   };
 }
 

@@ -56,6 +56,7 @@ export const errors = {
   service_closed:
     "This night is over or cancelled, so its porters can't change.",
   service_unavailable: 'The server is unavailable. Try again in a moment.',
+  sms_not_configured: 'SMS is not configured, so nothing was sent.',
   unit_column_not_found:
     'No column is headed “Unit” or “Apt”. Choose the column that holds the unit numbers.',
   unit_list_damaged:

@@ -52,6 +52,8 @@ export const errors: typeof english = {
     'Esta noche ya terminó o se canceló, así que no se pueden cambiar sus recolectores.',
   service_unavailable:
     'El servidor no está disponible. Inténtalo en un momento.',
+  sms_not_configured:
+    'Los SMS no están configurados, así que no se envió nada.',
   unit_column_not_found:
     'Ninguna columna se llama “Unidad”, “Unit” o “Apt”. Elige la columna que tiene los números de unidad.',
   unit_list_damaged:

@@ -90,6 +90,7 @@ export async function hasPropertyHistory(
     select exists (select from scheduled_services where property_id = ${id} and ${isHistorical})
       or exists (select from issues where property_id = ${id})
       or exists (select from messages where property_id = ${id})
+      or exists (select from resident_contacts where property_id = ${id})
       as "hasHistory"
   `);
   return getSingleRow(rows).hasHistory;

@@ -10,7 +10,7 @@ export function SetupRows({
 }: {
   property: PropertySetup;
 }): ReactElement {
-  const { t } = useTranslation(['properties', 'common']);
+  const { t } = useTranslation(['properties', 'common', 'residents']);
   const navigation = useNavigation();
   const propertyId = property.id;
   return (
@@ -24,6 +24,14 @@ export function SetupRows({
           t('common:counts.units', { count: property.unitCount }),
         ].join(' · ')}
         onPress={() => navigation.navigate('Buildings', { propertyId })}
+      />
+      <Divider />
+      <ListRow
+        icon="qr-code"
+        iconColor="noBin"
+        title={t('residents:title')}
+        subtitle={t('residents:hubDetail')}
+        onPress={() => navigation.navigate('ResidentQr', { propertyId })}
       />
       <Divider />
       <ListRow
