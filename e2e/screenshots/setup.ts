@@ -10,6 +10,14 @@ test('setup and company settings', async ({ openPhone }) => {
   await captureScreen(phone, 'setup/company');
 });
 
+test('photo retention', async ({ openPhone }) => {
+  const phone = await openPhone('admin');
+  await openSetupRow(phone, 'Photo retention');
+  await captureScreen(phone, 'setup/retention');
+  await phone.page.getByRole('radio', { name: 'For 90 days' }).click();
+  await captureScreen(phone, 'setup/retention-confirm');
+});
+
 test('branding', async ({ page: webPage, openPhone }) => {
   const phone = await openPhone(await createCompanyAdmin(webPage));
   const { page } = phone;

@@ -518,10 +518,12 @@ CREATE INDEX "issues_property_id_is_urgent_created_at_id_index" ON "issues" USIN
 CREATE INDEX "issues_reporter_id_is_urgent_created_at_id_index" ON "issues" USING btree ("reporter_id","is_urgent","created_at","id");--> statement-breakpoint
 CREATE INDEX "issues_property_id_service_date_index" ON "issues" USING btree ("property_id","service_date");--> statement-breakpoint
 CREATE INDEX "issues_unit_id_created_at_index" ON "issues" USING btree ("unit_id","created_at");--> statement-breakpoint
+CREATE INDEX "issues_photo_keys_index" ON "issues" USING gin ("photo_keys");--> statement-breakpoint
 CREATE INDEX "issues_unresolved_index" ON "issues" USING btree ("company_id","property_id","status") WHERE status <> 'resolved';--> statement-breakpoint
 CREATE INDEX "issues_open_index" ON "issues" USING btree ("received_at") WHERE status = 'open';--> statement-breakpoint
 CREATE INDEX "issues_delivery_check_index" ON "issues" USING btree ("delivery_check_at") WHERE delivery_check_at is not null;--> statement-breakpoint
 CREATE INDEX "messages_sender_id_property_id_sequence_index" ON "messages" USING btree ("sender_id","property_id","sequence");--> statement-breakpoint
+CREATE INDEX "messages_photo_keys_index" ON "messages" USING gin ("photo_keys");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_created_at_index" ON "notifications" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_id") WHERE read_at is null;--> statement-breakpoint

@@ -22,6 +22,7 @@ import { OwnShiftsScreen } from '../screens/OwnShifts/OwnShiftsScreen';
 import { PeopleScreen } from '../screens/People/PeopleScreen';
 import { PersonDetailScreen } from '../screens/PersonDetail/PersonDetailScreen';
 import { PhotoArchiveScreen } from '../screens/PhotoArchive/PhotoArchiveScreen';
+import { PhotoRetentionScreen } from '../screens/PhotoRetention/PhotoRetentionScreen';
 import { PickupDetailScreen } from '../screens/PickupDetail/PickupDetailScreen';
 import { PropertiesScreen } from '../screens/Properties/PropertiesScreen';
 import { PropertyFormScreen } from '../screens/PropertyForm/PropertyFormScreen';
@@ -79,6 +80,7 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="People" component={PeopleScreen} />
       <Stack.Screen name="PersonDetail" component={PersonDetailScreen} />
       <Stack.Screen name="PhotoArchive" component={PhotoArchiveScreen} />
+      <Stack.Screen name="PhotoRetention" component={PhotoRetentionScreen} />
       <Stack.Screen name="PickupDetail" component={PickupDetailScreen} />
       <Stack.Screen name="Properties" component={PropertiesScreen} />
       <Stack.Screen name="PropertyForm" component={PropertyFormScreen} />

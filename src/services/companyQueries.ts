@@ -1,8 +1,13 @@
-import type { UseMutationResult } from '@tanstack/react-query';
+import {
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import type { LocalFile } from '../adapters/localFile';
 import type { Company, Schemas } from '../types/api';
 import { readData } from './apiClient';
+import { useApi } from './ServicesProvider';
 import { useApiMutation } from './useApiMutation';
 
 export type LogoChange = LocalFile | 'unchanged' | 'removed';
@@ -33,5 +38,24 @@ export function useUpdateBranding(): UseMutationResult<
       await api.uploadFile('/company/logo', { file: logo });
     }
     return readData(api.PUT('/company/branding', { body: colors }));
+  });
+}
+
+export function usePhotoRetention(): UseQueryResult<Schemas['PhotoRetention']> {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['company', 'photoRetention'],
+    queryFn: ({ signal }) =>
+      readData(api.GET('/company/photo-retention', { signal })),
+  });
+}
+
+export function useUpdatePhotoRetention(): UseMutationResult<
+  void,
+  Error,
+  Schemas['PhotoRetention']
+> {
+  return useApiMutation(['company'], async (api, body) => {
+    await api.PUT('/company/photo-retention', { body });
   });
 }

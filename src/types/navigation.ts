@@ -60,6 +60,7 @@ export type RootStackParamList = {
   People: undefined;
   PersonDetail: { userId: string };
   PhotoArchive: { propertyId?: string; date?: string } | undefined;
+  PhotoRetention: undefined;
   PickupDetail: { pickupId: string };
   Properties: undefined;
   PropertyForm: { propertyId: string } | undefined;

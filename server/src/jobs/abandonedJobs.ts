@@ -10,13 +10,16 @@ import { createRecurringJobHandler } from './jobTypes.ts';
 export function createRunnerEvents(logger: Logger): WorkerEvents {
   const events: WorkerEvents = new EventEmitter();
   events.on('pool:listen:success', ({ workerPool, client }) => {
-    client
-      .query("select set_config('application_name', $1, false)", [
-        workerPool.id,
-      ])
-      .catch((error: unknown) =>
-        logger.warn({ error }, "naming the job runner's connection failed"),
-      );
+    // The runner sends LISTEN on this client right after the event.
+    client.once('drain', () => {
+      client
+        .query("select set_config('application_name', $1, false)", [
+          workerPool.id,
+        ])
+        .catch((error: unknown) =>
+          logger.warn({ error }, "naming the job runner's connection failed"),
+        );
+    });
   });
   return events;
 }

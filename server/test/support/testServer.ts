@@ -27,7 +27,7 @@ import { TestClient } from './testClient.ts';
 export const START_TIME = '2027-01-09T02:30:00.000Z';
 export const SERVICE_DATE = '2027-01-08';
 
-function createFakes() {
+export function createFakes() {
   return {
     clock: new FakeClock(START_TIME),
     mailer: new FakeMailer(),

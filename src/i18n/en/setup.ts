@@ -23,10 +23,25 @@ export const setup = {
       subtitle: 'Name, time zone and report time',
     },
     Branding: { title: 'Branding', subtitle: 'Your logo and colors' },
+    PhotoRetention: {
+      title: 'Photo retention',
+      subtitle: 'How long photos are kept',
+    },
     AccountSettings: {
       title: 'Account',
       subtitle: 'Language, password and sign-out',
     },
+  },
+  retention: {
+    heading: 'Keep photos',
+    unlimited: 'With no time limit',
+    period: 'For {{days}} days',
+    hint: 'This covers the photos of pickups, issues and messages. Records, figures and PDF reports are always kept.',
+    confirmTitle: 'Keep photos for {{days}} days?',
+    confirmMessage:
+      'Photos older than {{days}} days will be deleted, starting now. They can’t be recovered.',
+    confirm: 'Delete older photos',
+    saved: 'Photo retention saved',
   },
   company: {
     name: 'Company name',

@@ -25,10 +25,25 @@ export const setup: typeof english = {
       subtitle: 'Nombre, zona horaria e informes',
     },
     Branding: { title: 'Marca', subtitle: 'Tu logo y tus colores' },
+    PhotoRetention: {
+      title: 'Conservación de fotos',
+      subtitle: 'Cuánto tiempo se guardan',
+    },
     AccountSettings: {
       title: 'Cuenta',
       subtitle: 'Idioma, contraseña y cerrar sesión',
     },
+  },
+  retention: {
+    heading: 'Guardar las fotos',
+    unlimited: 'Sin límite de tiempo',
+    period: 'Por {{days}} días',
+    hint: 'Incluye las fotos de recolecciones, reportes y mensajes. Los registros, las cifras y los informes en PDF se guardan siempre.',
+    confirmTitle: '¿Guardar las fotos por {{days}} días?',
+    confirmMessage:
+      'Desde ahora se borrarán las fotos de más de {{days}} días. No se podrán recuperar.',
+    confirm: 'Borrar fotos antiguas',
+    saved: 'Plazo de conservación guardado',
   },
   company: {
     name: 'Nombre de la empresa',

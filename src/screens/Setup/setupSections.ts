@@ -28,6 +28,7 @@ export const SETUP_SECTIONS: SetupSection[] = [
     rows: [
       { route: 'CompanySettings', icon: 'briefcase', color: 'primary' },
       { route: 'Branding', icon: 'color-palette', color: 'skipped' },
+      { route: 'PhotoRetention', icon: 'archive', color: 'accent' },
       { route: 'AccountSettings', icon: 'person', color: 'success' },
     ],
   },

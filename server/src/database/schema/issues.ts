@@ -64,6 +64,7 @@ export const issues = pgTable(
     index().on(table.reporterId, table.isUrgent, table.createdAt, table.id),
     index().on(table.propertyId, table.serviceDate),
     index().on(table.unitId, table.createdAt),
+    index().using('gin', table.photoKeys),
     index('issues_unresolved_index')
       .on(table.companyId, table.propertyId, table.status)
       .where(sql`status <> 'resolved'`),

@@ -36,6 +36,7 @@ export const messages = pgTable(
   table => [
     unique('messages_sequence_unique').on(table.propertyId, table.sequence),
     index().on(table.senderId, table.propertyId, table.sequence),
+    index().using('gin', table.photoKeys),
   ],
 );
 

@@ -1,0 +1,43 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { pressButton } from '../../../test/pressButton';
+import { renderApp } from '../../../test/renderApp';
+import type { Schemas } from '../../types/api';
+
+/** Returns the server's setting. */
+async function selectNinetyDays(): Promise<Schemas['PhotoRetention']> {
+  const retention: Schemas['PhotoRetention'] = { retentionDays: null };
+  await renderApp({
+    role: 'admin',
+    setUp({ server }) {
+      server.setRoute('get', '/company/photo-retention', () => retention);
+      server.setRoute('put', '/company/photo-retention', ({ body }) => {
+        retention.retentionDays = body.retentionDays;
+      });
+    },
+  });
+  await userEvent.press(await screen.findByRole('tab', { name: 'Setup' }));
+  await pressButton(/Photo retention/);
+  await userEvent.press(
+    await screen.findByRole('radio', { name: 'For 90 days' }),
+  );
+  return retention;
+}
+
+it('saves no retention period before the admin confirms', async () => {
+  const retention = await selectNinetyDays();
+
+  await pressButton('Cancel');
+
+  expect(retention.retentionDays).toBeNull();
+});
+
+it('shows a confirmed retention period as selected', async () => {
+  await selectNinetyDays();
+
+  await pressButton('Delete older photos');
+
+  expect(
+    await screen.findByRole('radio', { name: 'For 90 days', checked: true }),
+  ).toBeOnTheScreen();
+});

@@ -1,0 +1,93 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Banner,
+  Card,
+  CheckRow,
+  ConfirmSheet,
+  QueryBoundary,
+  Screen,
+  SectionTitle,
+  SkeletonList,
+  useToast,
+} from '../../components';
+import {
+  usePhotoRetention,
+  useUpdatePhotoRetention,
+} from '../../services/companyQueries';
+import type { RootScreenProps } from '../../types/navigation';
+
+const PRESET_RETENTION_DAYS = [null, 730, 365, 180, 90, 30];
+
+export function PhotoRetentionScreen({
+  navigation,
+}: RootScreenProps<'PhotoRetention'>): ReactElement {
+  const { t } = useTranslation('setup');
+  const { showToast, showErrorToast } = useToast();
+  const retentionQuery = usePhotoRetention();
+  const { mutate: updateRetention, isPending } = useUpdatePhotoRetention();
+  const [selectedDays, setSelectedDays] = useState(0);
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function saveRetention(retentionDays: number | null): void {
+    updateRetention(
+      { retentionDays },
+      {
+        onSuccess: () => showToast(t('retention.saved')),
+        onError: error => showErrorToast(error),
+        onSettled: () => setIsConfirming(false),
+      },
+    );
+  }
+
+  function selectRetention(retentionDays: number | null): void {
+    if (retentionDays === null) {
+      saveRetention(null);
+    } else {
+      setSelectedDays(retentionDays);
+      setIsConfirming(true);
+    }
+  }
+
+  return (
+    <Screen title={t('rows.PhotoRetention.title')} onBack={navigation.goBack}>
+      <SectionTitle title={t('retention.heading')} />
+      <QueryBoundary
+        query={retentionQuery}
+        skeleton={<SkeletonList shape="row" />}
+      >
+        {({ retentionDays }) => (
+          <Card>
+            {[...new Set([...PRESET_RETENTION_DAYS, retentionDays])].map(
+              days => (
+                <CheckRow
+                  key={days}
+                  role="radio"
+                  label={
+                    days === null
+                      ? t('retention.unlimited')
+                      : t('retention.period', { days })
+                  }
+                  checked={days === retentionDays}
+                  onChange={() => selectRetention(days)}
+                />
+              ),
+            )}
+          </Card>
+        )}
+      </QueryBoundary>
+      <Banner message={t('retention.hint')} />
+      <ConfirmSheet
+        visible={isConfirming}
+        title={t('retention.confirmTitle', { days: selectedDays })}
+        message={t('retention.confirmMessage', { days: selectedDays })}
+        confirmLabel={t('retention.confirm')}
+        destructive
+        loading={isPending}
+        onConfirm={() => saveRetention(selectedDays)}
+        onClose={() => setIsConfirming(false)}
+      />
+    </Screen>
+  );
+}
