@@ -16,7 +16,7 @@ export function BuildingOrderScreen({
   const { t } = useTranslation('units');
   const { formatBuildingLabel } = useFormatters();
   const query = useBuildings(propertyId);
-  const mutation = useReorderBuildings(propertyId);
+  const { mutateAsync: reorderBuildings } = useReorderBuildings(propertyId);
   const items = query.data?.map(({ id, label }) => ({
     id,
     name: label,
@@ -27,7 +27,7 @@ export function BuildingOrderScreen({
       title={t('order.buildingsTitle')}
       subtitle={t('order.buildingsSubtitle')}
       query={{ ...query, data: items }}
-      mutation={mutation}
+      onSave={reorderBuildings}
     />
   );
 }

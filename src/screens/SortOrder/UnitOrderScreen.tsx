@@ -13,7 +13,7 @@ export function UnitOrderScreen({
   const { t } = useTranslation('units');
   const { formatBuildingLabel, formatUnitLabel } = useFormatters();
   const query = useBuilding(buildingId);
-  const mutation = useReorderUnits(buildingId);
+  const { mutateAsync: reorderUnits } = useReorderUnits(buildingId);
   const items = query.data?.units.map(({ id, number }) => ({
     id,
     name: number,
@@ -24,7 +24,7 @@ export function UnitOrderScreen({
       title={t('order.unitsTitle')}
       subtitle={query.data && formatBuildingLabel(query.data.label)}
       query={{ ...query, data: items }}
-      mutation={mutation}
+      onSave={reorderUnits}
     />
   );
 }

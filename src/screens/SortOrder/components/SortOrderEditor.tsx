@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import type { UseMutationResult } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -19,33 +18,33 @@ interface SortOrderEditorProps {
   title: string;
   subtitle?: string;
   query: QueryState<SortItem[]>;
-  mutation: UseMutationResult<void, Error, string[]>;
+  onSave: (ids: string[]) => Promise<void>;
 }
 
 export function SortOrderEditor({
   query,
-  mutation,
+  onSave,
   ...headerProps
 }: SortOrderEditorProps): ReactElement {
   const { t } = useTranslation('units');
   const navigation = useNavigation();
   const { showToast, showErrorToast } = useToast();
   const [draftIds, setDraftIds] = useState<string[]>([]);
+  const [isSaving, setIsSaving] = useState(false);
   const storedItems = query.data ?? [];
   const items = applyOrder(storedItems, draftIds);
   const isDirty = items.some((item, index) => item !== storedItems[index]);
 
-  function saveOrder(): void {
-    mutation.mutate(
-      items.map(item => item.id),
-      {
-        onSuccess() {
-          showToast(t('order.saved'));
-          navigation.goBack();
-        },
-        onError: showErrorToast,
-      },
-    );
+  async function saveOrder(): Promise<void> {
+    setIsSaving(true);
+    try {
+      await onSave(items.map(item => item.id));
+      showToast(t('order.saved'));
+      navigation.goBack();
+    } catch (error) {
+      setIsSaving(false);
+      showErrorToast(error);
+    }
   }
 
   return (
@@ -57,7 +56,7 @@ export function SortOrderEditor({
         <Button
           label={t('order.save')}
           disabled={!isDirty}
-          loading={mutation.isPending}
+          loading={isSaving}
           onPress={saveOrder}
         />
       }
@@ -76,7 +75,7 @@ export function SortOrderEditor({
         )}
       </QueryBoundary>
       <UnsavedChangesGuard
-        enabled={isDirty && (mutation.isIdle || mutation.isError)}
+        enabled={isDirty && !isSaving}
       />
     </Screen>
   );
