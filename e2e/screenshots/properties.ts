@@ -109,17 +109,18 @@ test('property with history', async ({ openPhone }) => {
   await capture('units-error');
   await restoreBuilding();
   await pressButton('Retry');
-  await pressButton('Unit 403');
+  await pressButton('Unit 203');
   await capture('unit-menu');
   await pressButton('Deactivate');
   await expect(
-    page.getByRole('button', { name: 'Unit 403, Inactive' }),
+    page.getByRole('button', { name: 'Unit 203, Inactive' }),
   ).toBeVisible();
+  await expect(page.getByText('Unit 203 deactivated')).toBeHidden();
   await capture('units');
-  await pressButton('Unit 403, Inactive');
+  await pressButton('Unit 203, Inactive');
   await pressButton('Reactivate');
-  await expect(page.getByText('Unit 403 reactivated')).toBeVisible();
+  await expect(page.getByText('Unit 203 reactivated')).toBeVisible();
   await pressButton('Walking order');
-  await pressButton(/^2 Unit 402/);
+  await pressButton(/^2 Unit 102/);
   await capture('walking-order');
 });

@@ -27,9 +27,15 @@ interface StepRowProps {
   step: SetupStep;
   position: number;
   nextStep: SetupStep;
+  onOpenNextStep: () => void;
 }
 
-function StepRow({ step, position, nextStep }: StepRowProps): ReactElement {
+function StepRow({
+  step,
+  position,
+  nextStep,
+  onOpenNextStep,
+}: StepRowProps): ReactElement {
   const { t } = useTranslation('properties');
   const isNext = step === nextStep;
   const isDone = SETUP_STEPS.indexOf(step) < SETUP_STEPS.indexOf(nextStep);
@@ -38,6 +44,7 @@ function StepRow({ step, position, nextStep }: StepRowProps): ReactElement {
       title={t(`checklist.${step}.step`)}
       titleColor={isDone ? 'textMuted' : 'text'}
       subtitle={isDone ? undefined : t(`checklist.${step}.detail`)}
+      onPress={isNext ? onOpenNextStep : undefined}
       leading={
         <IconCircle
           text={String(position)}
@@ -104,6 +111,7 @@ export function SetupChecklist({
             step={step}
             position={index + 1}
             nextStep={nextStep}
+            onOpenNextStep={openNextStep}
           />
         ))}
       </Card>

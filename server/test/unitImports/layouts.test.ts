@@ -108,6 +108,19 @@ describe('rows that hold no unit', () => {
     expect(await readBuildings(lines)).toEqual({ Main: ['101', '102'] });
   });
 
+  it('reports a row after a summary that is formed like a unit', async () => {
+    const { ignoredRows } = await readUnitList([
+      ...TABLE,
+      'Summary,,',
+      '201,Rent,900',
+    ]);
+
+    expect(ignoredRows[0]).toMatchObject({
+      rowNumber: 5,
+      reason: 'unrecognized',
+    });
+  });
+
   it('continues after a header of charges below a unit', async () => {
     const lines = [
       'Unit,Resident,Rent',

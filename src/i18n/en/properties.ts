@@ -105,7 +105,6 @@ export const properties = {
     accessNotesPlaceholder: 'Gate code, parking, where the compactor is',
     accessNotesHint: "Only admins and that night's porters see these.",
     save: 'Save property',
-    created: '{{name}} added',
     saved: 'Property saved',
   },
   geofence: {
@@ -117,6 +116,7 @@ export const properties = {
     map: 'Map of the geofence',
     center: 'Center',
     coordinates: 'Coordinates or map link',
+    coordinatesPlaceholder: 'Latitude, longitude',
     radius: 'Clock-in radius',
     radiusHint: 'Cover every building and the parking lot.',
     meters: '{{radiusM, number}} m',

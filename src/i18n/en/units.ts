@@ -187,7 +187,7 @@ export const units = {
       rows_other: 'Rows {{rowNumbers}}',
       sheets: 'Sheets without a unit column',
       reasons: {
-        unrecognized: "Doesn't look like a unit number",
+        unrecognized: 'Might be a unit: add it yourself if so',
         duplicate: 'Repeats an earlier unit',
         no_unit: 'No unit, such as a charge line',
         summary: 'Totals and summaries',

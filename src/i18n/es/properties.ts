@@ -29,14 +29,14 @@ export const properties: typeof english = {
     done: 'Listo',
     property: {
       title: 'Agrega tu primera propiedad.',
-      message: 'Tres pasos y tu equipo puede empezar esta noche.',
+      message: 'Tres pasos y empiezas esta noche.',
       step: 'Agrega una propiedad',
       detail: 'Dirección y geocerca',
       action: 'Agregar propiedad',
     },
     units: {
       title: 'Ahora agrega sus unidades.',
-      message: 'Dos pasos más y tu equipo puede empezar esta noche.',
+      message: 'Dos pasos más y empiezas esta noche.',
       step: 'Agrega sus unidades',
       detail: 'Importa una lista o escribe un rango',
       action: 'Agregar unidades',
@@ -110,7 +110,6 @@ export const properties: typeof english = {
     accessNotesHint:
       'Solo las ven los administradores y los recolectores de esa noche.',
     save: 'Guardar propiedad',
-    created: 'Se agregó {{name}}',
     saved: 'Propiedad guardada',
   },
   geofence: {
@@ -122,7 +121,8 @@ export const properties: typeof english = {
     map: 'Mapa de la geocerca',
     center: 'Centro',
     coordinates: 'Coordenadas o enlace de mapa',
-    radius: 'Radio para marcar entrada',
+    coordinatesPlaceholder: 'Latitud, longitud',
+    radius: 'Radio de entrada',
     radiusHint: 'Debe cubrir todos los edificios y el estacionamiento.',
     meters: '{{radiusM, number}} m',
     decreaseRadius: 'Reducir el radio',

@@ -99,7 +99,7 @@ export const units: typeof english = {
   },
   import: {
     title: 'Importar una lista',
-    introTitle: 'Todas las unidades de una vez',
+    introTitle: 'Todo de una vez',
     introMessage:
       'Usa la lista de rentas o de unidades tal como la exporta la oficina.',
     facts: {
@@ -191,7 +191,7 @@ export const units: typeof english = {
       rows_other: 'Filas {{rowNumbers}}',
       sheets: 'Hojas sin columna de unidades',
       reasons: {
-        unrecognized: 'No parece un número de unidad',
+        unrecognized: 'Podría ser una unidad: si lo es, agrégala',
         duplicate: 'Repite una unidad anterior',
         no_unit: 'Sin unidad, como una línea de cargo',
         summary: 'Totales y resúmenes',

@@ -21,7 +21,6 @@ type NavigationProps = Pick<RootScreenProps<'PropertyForm'>, 'navigation'>;
 
 function NewProperty({ navigation }: NavigationProps): ReactElement {
   const { t } = useTranslation('properties');
-  const { showToast } = useToast();
   const { company } = useCurrentUser();
   const { mutateAsync: createProperty } = useCreateProperty();
   return (
@@ -29,8 +28,7 @@ function NewProperty({ navigation }: NavigationProps): ReactElement {
       title={t('form.newTitle')}
       defaultValues={getEmptyValues(company.timezone)}
       onSubmit={async input => {
-        const { id, name } = await createProperty(input);
-        showToast(t('form.created', { name }));
+        const { id } = await createProperty(input);
         navigation.replace('PropertySetup', { propertyId: id });
       }}
     />

@@ -26,6 +26,11 @@ function getRowText(row: SheetRow): string {
   return row.cells.filter(Boolean).join('\t');
 }
 
+/** Returns "a-000" for "B-101". */
+function getNumberFormat(unitNumber: string): string {
+  return unitNumber.replace(/\p{L}/gu, 'a').replace(/\d/g, '0');
+}
+
 /** When each building repeats the header, the first building's heading stands above the first header. */
 function applyFirstHeading(unitRows: UnitRow[], table: Table): UnitRow[] {
   const [title = '', ...otherCells] =
@@ -71,6 +76,13 @@ export function scanTable(table: Table): TableScan {
     }
     const content = classifyRow(row.cells, table);
     isInSummary ||= content.type === 'summary_start';
+    if (isInSummary && content.type === 'unit') {
+      // The list may continue after the summary, so a value formed like the last unit is reported.
+      const lastFormat = getNumberFormat(unitRows.at(-1)?.unitNumber ?? '');
+      const isUnitFormat = getNumberFormat(content.unitNumber) === lastFormat;
+      ignoreRow(row, isUnitFormat ? 'unrecognized' : 'summary');
+      continue;
+    }
     if (
       isInSummary ||
       content.type === 'summary_start' ||

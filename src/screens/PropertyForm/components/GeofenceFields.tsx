@@ -48,7 +48,7 @@ export function GeofenceFields({ control }: PropertyFieldProps): ReactElement {
       <TextField
         ref={field.ref}
         label={t('geofence.coordinates')}
-        placeholder="32.7767, -96.7970"
+        placeholder={t('geofence.coordinatesPlaceholder')}
         error={fieldState.error?.message}
         icon="location-outline"
         keyboardType="numbers-and-punctuation"

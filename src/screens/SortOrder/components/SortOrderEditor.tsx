@@ -74,9 +74,7 @@ export function SortOrderEditor({
           />
         )}
       </QueryBoundary>
-      <UnsavedChangesGuard
-        enabled={isDirty && !isSaving}
-      />
+      <UnsavedChangesGuard enabled={isDirty && !isSaving} />
     </Screen>
   );
 }
