@@ -103,7 +103,7 @@ describe('production build', () => {
     });
     const pickup = await client
       .withHeaders({ Authorization: `Bearer ${session.body.accessToken}` })
-      .get(`/pickups/${pickupId}`);
+      .get(`/archive/pickups/${pickupId}`);
     expect(await client.get(pickup.body.photo.url)).toMatchObject({
       status: 200,
     });
