@@ -12,6 +12,7 @@ import { IssuesScreen } from '../screens/Issues/IssuesScreen';
 import { PorterIssuesScreen } from '../screens/Issues/PorterIssuesScreen';
 import { MessagesScreen } from '../screens/Messages/MessagesScreen';
 import { PorterHomeScreen } from '../screens/PorterHome/PorterHomeScreen';
+import { ReportsTabScreen } from '../screens/Reports/ReportsScreen';
 import { SetupScreen } from '../screens/Setup/SetupScreen';
 import { useIssueCounts } from '../services/issueQueries';
 import {
@@ -77,6 +78,7 @@ function ManagerTabs(): ReactElement {
         component={IssuesScreen}
         options={{ tabBarBadge: issueCounts?.unacknowledgedCount }}
       />
+      <Tab.Screen name="Reports" component={ReportsTabScreen} />
       <Tab.Screen
         name="Messages"
         component={MessagesScreen}

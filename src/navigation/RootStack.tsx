@@ -11,6 +11,7 @@ import { BuildingUnitsScreen } from '../screens/BuildingUnits/BuildingUnitsScree
 import { CaptureScreen } from '../screens/Capture/CaptureScreen';
 import { ChangePasswordScreen } from '../screens/ChangePassword/ChangePasswordScreen';
 import { CompanySettingsScreen } from '../screens/CompanySettings/CompanySettingsScreen';
+import { ComplianceScreen } from '../screens/Compliance/ComplianceScreen';
 import { DeactivatedScreen } from '../screens/Deactivated/DeactivatedScreen';
 import { HoursScreen } from '../screens/Hours/HoursScreen';
 import { InviteScreen } from '../screens/Invite/InviteScreen';
@@ -29,6 +30,7 @@ import { PropertyFormScreen } from '../screens/PropertyForm/PropertyFormScreen';
 import { PropertyOverviewScreen } from '../screens/PropertyOverview/PropertyOverviewScreen';
 import { PropertySetupScreen } from '../screens/PropertySetup/PropertySetupScreen';
 import { ReportIssueScreen } from '../screens/ReportIssue/ReportIssueScreen';
+import { ReportsScreen } from '../screens/Reports/ReportsScreen';
 import { ResidentContactsScreen } from '../screens/ResidentContacts/ResidentContactsScreen';
 import { ResidentQrScreen } from '../screens/ResidentQr/ResidentQrScreen';
 import { RouteRunScreen } from '../screens/RouteRun/RouteRunScreen';
@@ -70,11 +72,13 @@ export function RootStack(): ReactElement {
       />
       <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
       <Stack.Screen name="CompanySettings" component={CompanySettingsScreen} />
+      <Stack.Screen name="Compliance" component={ComplianceScreen} />
       <Stack.Screen name="Hours" component={HoursScreen} />
       <Stack.Screen name="Invite" component={InviteScreen} />
       <Stack.Screen name="IssueDetail" component={IssueDetailScreen} />
       <Stack.Screen name="MessageThread" component={MessageThreadScreen} />
       <Stack.Screen name="NewAnnouncement" component={NewAnnouncementScreen} />
+      <Stack.Screen name="NightlyReports" component={ReportsScreen} />
       <Stack.Screen name="Notifications" component={NotificationsScreen} />
       <Stack.Screen name="OwnShifts" component={OwnShiftsScreen} />
       <Stack.Screen name="People" component={PeopleScreen} />

@@ -45,6 +45,7 @@ export type RootStackParamList = {
   };
   ChangePassword: undefined;
   CompanySettings: undefined;
+  Compliance: { propertyId: string };
   Deactivated: undefined;
   Hours: undefined;
   Invite: { role?: Role; propertyId?: string } | undefined;
@@ -55,6 +56,7 @@ export type RootStackParamList = {
     refUnitId?: string;
   };
   NewAnnouncement: { propertyId: string };
+  NightlyReports: { propertyId?: string; date?: string } | undefined;
   Notifications: undefined;
   OwnShifts: undefined;
   People: undefined;

@@ -24,6 +24,8 @@ export function openNotificationTarget(
     navigation.navigate('PickupDetail', { pickupId });
   } else if (kind === 'message_received') {
     navigation.navigate('MessageThread', { propertyId });
+  } else if (kind === 'report_ready' || kind === 'report_failed') {
+    navigation.navigate('NightlyReports', { propertyId, date: serviceDate });
   } else if (kind === 'late_start' || kind === 'service_missed') {
     navigation.navigate('PropertyOverview', { propertyId, date: serviceDate });
   } else if (kind === 'assignment_added' || kind === 'return_visit_requested') {

@@ -1,6 +1,7 @@
 const COMBINING_MARKS_PATTERN = /[\u0300-\u036f]/g;
 
-function normalizeText(text: string): string {
+/** Returns `text` in lowercase and without accents. */
+export function normalizeText(text: string): string {
   return text
     .normalize('NFD')
     .replace(COMBINING_MARKS_PATTERN, '')

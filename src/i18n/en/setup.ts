@@ -18,6 +18,10 @@ export const setup = {
       title: 'Photo archive',
       subtitle: 'Proof by unit and night',
     },
+    NightlyReports: {
+      title: 'Nightly reports',
+      subtitle: 'PDFs, delivery and compliance',
+    },
     CompanySettings: {
       title: 'Company settings',
       subtitle: 'Name, time zone and report time',

@@ -1,3 +1,95 @@
 import type { reports as english } from '../en/reports';
 
-export const reports: typeof english = {};
+export const reports: typeof english = {
+  title: 'Informes nocturnos',
+  allDates: 'Todas las noches',
+  pdf: 'PDF',
+  pdfLabel: 'PDF de {{property}}, {{date}}',
+  complete: '{{percent}} completado',
+  notServiced: 'No atendida',
+  issues_one: '{{count}} incidencia',
+  issues_other: '{{count, number}} incidencias',
+  noIssues: 'Sin incidencias',
+  counts: {
+    collected_one: '{{count}} recolectada',
+    collected_other: '{{count, number}} recolectadas',
+    noBin_one: '{{count}} sin bote',
+    noBin_other: '{{count, number}} sin bote',
+    skipped_one: '{{count}} omitida',
+    skipped_other: '{{count, number}} omitidas',
+    pending_one: '{{count}} sin visitar',
+    pending_other: '{{count, number}} sin visitar',
+  },
+  report: 'Informe nocturno',
+  corrected: 'Corregido',
+  correctedReport: 'Informe corregido',
+  original: 'Original',
+  revision: 'Revisión {{revision}}',
+  superseded: 'Reemplazado por datos tardíos',
+  openNight: 'Ver esa noche',
+  openNightDetail: 'Edificios, unidades y fotos',
+  empty: {
+    title: 'Aún no hay informes',
+    message: 'Los informes aparecen después de la primera noche de servicio.',
+  },
+  noMatch: {
+    title: 'No hay informe de esa noche',
+    message: 'El informe llega la mañana siguiente a una noche programada.',
+    action: 'Ver todas las noches',
+  },
+  delivery: {
+    title: 'Correo a los gerentes',
+    statuses: {
+      failed: 'Falló el envío',
+      pending: 'Enviando',
+      sent: 'Enviado',
+      not_sent: 'Sin enviar',
+    },
+    sentAt: 'Enviado el {{time}}',
+    send: 'Enviar',
+    resend: 'Reenviar',
+    queued: 'Enviando el informe a {{name}}',
+    noManager: 'Sin gerente',
+    noManagerHint:
+      'Esta propiedad no tiene gerente. Agrega uno en Ajustes y envía el informe desde aquí.',
+  },
+  failure: {
+    willRetry:
+      'No se pudo crear este informe. Lo intentaremos de nuevo en menos de una hora.',
+    stopped: 'No se pudo crear este informe y los gerentes no lo han recibido.',
+    restarted: 'Creando el informe de nuevo',
+  },
+  compliance: {
+    title: 'Cumplimiento',
+    description: 'Servicio e infracciones',
+    ranges: {
+      fourWeeks: '4 semanas',
+      thisMonth: 'Este mes',
+      lastMonth: 'Mes pasado',
+      year: 'Año',
+    },
+    chart: 'Tasa de recolección por noche, {{range}}',
+    ratio: '{{partCount, number}} de {{totalCount, number}}',
+    servicedDates: 'Noches atendidas',
+    servicedDatesDetail: 'Sin contar las canceladas',
+    onTimeStarts: 'Inicios a tiempo',
+    onTimeStartsDetail: '{{ratio}} en el sitio en {{minutes}} min',
+    photoCoverage: 'Con foto',
+    photoCoverageDetail: '{{ratio}} puertas',
+    acknowledgement: 'Confirmación en',
+    acknowledgementDetail:
+      'Mediana · {{unacknowledgedCount, number}} en espera',
+    violations: 'Infracciones',
+    noCategory: 'Sin categoría',
+    noViolations: 'No hubo infracciones en estas fechas.',
+    dismissedNote: 'No se cuentan las infracciones descartadas.',
+    repeatUnits: 'Unidades reincidentes',
+    repeatUnitDetail:
+      '{{violationCount, number}} infracciones · última: {{date}}',
+    empty: {
+      title: 'No hay noches en estas fechas',
+      message:
+        'Una noche cuenta cuando termina su horario de servicio. Prueba con otras fechas.',
+    },
+  },
+};

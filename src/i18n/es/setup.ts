@@ -20,6 +20,10 @@ export const setup: typeof english = {
       title: 'Archivo de fotos',
       subtitle: 'Fotos por unidad y noche',
     },
+    NightlyReports: {
+      title: 'Informes nocturnos',
+      subtitle: 'PDF, envíos y cumplimiento',
+    },
     CompanySettings: {
       title: 'Datos de la empresa',
       subtitle: 'Nombre, zona horaria e informes',

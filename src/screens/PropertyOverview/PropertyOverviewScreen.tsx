@@ -9,6 +9,7 @@ import { BuildingGrid } from './components/BuildingGrid';
 import { DateStepper } from './components/DateStepper';
 import { OpenReturnVisits } from './components/OpenReturnVisits';
 import { OverviewSkeleton } from './components/OverviewSkeleton';
+import { ReportLink } from './components/ReportLink';
 import { ServiceList } from './components/ServiceList';
 import { ShiftList } from './components/ShiftList';
 import { StatusCard } from './components/StatusCard';
@@ -55,6 +56,7 @@ export function PropertyOverviewScreen({
         {overview => (
           <>
             <StatusCard overview={overview} />
+            <ReportLink propertyId={propertyId} date={overview.serviceDate} />
             <UnitFilterLinks overview={overview} />
             {overview.serviceDate === overview.currentServiceDate && (
               <OpenReturnVisits propertyId={propertyId} />

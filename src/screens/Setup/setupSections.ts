@@ -21,6 +21,7 @@ export const SETUP_SECTIONS: SetupSection[] = [
     rows: [
       { route: 'Hours', icon: 'time', color: 'success' },
       { route: 'PhotoArchive', icon: 'images', color: 'accent' },
+      { route: 'NightlyReports', icon: 'document-text', color: 'primary' },
     ],
   },
   {

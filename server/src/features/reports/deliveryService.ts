@@ -2,7 +2,7 @@ import type { Executor } from '../../database/connection.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError, requireFound } from '../../errors.ts';
 import { enqueueJob } from '../../jobs/enqueueJob.ts';
-import type { Actor } from '../auth/actor.ts';
+import { assertRole, type Actor } from '../auth/actor.ts';
 import { notifyUsers } from '../notifications/service.ts';
 import * as queries from './deliveryQueries.ts';
 import { findReport, type ReportRow } from './queries.ts';
@@ -90,6 +90,7 @@ export async function resendReport(
   reportId: string,
   managerId: string,
 ): Promise<void> {
+  assertRole(actor, 'admin');
   const { database, eventBus } = dependencies;
   const { propertyId } = await getAccessibleReport(
     dependencies,

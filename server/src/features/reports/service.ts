@@ -1,8 +1,9 @@
 import type { Dependencies } from '../../dependencies.ts';
 import { calculateCompletionPct } from '../../domain/completion.ts';
+import { getReportFileName } from '../../domain/fileNames.ts';
 import { requireFound } from '../../errors.ts';
 import { buildPage, decodeCursor, type Page } from '../../http/pagination.ts';
-import { getPdfFileName, type PdfFile } from '../../pdf/pdfResponse.ts';
+import type { PdfFile } from '../../pdf/pdfResponse.ts';
 import { getAccessibleProperty } from '../access/service.ts';
 import { assertRole, type Actor } from '../auth/actor.ts';
 import { selectDeliveries } from './deliveryQueries.ts';
@@ -82,11 +83,8 @@ export async function readStoredPdf(
   { mediaStore }: Dependencies,
   report: queries.ReportRow,
 ): Promise<PdfFile> {
-  const suffix = report.revision > 1 ? `revision ${report.revision}` : '';
   return {
-    fileName: getPdfFileName(
-      `${report.propertyName} ${report.serviceDate} ${suffix}`,
-    ),
+    fileName: getReportFileName(report),
     content: requireFound(
       await mediaStore.get(report.pdfKey),
       `PDF of report ${report.id}`,

@@ -28,9 +28,11 @@ export function buildMutedText(text: string): ContentText {
   return { text, color: PDF_COLORS.muted };
 }
 
-/** Puts free text on one paragraph, because a table row must not outgrow a page. */
-export function collapseWhitespace(text: string): string {
-  return text.replace(/\s+/g, ' ');
+/** Returns a user's note as one paragraph without emoji, for which the font has no glyphs. */
+export function formatNote(note: string): string {
+  return note
+    .replace(/(\s|\p{Emoji_Presentation}|\p{Emoji}\ufe0f|\u200d)+/gu, ' ')
+    .trim();
 }
 
 /** Returns a titled table, or nothing without `rows`. The title is a header row, so it repeats after a page break. */

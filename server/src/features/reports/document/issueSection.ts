@@ -15,7 +15,7 @@ import {
   buildMutedText,
   buildSection,
   buildThumbnail,
-  collapseWhitespace,
+  formatNote,
 } from './elements.ts';
 
 const THUMBNAIL_WIDTH = 56;
@@ -38,7 +38,7 @@ function buildIssueRow(content: ReportContent, issue: IssueRow): TableCell[] {
     { ...buildMutedText(facts.filter(Boolean).join(' · ')), marginTop: 1 },
   ];
   if (issue.note) {
-    lines.push({ text: collapseWhitespace(issue.note), marginTop: 4 });
+    lines.push({ text: formatNote(issue.note), marginTop: 4 });
   }
   if (issue.violationCount !== null && issue.violationCount > 1) {
     lines.push({

@@ -33,7 +33,7 @@ function buildTitle({ property, progress, services }: ReportContent): Content {
     services.map(service => formatService(service, property.timezone)),
   );
   return {
-    marginTop: 18,
+    marginTop: 22,
     columnGap: 16,
     columns: [
       [

@@ -12,7 +12,7 @@ import {
   buildMutedText,
   buildSection,
   buildThumbnail,
-  collapseWhitespace,
+  formatNote,
 } from './elements.ts';
 
 // Widths are explicit, so that a long word wraps instead of widening its column.
@@ -35,20 +35,26 @@ function groupUnits(
 }
 
 function formatReason({ reason }: UncollectedUnit): string {
-  return collapseWhitespace(formatPickupReason(reason ?? ''));
+  return formatNote(formatPickupReason(reason ?? ''));
 }
 
-/** Returns one row for each building, with one line of unit numbers for each reason. */
+/** Returns "Nothing at door: 101, 104 · Unit vacant: 106". */
+function buildUnitList(units: UncollectedUnit[]): Content {
+  return {
+    text: groupUnits(units, formatReason).flatMap(
+      ([reason, reasonUnits], index) => [
+        buildMutedText(`${index > 0 ? '  ·  ' : ''}${reason && `${reason}: `}`),
+        reasonUnits.map(unit => unit.number).join(', '),
+      ],
+    ),
+  };
+}
+
 function buildListRows(units: UncollectedUnit[]): TableCell[][] {
   return groupUnits(units, unit => unit.buildingLabel).map(
     ([buildingLabel, buildingUnits]) => [
       { text: formatBuildingLabel(buildingLabel), bold: true },
-      groupUnits(buildingUnits, formatReason).map(([reason, reasonUnits]) => ({
-        text: [
-          buildMutedText(reason && `${reason}: `),
-          reasonUnits.map(unit => unit.number).join(', '),
-        ],
-      })),
+      buildUnitList(buildingUnits),
     ],
   );
 }

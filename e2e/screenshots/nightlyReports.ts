@@ -1,0 +1,89 @@
+import {
+  captureScreen,
+  connectApi,
+  readData,
+  test,
+  type Phone,
+} from '../support';
+
+async function pressButton(
+  { page }: Phone,
+  name: string | RegExp,
+): Promise<void> {
+  await page.getByRole('button', { name, exact: true }).last().click();
+}
+
+test('manager reports and compliance', async ({ openPhone }) => {
+  const phone = await openPhone('manager');
+  await phone.page.getByRole('tab', { name: 'Reports' }).click();
+  await captureScreen(phone, 'reports/list');
+
+  await pressButton(phone, /^Compliance/);
+  await captureScreen(phone, 'reports/compliance');
+  await phone.page.getByText('Nights serviced').hover();
+  await phone.page.mouse.wheel(0, 1000);
+  await captureScreen(phone, 'reports/violations');
+  await pressButton(phone, '4 weeks');
+  await captureScreen(phone, 'reports/date-range');
+  await phone.page.getByRole('radio', { name: 'This month' }).click();
+  await pressButton(phone, 'Back');
+
+  await pressButton(phone, /^Wed, Jan 6/);
+  await pressButton(phone, /^See this night/);
+  await captureScreen(phone, 'reports/night');
+});
+
+test('report states', async ({ openPhone }) => {
+  const phone = await openPhone('manager');
+  const restoreRoute = await phone.holdRoute('/reports');
+  await phone.page.getByRole('tab', { name: 'Reports' }).click();
+  await captureScreen(phone, 'reports/loading');
+  await restoreRoute();
+
+  await phone.stubRoute('/reports', { items: [], nextCursor: null });
+  await phone.restart();
+  await phone.page.getByRole('tab', { name: 'Reports' }).click();
+  await captureScreen(phone, 'reports/empty');
+
+  await phone.updateSettings({ isOnline: false });
+  await pressButton(phone, /^Compliance/);
+  await captureScreen(phone, 'reports/offline');
+});
+
+test('admin delivery status', async ({ openPhone }) => {
+  const api = await connectApi('admin');
+  const { items } = await readData(api.GET('/reports'));
+  const phone = await openPhone('admin');
+  await phone.stubRoute('/reports', {
+    nextCursor: null,
+    items: items.map((report, index) =>
+      index > 0
+        ? report
+        : {
+            ...report,
+            propertyName: 'The Residences at Willow Creek Crossing',
+            revision: 2,
+            earlierRevisions: [{ id: report.id, revision: 1 }],
+            deliveries: [
+              ...(report.deliveries ?? []),
+              {
+                managerId: report.id,
+                managerName: 'Priya Raman',
+                managerEmail: 'priya.raman@willowcreekresidences.example',
+                status: 'failed',
+                acceptedAt: null,
+              },
+            ],
+          },
+    ),
+  });
+  await phone.stubRoute('/report-failures', {
+    items: items.slice(-1).map(report => ({ ...report, willRetry: false })),
+  });
+  await phone.page.getByRole('tab', { name: 'Setup' }).click();
+  await pressButton(phone, /^Nightly reports/);
+  await captureScreen(phone, 'reports/admin');
+
+  await pressButton(phone, 'Email failed Corrected');
+  await captureScreen(phone, 'reports/deliveries');
+});
