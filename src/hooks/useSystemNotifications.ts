@@ -11,6 +11,7 @@ import {
   notificationTargetSchema,
   openNotificationTarget,
 } from '../utils/openNotificationTarget';
+import { useCurrentUser } from './useCurrentUser';
 import { usePermission } from './usePermission';
 
 /** Shows new notifications in the system tray, and opens the subject of a pressed one. */
@@ -18,6 +19,7 @@ export function useSystemNotifications(
   navigationRef: NavigationContainerRef<RootStackParamList>,
 ): void {
   const { notifications } = useDependencies();
+  const { role } = useCurrentUser();
   const { i18n } = useAppServices();
   const { pushReceiver } = useUserServices();
   const { mutate: markRead } = useMarkNotificationRead();
@@ -37,9 +39,9 @@ export function useSystemNotifications(
         const { data: target } = notificationTargetSchema.safeParse(fields);
         if (isActive && notificationId && target) {
           markRead(notificationId);
-          openNotificationTarget(navigationRef, target);
+          openNotificationTarget(navigationRef, target, role);
         }
       }),
-    [notifications, navigationRef, markRead, isActive],
+    [notifications, navigationRef, markRead, isActive, role],
   );
 }

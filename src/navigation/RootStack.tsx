@@ -8,6 +8,7 @@ import { AnnouncementsScreen } from '../screens/Announcements/AnnouncementsScree
 import { BrandingScreen } from '../screens/Branding/BrandingScreen';
 import { BuildingsScreen } from '../screens/Buildings/BuildingsScreen';
 import { BuildingUnitsScreen } from '../screens/BuildingUnits/BuildingUnitsScreen';
+import { CancelServicesScreen } from '../screens/CancelServices/CancelServicesScreen';
 import { CaptureScreen } from '../screens/Capture/CaptureScreen';
 import { ChangePasswordScreen } from '../screens/ChangePassword/ChangePasswordScreen';
 import { CompanySettingsScreen } from '../screens/CompanySettings/CompanySettingsScreen';
@@ -33,7 +34,11 @@ import { ReportIssueScreen } from '../screens/ReportIssue/ReportIssueScreen';
 import { ReportsScreen } from '../screens/Reports/ReportsScreen';
 import { ResidentContactsScreen } from '../screens/ResidentContacts/ResidentContactsScreen';
 import { ResidentQrScreen } from '../screens/ResidentQr/ResidentQrScreen';
+import { RouteFormScreen } from '../screens/RouteForm/RouteFormScreen';
 import { RouteRunScreen } from '../screens/RouteRun/RouteRunScreen';
+import { RoutesScreen } from '../screens/Routes/RoutesScreen';
+import { ScheduleScreen } from '../screens/Schedule/ScheduleScreen';
+import { ScheduledServiceScreen } from '../screens/ScheduledService/ScheduledServiceScreen';
 import { ShiftSummaryScreen } from '../screens/ShiftSummary/ShiftSummaryScreen';
 import { BuildingOrderScreen } from '../screens/SortOrder/BuildingOrderScreen';
 import { UnitOrderScreen } from '../screens/SortOrder/UnitOrderScreen';
@@ -65,6 +70,7 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="BuildingOrder" component={BuildingOrderScreen} />
       <Stack.Screen name="Buildings" component={BuildingsScreen} />
       <Stack.Screen name="BuildingUnits" component={BuildingUnitsScreen} />
+      <Stack.Screen name="CancelServices" component={CancelServicesScreen} />
       <Stack.Screen
         name="Capture"
         component={CaptureScreen}
@@ -99,10 +105,17 @@ export function RootStack(): ReactElement {
         component={ResidentContactsScreen}
       />
       <Stack.Screen name="ResidentQr" component={ResidentQrScreen} />
+      <Stack.Screen name="RouteForm" component={RouteFormScreen} />
       <Stack.Screen
         name="RouteRun"
         component={RouteRunScreen}
         options={EDGE_SWIPE_OPTIONS}
+      />
+      <Stack.Screen name="Routes" component={RoutesScreen} />
+      <Stack.Screen name="Schedule" component={ScheduleScreen} />
+      <Stack.Screen
+        name="ScheduledService"
+        component={ScheduledServiceScreen}
       />
       <Stack.Screen name="ShiftSummary" component={ShiftSummaryScreen} />
       <Stack.Screen name="Sync" component={SyncScreen} />

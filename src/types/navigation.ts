@@ -38,6 +38,12 @@ export type RootStackParamList = {
   BuildingOrder: { propertyId: string };
   BuildingUnits: { buildingId: string };
   Buildings: { propertyId: string };
+  CancelServices: {
+    serviceDate: string;
+    region?: string;
+    propertyId?: string;
+    scheduledServiceId?: string;
+  };
   Capture: {
     assignmentId: string;
     unitId: string;
@@ -71,8 +77,10 @@ export type RootStackParamList = {
   ReportIssue: { propertyId?: string; unitId?: string };
   ResidentContacts: { propertyId: string };
   ResidentQr: { propertyId: string };
+  RouteForm: { propertyId: string; routeId?: string };
   RouteRun: { assignmentId: string };
   Routes: { propertyId: string };
+  Schedule: { propertyId: string } | undefined;
   ScheduledService: { scheduledServiceId: string };
   /** Takes figures, because the assignment may stop being current at clock-out. */
   ShiftSummary: {

@@ -1,6 +1,7 @@
 import type { NavigationProp } from '@react-navigation/native';
 import { z } from 'zod';
 
+import type { Role } from '../domain';
 import type { RootStackParamList } from '../types/navigation';
 
 /** The fields of a notification's content that select a screen. A system notification stores them. */
@@ -17,6 +18,7 @@ type NotificationTarget = z.infer<typeof notificationTargetSchema>;
 export function openNotificationTarget(
   navigation: Pick<NavigationProp<RootStackParamList>, 'navigate'>,
   { kind, propertyId, serviceDate, issueId, pickupId }: NotificationTarget,
+  role: Role,
 ): void {
   if (issueId) {
     navigation.navigate('IssueDetail', { issueId });
@@ -26,10 +28,10 @@ export function openNotificationTarget(
     navigation.navigate('MessageThread', { propertyId });
   } else if (kind === 'report_ready' || kind === 'report_failed') {
     navigation.navigate('NightlyReports', { propertyId, date: serviceDate });
-  } else if (kind === 'late_start' || kind === 'service_missed') {
-    navigation.navigate('PropertyOverview', { propertyId, date: serviceDate });
-  } else if (kind === 'assignment_added' || kind === 'return_visit_requested') {
+  } else if (serviceDate && role === 'porter') {
     navigation.navigate('Tabs', { screen: 'Tonight' }, { pop: true });
+  } else if (serviceDate) {
+    navigation.navigate('PropertyOverview', { propertyId, date: serviceDate });
   } else {
     navigation.navigate('Notifications');
   }

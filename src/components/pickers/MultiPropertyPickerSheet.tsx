@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { useErrorMessage } from '../../i18n';
+import { useUnloadedMessage } from '../../hooks/useUnloadedMessage';
 import type { Property } from '../../types/api';
 import type { ModalControlProps } from '../overlays/ModalLayer';
 import type { QueryState } from '../states/QueryBoundary';
@@ -19,14 +18,7 @@ export function MultiPropertyPickerSheet({
   query,
   ...sheetProps
 }: MultiPropertyPickerSheetProps): ReactElement {
-  const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
-  const pendingMessage = t(
-    query.fetchStatus === 'paused' ? 'states.offlineMessage' : 'states.loading',
-  );
-  const unavailableMessage = query.error
-    ? getErrorMessage(query.error)
-    : pendingMessage;
+  const unloadedMessage = useUnloadedMessage(query);
   return (
     <MultiOptionPickerSheet
       {...sheetProps}
@@ -35,7 +27,7 @@ export function MultiPropertyPickerSheet({
         label: name,
         description: address,
       }))}
-      emptyMessage={query.data ? undefined : unavailableMessage}
+      emptyMessage={unloadedMessage}
     />
   );
 }

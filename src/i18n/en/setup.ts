@@ -12,6 +12,7 @@ export const setup = {
       title: 'Properties',
       subtitle: 'Buildings, units and routes',
     },
+    Schedule: { title: 'Schedule', subtitle: 'Assign porters, cancel nights' },
     People: { title: 'People', subtitle: 'Invitations, roles and access' },
     Hours: { title: 'Hours', subtitle: 'Weekly shifts and payroll export' },
     PhotoArchive: {

@@ -14,6 +14,7 @@ export const setup: typeof english = {
       title: 'Propiedades',
       subtitle: 'Edificios, unidades y rutas',
     },
+    Schedule: { title: 'Calendario', subtitle: 'Asignar y cancelar noches' },
     People: { title: 'Personas', subtitle: 'Invitaciones, roles y acceso' },
     Hours: { title: 'Horas', subtitle: 'Turnos semanales y nómina' },
     PhotoArchive: {

@@ -10,6 +10,7 @@ import {
   useToast,
 } from '../../components';
 import { NotificationPermissionBanner } from '../../components/NotificationPermissionBanner';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useNow } from '../../hooks/useNow';
 import { usePermission } from '../../hooks/usePermission';
 import { useUnreadNotificationCount } from '../../hooks/useUnreadNotificationCount';
@@ -28,6 +29,7 @@ export function NotificationsScreen({
 }: RootScreenProps<'Notifications'>): ReactElement {
   const { t } = useTranslation('notifications');
   const { showErrorToast } = useToast();
+  const { role } = useCurrentUser();
   const now = useNow();
   const query = useNotifications();
   const unreadCount = useUnreadNotificationCount();
@@ -41,7 +43,7 @@ export function NotificationsScreen({
     if (readAt === null) {
       markRead.mutate(id);
     }
-    openNotificationTarget(navigation, content);
+    openNotificationTarget(navigation, content, role);
   }
 
   return (

@@ -13,6 +13,7 @@ export const SETUP_SECTIONS: SetupSection[] = [
     key: 'operations',
     rows: [
       { route: 'Properties', icon: 'business', color: 'primary' },
+      { route: 'Schedule', icon: 'calendar', color: 'skipped' },
       { route: 'People', icon: 'people', color: 'accent' },
     ],
   },

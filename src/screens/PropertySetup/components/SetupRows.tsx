@@ -10,7 +10,12 @@ export function SetupRows({
 }: {
   property: PropertySetup;
 }): ReactElement {
-  const { t } = useTranslation(['properties', 'common', 'residents']);
+  const { t } = useTranslation([
+    'properties',
+    'schedule',
+    'common',
+    'residents',
+  ]);
   const navigation = useNavigation();
   const propertyId = property.id;
   return (
@@ -24,6 +29,14 @@ export function SetupRows({
           t('common:counts.units', { count: property.unitCount }),
         ].join(' · ')}
         onPress={() => navigation.navigate('Buildings', { propertyId })}
+      />
+      <Divider />
+      <ListRow
+        icon="git-branch"
+        iconColor="accent"
+        title={t('schedule:routes.title')}
+        subtitle={t('schedule:routes.count', { count: property.routeCount })}
+        onPress={() => navigation.navigate('Routes', { propertyId })}
       />
       <Divider />
       <ListRow

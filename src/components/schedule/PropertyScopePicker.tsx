@@ -1,0 +1,83 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useUnloadedMessage } from '../../hooks/useUnloadedMessage';
+import { useAllProperties } from '../../services/propertyQueries';
+import type { PropertyScope } from '../../services/scheduleQueries';
+import type { PickerOption } from '../pickers/OptionList';
+import { OptionPickerSheet } from '../pickers/OptionPickerSheet';
+
+type ScopeOption = Omit<PickerOption<string>, 'value'> & {
+  scope: PropertyScope;
+};
+
+interface PropertyScopePickerProps {
+  value: PropertyScope;
+  onChange: (scope: PropertyScope) => void;
+  /** Renders the control that shows `label` and opens the picker. */
+  children: (label: string, openPicker: () => void) => ReactElement;
+}
+
+function getScopeKey({ region = '', propertyId = '' }: PropertyScope): string {
+  return `${propertyId}/${region}`;
+}
+
+/** Picks all properties, one region or one property. */
+export function PropertyScopePicker({
+  value,
+  onChange,
+  children,
+}: PropertyScopePickerProps): ReactElement {
+  const { t } = useTranslation('schedule');
+  const [isVisible, setIsVisible] = useState(false);
+  const query = useAllProperties();
+  const unloadedMessage = useUnloadedMessage(query);
+  const properties = query.data ?? [];
+  const regions = [
+    ...new Set(properties.flatMap(property => property.region ?? [])),
+  ].sort();
+  const scopeOptions: ScopeOption[] = [
+    { scope: {}, icon: 'apps-outline', label: t('scope.all') },
+    ...regions.map((region): ScopeOption => ({
+      scope: { region },
+      icon: 'map-outline',
+      label: region,
+      description: t('scope.region', {
+        count: properties.filter(property => property.region === region).length,
+      }),
+    })),
+    ...properties.map(({ id, name, address }): ScopeOption => ({
+      scope: { propertyId: id },
+      icon: 'business-outline',
+      label: name,
+      description: address,
+    })),
+  ];
+  const options = scopeOptions.map(option => ({
+    ...option,
+    value: getScopeKey(option.scope),
+  }));
+  const findOption = (key: string) =>
+    options.find(option => option.value === key);
+
+  return (
+    <>
+      {children(
+        findOption(getScopeKey(value))?.label ??
+          value.region ??
+          t('scope.oneProperty'),
+        () => setIsVisible(true),
+      )}
+      <OptionPickerSheet
+        visible={isVisible}
+        onClose={() => setIsVisible(false)}
+        title={t('scope.title')}
+        subtitle={unloadedMessage}
+        searchPlaceholder={t('scope.search')}
+        options={options}
+        value={getScopeKey(value)}
+        onChange={key => onChange(findOption(key)?.scope ?? value)}
+      />
+    </>
+  );
+}
