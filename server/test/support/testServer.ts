@@ -46,7 +46,7 @@ export type TestServer = Dependencies &
   };
 
 /** Deletes in one statement, which is faster than TRUNCATE and satisfies the foreign keys. */
-async function deleteAllRows(database: Database): Promise<void> {
+export async function deleteAllRows(database: Database): Promise<void> {
   const { rows } = await database.execute<{ tablename: string }>(
     "select tablename from pg_tables where schemaname = 'public'",
   );
@@ -58,8 +58,12 @@ async function deleteAllRows(database: Database): Promise<void> {
   );
 }
 
-/** Starts a server for one test file. Each test begins with an empty database and new fakes. */
-export async function startTestServer(
+function deleteDirectory(directory: string): Promise<void> {
+  return rm(directory, { recursive: true, force: true });
+}
+
+/** Starts a server with an empty database. The tests of the file share its state. */
+export async function startSharedTestServer(
   environment: Record<string, string> = {},
 ): Promise<TestServer> {
   const templateName = inject('templateDatabaseName');
@@ -68,8 +72,6 @@ export async function startTestServer(
   const mediaDirectory = await mkdtemp(
     path.join(tmpdir(), 'nightround-media-'),
   );
-  const deleteMedia = () =>
-    rm(mediaDirectory, { recursive: true, force: true });
   const originals = await createDependencies(
     parseDevConfig({
       DATABASE_URL: getDatabaseUrl(databaseName),
@@ -79,25 +81,38 @@ export async function startTestServer(
       ...environment,
     }),
   );
+  await deleteAllRows(originals.database);
   const dependencies = { ...originals, ...createFakes() };
   const httpServer = await startHttpServer(dependencies);
   const url = `http://127.0.0.1:${httpServer.port}`;
   dependencies.config.publicUrl = environment.PUBLIC_URL ?? url;
 
-  beforeEach(async () => {
-    Object.assign(dependencies, originals, createFakes());
-    await Promise.all([deleteAllRows(dependencies.database), deleteMedia()]);
-  });
   afterAll(async () => {
     await httpServer.stop();
     await closeDependencies(originals);
-    await deleteMedia();
+    await deleteDirectory(mediaDirectory);
   });
   return Object.assign(dependencies, {
     url,
     mediaDirectory,
     client: new TestClient(url),
   });
+}
+
+/** Starts a server for one test file. Each test begins with an empty database and new fakes. */
+export async function startTestServer(
+  environment?: Record<string, string>,
+): Promise<TestServer> {
+  const server = await startSharedTestServer(environment);
+  const originals = { ...server };
+  beforeEach(async () => {
+    Object.assign(server, originals, createFakes());
+    await Promise.all([
+      deleteAllRows(server.database),
+      deleteDirectory(server.mediaDirectory),
+    ]);
+  });
+  return server;
 }
 
 /** Runs the queued jobs until none is due. A job that fails stays queued; see `retryFailedJobs`. */
