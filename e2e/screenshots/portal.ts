@@ -2,7 +2,7 @@ import { getScreenshotPath, test } from '../support';
 import { PORTAL_VIEWPORTS } from '../support/portal';
 import { PORTAL_STATE_SEQUENCES } from '../support/portalStates';
 
-const MAX_SCREENSHOT_HEIGHT = 2200;
+const MAX_SCREENSHOT_HEIGHT = 2600;
 const IMAGE_LOAD_DELAY_MS = 600;
 
 test.use({ viewport: PORTAL_VIEWPORTS.desktop });

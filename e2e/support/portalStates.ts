@@ -50,6 +50,8 @@ export const PORTAL_STATE_SEQUENCES: Record<string, StateSequence> = {
     await inspectState('overview-scheduled');
     await page.getByRole('link', { name: 'Wednesday, Jan 6' }).click();
     await inspectState('overview-finished');
+    await openSection(page, 'Nightly reports');
+    await inspectState('reports');
   },
 
   async issues(page, inspectState) {
@@ -121,6 +123,8 @@ export const PORTAL_STATE_SEQUENCES: Record<string, StateSequence> = {
     await openSection(page, 'Issues');
     await openFirstIssue(page);
     await inspectState('issue-admin');
+    await openSection(page, 'Nightly reports');
+    await inspectState('reports-admin');
   },
 
   async 'new company'(page, inspectState) {
@@ -143,7 +147,13 @@ export const PORTAL_STATE_SEQUENCES: Record<string, StateSequence> = {
     );
     await page.goto(`/portal/properties/${property.id}`);
     await inspectState('empty-overview');
-    for (const section of ['issues', 'photos', 'compliance', 'messages']) {
+    for (const section of [
+      'issues',
+      'reports',
+      'photos',
+      'compliance',
+      'messages',
+    ]) {
       await page.goto(`/portal/properties/${property.id}/${section}`);
       await inspectState(`empty-${section}`);
     }

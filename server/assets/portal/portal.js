@@ -1,4 +1,4 @@
-/* eslint-env browser */
+/* global document, window */
 
 const connectionToast = document.getElementById('connection-toast');
 const saveErrorToast = document.getElementById('save-error-toast');

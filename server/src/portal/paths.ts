@@ -41,3 +41,11 @@ export function getIssuePath(issueId: string): string {
 export function getIssueActionPath(action: 'acknowledge' | 'resolve'): string {
   return `/portal/issue-actions/${action}`;
 }
+
+export function getReportPdfPath(reportId: string): string {
+  return `/portal/reports/${reportId}/pdf`;
+}
+
+export function getReportActionPath(action: 'resend' | 'retry'): string {
+  return `/portal/report-actions/${action}`;
+}

@@ -9,6 +9,7 @@ import { eventStreamRoutes } from './layout/liveUpdates.tsx';
 import { messagePageRoutes } from './messages/routes.tsx';
 import { overviewRoutes } from './overview/routes.tsx';
 import { propertyListRoutes } from './properties/routes.tsx';
+import { reportPageRoutes } from './reports/routes.tsx';
 import { unitLookupRoutes } from './units/lookupRoutes.tsx';
 import { unitPageRoutes } from './units/routes.tsx';
 
@@ -21,6 +22,7 @@ const sectionRouters = [
   overviewRoutes,
   photoArchiveRoutes,
   propertyListRoutes,
+  reportPageRoutes,
   unitLookupRoutes,
   unitPageRoutes,
 ];

@@ -12,7 +12,7 @@ import { reportIssue } from '../support/issues.ts';
 import { postMessage } from '../support/messages.ts';
 import { signInToPortal } from '../support/portal.ts';
 import { createOpenShift, createScenario } from '../support/scenarios.ts';
-import { startTestServer } from '../support/testServer.ts';
+import { runScheduler, startTestServer } from '../support/testServer.ts';
 
 const server = await startTestServer();
 
@@ -55,7 +55,11 @@ async function createMarkedProperty() {
     unitId,
     note: MARKUP,
   });
+  server.clock.advanceTime({ hours: 12 });
+  await runScheduler(server);
+  const reports = await manager.client.get('/reports');
   const idsByResource: Record<string, string> = {
+    reports: reports.body.items[0].id,
     properties: property.id,
     issues: issueId,
     units: unitId,

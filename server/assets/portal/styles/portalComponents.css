@@ -135,7 +135,7 @@ progress::-moz-progress-bar {
 .row-link:is(:hover, :active) {
   text-decoration: underline;
 }
-.row > .photo-button,
+.row > :is(.photo-button, .button),
 .row form,
 .row-selector {
   position: relative;

@@ -205,6 +205,25 @@ a.card:is(:hover, :active) {
   color: var(--primary);
 }
 
+.report-row .row-text {
+  flex-basis: 0;
+}
+.report-counts {
+  margin: -8px 0 12px;
+}
+.delivery {
+  margin-bottom: 12px;
+  padding: 6px 6px 6px 14px;
+  border-radius: var(--radius-control);
+  background: var(--background);
+}
+.delivery > span:first-of-type {
+  flex: 0 1 260px;
+}
+.delivery .button {
+  margin-left: auto;
+}
+
 .table-scroller {
   overflow-x: auto;
 }
@@ -250,6 +269,9 @@ tr > :first-child {
 @media (max-width: 820px) {
   .service-status {
     gap: 16px;
+  }
+  .report-row .button {
+    padding-inline: 12px;
   }
   .service-status h2 {
     font-size: 1.125rem;

@@ -3,6 +3,7 @@ import { formatPercent } from '../../domain/numberFormat.ts';
 import { getComplianceSummary } from '../../features/compliance/service.ts';
 import { getPropertyOverview } from '../../features/dashboard/overviewService.ts';
 import { listIssues } from '../../features/issues/service.ts';
+import { listReports } from '../../features/reports/service.ts';
 import { listReturnVisits } from '../../features/returnVisits/service.ts';
 import type { AppEnvironment } from '../../http/environment.ts';
 import { dateQuerySchema } from '../../http/schemas.ts';
@@ -14,12 +15,14 @@ import { getIdParam, parseQuery } from '../http/requests.ts';
 import { getIssueViewer, IssueRows, NoIssues } from '../issues/IssueRows.tsx';
 import { renderPortalPage } from '../layout/renderPortalPage.tsx';
 import { getPropertyPath } from '../paths.ts';
+import { ReportRows } from '../reports/ReportRows.tsx';
 import { ReturnVisitsCard } from '../units/ReturnVisitsCard.tsx';
 import { OtherDateLink } from './OtherDateLink.tsx';
 import { ServiceCard } from './ServiceCard.tsx';
 import { formatSchedule } from './serviceText.ts';
 
 const RECENT_ISSUE_COUNT = 4;
+const RECENT_REPORT_COUNT = 3;
 const OPEN_RETURN_VISIT_COUNT = 20;
 
 export const overviewRoutes = new Hono<AppEnvironment>();
@@ -34,15 +37,23 @@ overviewRoutes.get('/portal/properties/:id', async context => {
     propertyId,
     date,
   );
-  const [issues, { completion, series }, returnVisits] = await Promise.all([
-    listIssues(dependencies, actor, { propertyId, limit: RECENT_ISSUE_COUNT }),
-    getComplianceSummary(dependencies, actor, propertyId, {}),
-    listReturnVisits(dependencies, actor, {
-      propertyId,
-      status: 'open',
-      limit: OPEN_RETURN_VISIT_COUNT,
-    }),
-  ]);
+  const [issues, { completion, series }, reports, returnVisits] =
+    await Promise.all([
+      listIssues(dependencies, actor, {
+        propertyId,
+        limit: RECENT_ISSUE_COUNT,
+      }),
+      getComplianceSummary(dependencies, actor, propertyId, {}),
+      listReports(dependencies, actor, {
+        propertyId,
+        limit: RECENT_REPORT_COUNT,
+      }),
+      listReturnVisits(dependencies, actor, {
+        propertyId,
+        status: 'open',
+        limit: OPEN_RETURN_VISIT_COUNT,
+      }),
+    ]);
   const { property } = overview;
   return renderPortalPage(context, {
     property,
@@ -83,6 +94,12 @@ overviewRoutes.get('/portal/properties/:id', async context => {
                   <Phrases text={formatCompletionCounts(completion)} />
                 </p>
               )}
+            </SectionCard>
+            <SectionCard
+              title="Nightly reports"
+              viewAllUrl={getPropertyPath(propertyId, 'reports')}
+            >
+              <ReportRows reports={reports.items} />
             </SectionCard>
           </div>
         </div>

@@ -16,8 +16,6 @@ import { SERVICE_STATUS_CHIPS } from '../components/statusChips.ts';
 import type { BadgeCounts } from '../layout/badgeCounts.ts';
 import { appendQuery, getPropertyPath, PROPERTY_LIST_PATH } from '../paths.ts';
 
-const MAX_LISTED_COUNT = 1000;
-
 const NewItemCounts: FC<BadgeCounts> = ({ issues, messages }) => {
   const phrases = [
     issues && formatCount(issues, 'new issue'),
@@ -129,14 +127,13 @@ export const PropertyList: FC<PropertyListProps> = ({
           Showing {formatNumber(items.length)} of{' '}
           {formatNumber(totals.propertyCount)}
         </p>
-        {query.limit < MAX_LISTED_COUNT && (
-          <a
-            class="button"
-            href={`${appendQuery(PROPERTY_LIST_PATH, { ...query, limit: MAX_LISTED_COUNT })}#property-${items.at(-1)?.id}`}
-          >
-            Show more
-          </a>
-        )}
+
+        <a
+          class="button"
+          href={`${appendQuery(PROPERTY_LIST_PATH, { ...query, limit: totals.propertyCount })}#property-${items.at(-1)?.id}`}
+        >
+          Show all
+        </a>
       </div>
     )}
   </>
