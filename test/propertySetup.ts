@@ -2,6 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import type { Schemas } from '../src/types/api';
 import { buildProperty } from './factories';
+import { pressButton } from './pressButton';
 import { renderApp } from './renderApp';
 
 type AppOptions = NonNullable<Parameters<typeof renderApp>[0]>;
@@ -19,10 +20,6 @@ export function buildPropertySetup(
     hasHistory: true,
     ...overrides,
   };
-}
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 export async function fillField(label: string, text: string): Promise<void> {

@@ -1,29 +1,9 @@
-import {
-  useInfiniteQuery,
-  useQuery,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type { Property } from '../types/api';
 import { readData } from './apiClient';
-import {
-  CURSOR_PAGINATION,
-  fetchAllPages,
-  type PagedQueryResult,
-} from './pagination';
+import { fetchAllPages } from './pagination';
 import { useApi } from './ServicesProvider';
-
-export function useProperties(): PagedQueryResult<Property> {
-  const api = useApi();
-  return useInfiniteQuery({
-    ...CURSOR_PAGINATION,
-    queryKey: ['properties', 'list'],
-    queryFn: ({ pageParam: cursor, signal }) =>
-      readData(
-        api.GET('/properties', { params: { query: { cursor } }, signal }),
-      ),
-  });
-}
 
 /** Returns every property that the user may read, for a picker. */
 export function useAllProperties(): UseQueryResult<Property[]> {

@@ -12,11 +12,10 @@ const NEXT_SERVICE_DATE = '2027-01-09';
 
 interface SetupChange {
   description: string;
-  applyChange(
-    this: void,
+  applyChange: (
     client: TestClient,
     property: TestProperty,
-  ): Promise<TestResponse>;
+  ) => Promise<TestResponse>;
   /** The property has 3 units before the change. */
   nextUnitCount: number;
 }

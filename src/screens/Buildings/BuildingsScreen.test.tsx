@@ -1,11 +1,11 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { Refusal } from '../../../dev/server/routing';
+import { pressButton } from '../../../test/pressButton';
 import {
   buildPropertySetup,
   fillField,
   openPropertySetup,
-  pressButton,
 } from '../../../test/propertySetup';
 import type { Schemas } from '../../types/api';
 

@@ -1,11 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { Refusal } from '../../../dev/server/routing';
+import { pressButton } from '../../../test/pressButton';
 import {
   buildPropertySetup,
   fillField,
   openPropertySetup,
-  pressButton,
 } from '../../../test/propertySetup';
 
 const COORDINATES_LABEL = 'Coordinates or map link';
