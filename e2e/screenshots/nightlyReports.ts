@@ -70,7 +70,7 @@ test('admin delivery status', async ({ openPhone }) => {
                 managerId: report.id,
                 managerName: 'Priya Raman',
                 managerEmail: 'priya.raman@willowcreekresidences.example',
-                status: 'failed',
+                status: 'failed' as const,
                 acceptedAt: null,
               },
             ],

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { recountBuildings } from '../../src/features/summaries/queries.ts';
-import type { TestUser } from '../support/factories.ts';
+import { createServiceRoute, type TestUser } from '../support/factories.ts';
 import { reportIssue } from '../support/issues.ts';
 import { extractPdfPages } from '../support/pdf.ts';
 import { uploadPhoto } from '../support/photos.ts';
@@ -66,7 +66,7 @@ describe('the nightly PDF', () => {
     await shift.clockOut();
 
     expect(await generateReportText(manager)).toContain(
-      'Luis O. 9:30 PM 10:45 PM 1 h 15 min',
+      'Luis O. 9:30 PM 10:45 PM',
     );
   });
 
@@ -95,6 +95,14 @@ describe('the nightly PDF', () => {
     expect(await generateReportText(manager)).toContain(
       '0% complete Not serviced',
     );
+  });
+
+  it('does not count a shift on a cancelled route as service', async () => {
+    const { manager, property } = await createOpenShift(server);
+    await server.database.execute(sql`update scheduled_services set cancelled_at = ${server.clock.now()}`);
+    await createServiceRoute(server, property);
+
+    expect(await generateReportText(manager)).toContain('Not serviced');
   });
 
   it('shows an exception with its note and thumbnail', async () => {

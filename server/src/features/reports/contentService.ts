@@ -8,6 +8,7 @@ import type { PropertyRow } from '../access/propertyQueries.ts';
 import {
   selectOverviewShifts,
   selectPropertyServices,
+  selectPropertyShifts,
   type ServiceRow,
 } from '../dashboard/queries.ts';
 import type { OverviewShift } from '../dashboard/schemas.ts';
@@ -36,6 +37,8 @@ interface ServiceRecords {
   progress: PropertyProgress;
   services: ServiceRow[];
   shifts: OverviewShift[];
+  /** True when a service that is not cancelled has a shift. */
+  isServiced: boolean;
   uncollectedUnits: UncollectedUnit[];
   /** The revision that this one corrects. */
   previousReport: ReportRow | undefined;
@@ -68,9 +71,12 @@ function loadServiceRecords(
     async transaction => {
       const progress = await loadProgress(transaction, propertyDate);
       const buildingIds = progress.buildings.map(building => building.id);
+      const services = await selectPropertyServices(transaction, [propertyDate]);
+      const serviceShifts = await selectPropertyShifts(transaction, [propertyDate]);
       return {
         progress,
-        services: await selectPropertyServices(transaction, [propertyDate]),
+        services,
+        isServiced: services.some(({ id, isCancelled }) => !isCancelled && serviceShifts.some(shift => shift.scheduledServiceId === id)),
         shifts: await selectOverviewShifts(transaction, propertyDate),
         uncollectedUnits: await selectUncollectedUnits(
           transaction,

@@ -60,7 +60,7 @@ export async function generateReport(
     serviceDate,
     revision: (previousReport?.revision ?? 0) + 1,
     pdfKey: `reports/${serviceDate}/${randomUUID()}.pdf`,
-    isServiced: content.shifts.length > 0,
+    isServiced: content.isServiced,
     issueCount: content.issues.length,
     generatedAt: content.generatedAt,
   };

@@ -48,9 +48,10 @@ function listIssueItems({ issues }: ReportContent): AttentionItem[] {
 function listServiceItems({
   progress,
   shifts,
+  isServiced,
   branding,
 }: ReportContent): AttentionItem[] {
-  if (shifts.length === 0) {
+  if (!isServiced) {
     return [
       {
         color: PDF_COLORS.error,

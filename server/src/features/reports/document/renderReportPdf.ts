@@ -102,8 +102,7 @@ function buildPortalLink({ portalUrl }: ReportContent): Content {
 export function renderReportPdf(
   content: ReportContent,
 ): Promise<Buffer<ArrayBuffer>> {
-  const { branding, property, progress, generatedAt } = content;
-  const isServiced = content.shifts.length > 0;
+  const { branding, property, progress, isServiced, generatedAt } = content;
   const title = `${property.name} · ${formatServiceDate(progress.serviceDate, 'withYear')}`;
   return renderPdf(
     {

@@ -1,10 +1,8 @@
-import { differenceInMinutes } from 'date-fns';
 import type { Content, ContentText, TableCell } from 'pdfmake/interfaces.js';
 import { formatShortName } from '../../../domain/names.ts';
 import { formatNumber, formatPercent } from '../../../domain/numberFormat.ts';
 import { formatTime } from '../../../formatting/dates.ts';
 import { formatBuildingLabel } from '../../../formatting/labels.ts';
-import { formatMinutes } from '../../../formatting/quantities.ts';
 import { PDF_COLORS } from '../../../pdf/theme.ts';
 import type { OverviewShift } from '../../dashboard/schemas.ts';
 import type { Completion } from '../../progress/schemas.ts';
@@ -13,17 +11,6 @@ import { listStatusCounts } from '../wording.ts';
 import { buildMutedText, buildSection } from './elements.ts';
 
 const BAR_WIDTH = 70;
-
-function buildClockTime(
-  instant: Date,
-  anomalyCodes: OverviewShift['clockInAnomalyCodes'],
-  timezone: string,
-): Content {
-  const time = formatTime(instant, timezone);
-  return anomalyCodes.includes('off_site')
-    ? { text: `${time} · Off site`, bold: true, color: PDF_COLORS.warning }
-    : time;
-}
 
 function buildFigure(text: string): ContentText {
   return { text, alignment: 'right' };
@@ -34,32 +21,20 @@ function buildFigureHeading(text: string): ContentText {
 }
 
 function buildShiftRow(shift: OverviewShift, timezone: string): TableCell[] {
-  const { clockInAt, clockOutAt } = shift;
+  const clockInTime = formatTime(shift.clockInAt, timezone);
+  const warningStyle = { bold: true, color: PDF_COLORS.warning };
   return [
     { text: formatShortName(shift.porterName), bold: true },
-    buildClockTime(clockInAt, shift.clockInAnomalyCodes, timezone),
-    clockOutAt
-      ? buildClockTime(clockOutAt, shift.clockOutAnomalyCodes, timezone)
-      : {
-          text: shift.status === 'open' ? 'Still open' : 'No clock-out',
-          color: PDF_COLORS.warning,
-        },
-    buildFigure(
-      clockOutAt
-        ? formatMinutes(differenceInMinutes(clockOutAt, clockInAt))
-        : '—',
-    ),
+    shift.clockInAnomalyCodes.includes('off_site') ? { ...warningStyle, text: `${clockInTime} · Off site` } : clockInTime,
+    shift.clockOutAt ? formatTime(shift.clockOutAt, timezone) : { ...warningStyle, text: shift.status === 'open' ? 'Still open' : 'No clock-out' },
   ];
 }
 
 export function buildShiftSection(content: ReportContent): Content {
   return buildSection(content, {
     title: 'Shifts',
-    widths: [190, '*', '*', 70],
-    columnHeadings: [
-      ...['Porter', 'Clock-in', 'Clock-out'].map(buildMutedText),
-      buildFigureHeading('Duration'),
-    ],
+    widths: [190, '*', '*'],
+ columnHeadings: ['Porter', 'Clock-in', 'Clock-out'].map(buildMutedText),
     rows: content.shifts.map(shift =>
       buildShiftRow(shift, content.property.timezone),
     ),
