@@ -99,7 +99,9 @@ describe('the nightly PDF', () => {
 
   it('does not count a shift on a cancelled route as service', async () => {
     const { manager, property } = await createOpenShift(server);
-    await server.database.execute(sql`update scheduled_services set cancelled_at = ${server.clock.now()}`);
+    await server.database.execute(
+      sql`update scheduled_services set cancelled_at = ${server.clock.now()}`,
+    );
     await createServiceRoute(server, property);
 
     expect(await generateReportText(manager)).toContain('Not serviced');

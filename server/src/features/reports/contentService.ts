@@ -71,12 +71,20 @@ function loadServiceRecords(
     async transaction => {
       const progress = await loadProgress(transaction, propertyDate);
       const buildingIds = progress.buildings.map(building => building.id);
-      const services = await selectPropertyServices(transaction, [propertyDate]);
-      const serviceShifts = await selectPropertyShifts(transaction, [propertyDate]);
+      const services = await selectPropertyServices(transaction, [
+        propertyDate,
+      ]);
+      const serviceShifts = await selectPropertyShifts(transaction, [
+        propertyDate,
+      ]);
       return {
         progress,
         services,
-        isServiced: services.some(({ id, isCancelled }) => !isCancelled && serviceShifts.some(shift => shift.scheduledServiceId === id)),
+        isServiced: services.some(
+          ({ id, isCancelled }) =>
+            !isCancelled &&
+            serviceShifts.some(shift => shift.scheduledServiceId === id),
+        ),
         shifts: await selectOverviewShifts(transaction, propertyDate),
         uncollectedUnits: await selectUncollectedUnits(
           transaction,

@@ -1,8 +1,11 @@
 import type { FC } from 'hono/jsx';
+import {
+  COMPLIANCE_RANGE_PRESETS,
+  getComplianceRanges,
+  type ComplianceRangePreset,
+} from '../../domain/complianceRanges.ts';
 import { findDateRangeError, type DateRange } from '../../domain/dateRanges.ts';
 import { MAX_DATE_RANGE_DAYS } from '../../domain/limits.ts';
-import { addServiceDays } from '../../domain/serviceDates.ts';
-import { DEFAULT_RANGE_DAYS } from '../../features/compliance/schemas.ts';
 import { ExportLink } from '../components/ExportLink.tsx';
 import { TextField } from '../components/fields.tsx';
 import { LinkTabs } from '../components/LinkTabs.tsx';
@@ -13,26 +16,12 @@ const ERROR_MESSAGES = {
   too_long: `Pick a range of at most ${MAX_DATE_RANGE_DAYS} days.`,
 };
 
-function getMonthToDate(endDate: string): DateRange {
-  return { startDate: `${endDate.slice(0, 'YYYY-MM'.length)}-01`, endDate };
-}
-
-function getLastDays(dayCount: number, endDate: string): DateRange {
-  return { startDate: addServiceDays(endDate, 1 - dayCount), endDate };
-}
-
-function listPresets(localDate: string): (DateRange & { label: string })[] {
-  const currentMonth = getMonthToDate(localDate);
-  return [
-    { label: '4 weeks', ...getLastDays(DEFAULT_RANGE_DAYS, localDate) },
-    { label: 'This month', ...currentMonth },
-    {
-      label: 'Last month',
-      ...getMonthToDate(addServiceDays(currentMonth.startDate, -1)),
-    },
-    { label: 'Year', ...getLastDays(365, localDate) },
-  ];
-}
+const PRESET_LABELS: Record<ComplianceRangePreset, string> = {
+  fourWeeks: '4 weeks',
+  thisMonth: 'This month',
+  lastMonth: 'Last month',
+  year: 'Year',
+};
 
 interface RangeControlsProps {
   path: string;
@@ -46,11 +35,15 @@ export const RangeControls: FC<RangeControlsProps> = ({
   localDate,
 }) => {
   const rangeError = findDateRangeError(range);
-  const tabs = listPresets(localDate).map(({ label, startDate, endDate }) => ({
-    label,
-    url: appendQuery(path, { startDate, endDate }),
-    isCurrent: startDate === range.startDate && endDate === range.endDate,
-  }));
+  const ranges = getComplianceRanges(localDate);
+  const tabs = COMPLIANCE_RANGE_PRESETS.map(preset => {
+    const { startDate, endDate } = ranges[preset];
+    return {
+      label: PRESET_LABELS[preset],
+      url: appendQuery(path, { startDate, endDate }),
+      isCurrent: startDate === range.startDate && endDate === range.endDate,
+    };
+  });
   return (
     <>
       <LinkTabs label="Date range" tabs={tabs} />

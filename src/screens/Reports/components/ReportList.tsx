@@ -14,7 +14,11 @@ import { useCompanyDate } from '../../../hooks/useCompanyDate';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useFormatters } from '../../../i18n';
 import { useAllProperties } from '../../../services/propertyQueries';
-import { useReports, type ReportFilter } from '../../../services/reportQueries';
+import {
+  useReports,
+  type NightlyReport,
+  type ReportFilter,
+} from '../../../services/reportQueries';
 import { ComplianceLink } from './ComplianceLink';
 import { FailureBanners } from './FailureBanners';
 import { ReportCard } from './ReportCard';
@@ -85,7 +89,7 @@ export function ReportList({
         </ChipRow>
       }
     >
-      <PagedList
+      <PagedList<NightlyReport>
         query={query}
         keyExtractor={report => report.id}
         empty={emptyState}

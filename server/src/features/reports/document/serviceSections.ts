@@ -25,8 +25,15 @@ function buildShiftRow(shift: OverviewShift, timezone: string): TableCell[] {
   const warningStyle = { bold: true, color: PDF_COLORS.warning };
   return [
     { text: formatShortName(shift.porterName), bold: true },
-    shift.clockInAnomalyCodes.includes('off_site') ? { ...warningStyle, text: `${clockInTime} · Off site` } : clockInTime,
-    shift.clockOutAt ? formatTime(shift.clockOutAt, timezone) : { ...warningStyle, text: shift.status === 'open' ? 'Still open' : 'No clock-out' },
+    shift.clockInAnomalyCodes.includes('off_site')
+      ? { ...warningStyle, text: `${clockInTime} · Off site` }
+      : clockInTime,
+    shift.clockOutAt
+      ? formatTime(shift.clockOutAt, timezone)
+      : {
+          ...warningStyle,
+          text: shift.status === 'open' ? 'Still open' : 'No clock-out',
+        },
   ];
 }
 
@@ -34,7 +41,7 @@ export function buildShiftSection(content: ReportContent): Content {
   return buildSection(content, {
     title: 'Shifts',
     widths: [190, '*', '*'],
- columnHeadings: ['Porter', 'Clock-in', 'Clock-out'].map(buildMutedText),
+    columnHeadings: ['Porter', 'Clock-in', 'Clock-out'].map(buildMutedText),
     rows: content.shifts.map(shift =>
       buildShiftRow(shift, content.property.timezone),
     ),
