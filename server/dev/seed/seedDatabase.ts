@@ -40,5 +40,6 @@ export async function seedDatabase({
     await seedResidents(transaction, now);
     await seedReports(transaction, now);
   });
-  await database.execute('analyze');
+  // `skip_locked`: a session in another database can hold a lock on the shared catalogs.
+  await database.execute('analyze (skip_locked)');
 }
