@@ -84,6 +84,7 @@ test('dashboard states', async ({ openPhone }) => {
     propertyId: null,
   });
   await phone.restart();
+  await phone.page.getByText('Add your first property.').waitFor();
   await captureScreen(phone, 'dashboard/empty');
 });
 

@@ -27,15 +27,19 @@ export interface ApiInterceptor {
   ): Promise<RestoreRoute>;
   /** Waits for every request except the event stream and held requests. */
   waitForRequests(): Promise<void>;
+  /** Returns how many requests have started, apart from the event stream. */
+  getRequestCount(): number;
 }
 
 export function createApiInterceptor(page: Page): ApiInterceptor {
   const pendingRequests = new Set<Request>();
+  let requestCount = 0;
   page.on('request', request => {
     if (request.isNavigationRequest()) {
       pendingRequests.clear();
     } else if (!request.url().endsWith('/api/events')) {
       pendingRequests.add(request);
+      requestCount += 1;
     }
   });
   page.on('requestfinished', request => pendingRequests.delete(request));
@@ -84,5 +88,6 @@ export function createApiInterceptor(page: Page): ApiInterceptor {
       expect
         .poll(() => [...pendingRequests].map(request => request.url()))
         .toEqual([]),
+    getRequestCount: () => requestCount,
   };
 }

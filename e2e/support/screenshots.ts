@@ -4,7 +4,8 @@ import { ROOT_DIRECTORY } from './environment';
 import { REGULAR_VIEWPORT, type Phone } from './phone';
 
 /** Longer than the app's transitions. */
-const RENDER_DELAY_MS = 350;
+const RENDER_DELAY_MS = 400;
+const MAX_REQUEST_ROUND_COUNT = 4;
 
 const ENGLISH_VARIANT = { languageTag: 'en-US', viewport: REGULAR_VIEWPORT };
 const SPANISH_VARIANT = {
@@ -23,12 +24,18 @@ async function applyVariant(
 ): Promise<void> {
   await phone.page.setViewportSize(viewport);
   await phone.updateSettings({ languageTag });
-  await phone.page.waitForTimeout(RENDER_DELAY_MS);
 }
 
 async function saveScreenshot(phone: Phone, name: string): Promise<void> {
-  await phone.waitForRequests();
-  await phone.page.waitForTimeout(RENDER_DELAY_MS);
+  // A response can start further requests, such as those of a list's photos.
+  for (let round = 0; round < MAX_REQUEST_ROUND_COUNT; round++) {
+    await phone.waitForRequests();
+    const requestCount = phone.getRequestCount();
+    await phone.page.waitForTimeout(RENDER_DELAY_MS);
+    if (phone.getRequestCount() === requestCount) {
+      break;
+    }
+  }
   await phone.page.screenshot({ path: getScreenshotPath(name) });
 }
 
