@@ -15,15 +15,15 @@ import {
 import type { CameraViewProps } from '../camera';
 import { captureJpeg } from './captureJpeg';
 
-export function CameraView({
+function CameraSession({
   ref,
-  isActive,
   isTorchOn,
-  accessibilityLabel,
   onReady,
   onError,
-  style,
-}: CameraViewProps): ReactElement {
+}: Pick<
+  CameraViewProps,
+  'ref' | 'isTorchOn' | 'onReady' | 'onError'
+>): ReactElement {
   const cameraRef = useRef<CameraRef>(null);
   const [startCount, setStartCount] = useState(0);
   const photoOutput = usePhotoOutput({
@@ -52,21 +52,38 @@ export function CameraView({
   }
 
   return (
+    <Camera
+      ref={cameraRef}
+      device="back"
+      outputs={[photoOutput]}
+      isActive
+      // Android's default SurfaceView ignores rounded corners, opacity and screen transitions.
+      implementationMode="compatible"
+      // The accelerometer cannot tell the orientation of a phone that points at the ground.
+      orientationSource="interface"
+      allowBackgroundAudioPlayback
+      allowHapticsAndSystemSoundsPlayback
+      onStarted={handleStart}
+      onInterruptionEnded={handleStart}
+      onError={onError}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
+
+/**
+ * Each activation creates a new session. On Android, another screen's session unbinds the
+ * outputs of this one, which then never starts again.
+ */
+export function CameraView({
+  isActive,
+  accessibilityLabel,
+  style,
+  ...sessionProps
+}: CameraViewProps): ReactElement {
+  return (
     <View accessible role="img" aria-label={accessibilityLabel} style={style}>
-      <Camera
-        ref={cameraRef}
-        device="back"
-        outputs={[photoOutput]}
-        isActive={isActive}
-        // The accelerometer cannot tell the orientation of a phone that points at the ground.
-        orientationSource="interface"
-        allowBackgroundAudioPlayback
-        allowHapticsAndSystemSoundsPlayback
-        onStarted={handleStart}
-        onInterruptionEnded={handleStart}
-        onError={onError}
-        style={StyleSheet.absoluteFill}
-      />
+      {isActive && <CameraSession {...sessionProps} />}
     </View>
   );
 }
