@@ -11,8 +11,10 @@ import type { FakePermissions } from './fakePermissions';
 const APPROXIMATE_ACCURACY_M = 2000;
 
 export interface FakeLocationState extends Omit<LocationFix, 'timestampMs'> {
-  /** How old each fix is when it is delivered. */
-  ageMs: number;
+  /** Repeats a fix that was measured at this time. Null measures a new fix each time. */
+  cachedFixTimestampMs: number | null;
+  /** Satellite time, which stamps each new fix, minus the device time. */
+  satelliteTimeOffsetMs: number;
   /** Makes every request fail. With `timeout`, a watch stays silent. */
   errorCode: LocationErrorCode | null;
 }
@@ -34,12 +36,18 @@ export function createFakeLocation(
     lng: -97.7431,
     accuracyM: 6,
     isMocked: false,
-    ageMs: 0,
+    cachedFixTimestampMs: null,
+    satelliteTimeOffsetMs: 0,
     errorCode: null,
   };
 
   function measureLocation(): LocationFix | LocationError {
-    const { ageMs, errorCode, ...locationFix } = state;
+    const {
+      cachedFixTimestampMs,
+      satelliteTimeOffsetMs,
+      errorCode,
+      ...locationFix
+    } = state;
     const precision = permissions.getGrantedLocationPrecision();
     if (precision === null) {
       return new LocationError(
@@ -59,7 +67,9 @@ export function createFakeLocation(
         precision === 'precise'
           ? locationFix.accuracyM
           : APPROXIMATE_ACCURACY_M,
-      timestampMs: clock.getCurrentTime().getTime() - ageMs,
+      timestampMs:
+        cachedFixTimestampMs ??
+        clock.getCurrentTime().getTime() + satelliteTimeOffsetMs,
     };
   }
 

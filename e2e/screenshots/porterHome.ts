@@ -39,7 +39,9 @@ test('porter home by location state', async ({ openPhone }) => {
 
   await phone.updateSettings({ locationErrorCode: null });
   await phone.page.evaluate(() =>
-    window.phone.dependencies.location.setState({ ageMs: 600_000 }),
+    window.phone.dependencies.location.setState({
+      cachedFixTimestampMs: Date.now() - 600_000,
+    }),
   );
   await captureScreen(phone, 'porterHome/stale-fix');
 

@@ -10,6 +10,7 @@ import {
   locationWatchStarted,
 } from '../redux/locationSlice';
 import { useAppServices } from '../services/ServicesProvider';
+import { createFixTimestampConverter } from '../utils/fixTimestamp';
 import { isFixFresh } from '../utils/sitePresence';
 import { useIsForeground } from './useIsForeground';
 import { usePermission } from './usePermission';
@@ -28,15 +29,10 @@ export function useLocationWatch(): void {
       return undefined;
     }
     dispatch(locationWatchStarted());
+    const convertTimestamp = createFixTimestampConverter(clock);
     return location.watchFixes(
-      locationFix => {
-        // Satellite time is ahead of a slow device clock, by which the fix would never expire.
-        const timestampMs = Math.min(
-          locationFix.timestampMs,
-          clock.getCurrentTime().getTime(),
-        );
-        dispatch(locationFixReceived({ ...locationFix, timestampMs }));
-      },
+      locationFix =>
+        dispatch(locationFixReceived(convertTimestamp(locationFix))),
       error => dispatch(locationWatchFailed(error.code)),
     );
   }, [isWatching, clock, location, dispatch]);

@@ -9,7 +9,8 @@ export const FIX_AGE_CHECK_INTERVAL_MS = 2_000;
 export type SitePresence = GeofenceCheck | { result: 'no_fix' | 'stale_fix' };
 
 export function isFixFresh(locationFix: LocationFix, now: Date): boolean {
-  return now.getTime() - locationFix.timestampMs < MAX_FIX_AGE_MS;
+  // The age is negative after the device clock was set back.
+  return Math.abs(now.getTime() - locationFix.timestampMs) < MAX_FIX_AGE_MS;
 }
 
 export function getSitePresence(

@@ -14,12 +14,19 @@ import {
   RETURN_VISIT,
   setForeground,
 } from '../../../test/renderRoute';
-import type { SetUp } from '../../../test/testPhone';
+import type { SetUp, TestEnvironment } from '../../../test/testPhone';
 import { goOffline } from '../../../test/testPorter';
+
+const THREE_HOURS_MS = 10_800_000;
 
 const renderBeforeShift = (setUp?: SetUp) =>
   renderHome({ assignment: buildAssignment(), setUp });
 const getClockInButton = () => screen.getByRole('button', { name: 'Clock In' });
+
+async function emitNextFix({ dependencies }: TestEnvironment): Promise<void> {
+  await advanceTime(3_000);
+  act(() => dependencies.location.emitFix());
+}
 
 describe('clock-in', () => {
   it('is disabled 400 m from the property, and shows the distance', async () => {
@@ -72,10 +79,14 @@ describe('clock-in', () => {
     expect(getClockInButton()).toBeEnabled();
   });
 
-  it('is disabled with a fix that is ten minutes old', async () => {
-    await renderBeforeShift(({ dependencies }) =>
-      dependencies.location.setState({ ageMs: 600_000 }),
+  it('is disabled while the OS repeats a fix that is ten minutes old', async () => {
+    const app = await renderBeforeShift(({ dependencies }) =>
+      dependencies.location.setState({
+        cachedFixTimestampMs: Date.now() - 600_000,
+      }),
     );
+
+    await emitNextFix(app);
 
     expect(getClockInButton()).toBeDisabled();
     expect(screen.getByText('Your location is out of date')).toBeVisible();
@@ -83,13 +94,37 @@ describe('clock-in', () => {
 
   it.each([
     ['the device clock', 0],
-    ['a clock three hours ahead', -10_800_000],
-  ])('is disabled 30 s after the last fix stamped by %s', async (_, ageMs) => {
-    await renderBeforeShift(({ dependencies }) =>
-      dependencies.location.setState({ ageMs }),
-    );
-    expect(getClockInButton()).toBeEnabled();
+    ['a clock three hours ahead', THREE_HOURS_MS],
+  ])(
+    'is disabled 30 s after the last fix stamped by %s',
+    async (_, satelliteTimeOffsetMs) => {
+      await renderBeforeShift(({ dependencies }) =>
+        dependencies.location.setState({ satelliteTimeOffsetMs }),
+      );
+      expect(getClockInButton()).toBeEnabled();
 
+      await advanceTime(32_000);
+
+      expect(getClockInButton()).toBeDisabled();
+    },
+  );
+
+  it('is enabled by the second fix when the device clock is three hours ahead', async () => {
+    const app = await renderBeforeShift(({ dependencies }) =>
+      dependencies.location.setState({
+        satelliteTimeOffsetMs: -THREE_HOURS_MS,
+      }),
+    );
+
+    await emitNextFix(app);
+
+    expect(getClockInButton()).toBeEnabled();
+  });
+
+  it('is disabled 30 s after the last fix although the device clock was set back', async () => {
+    const { dependencies } = await renderBeforeShift();
+
+    dependencies.clock.advanceTime(-THREE_HOURS_MS);
     await advanceTime(32_000);
 
     expect(getClockInButton()).toBeDisabled();
