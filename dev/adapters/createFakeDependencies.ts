@@ -129,7 +129,10 @@ export function createFakeDependencies({
     notifications: createFakeNotifications(permissions),
     permissions,
     photoFiles: fileSystem,
-    secureStorage: createFakeSecureStorage(disk.keychainEntries),
+    secureStorage: createFakeSecureStorage(
+      disk.keychainEntries,
+      fileSystem.assertFreeSpace,
+    ),
     sharing: createFakeSharing(),
     storage: createFakeKeyValueStorage(
       disk.storageEntries,

@@ -35,6 +35,7 @@ export interface FakeSecureStorage extends SecureStorage {
 
 export function createFakeSecureStorage(
   entries: DiskStore<string>,
+  assertFreeSpace: () => void,
 ): FakeSecureStorage {
   let shouldFailNextRead = false;
   return {
@@ -46,6 +47,7 @@ export function createFakeSecureStorage(
       return entries.get(key) ?? null;
     },
     async setItem(key, value) {
+      assertFreeSpace();
       await entries.set(key, value);
     },
     async removeItem(key) {

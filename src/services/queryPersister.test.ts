@@ -83,6 +83,18 @@ it('does not restore data older than the cache lifetime', async () => {
   expect(await getDataAfterRestart(phone)).toBeUndefined();
 });
 
+it('opens the session when expired data cannot be deleted', async () => {
+  const phone = await startWithCachedProperty();
+  jest.setSystemTime(Date.now() + CACHE_LIFETIME_MS);
+
+  const restartedPhone = await phone.restart(({ dependencies }) => {
+    dependencies.storage.removeMany = () =>
+      Promise.reject(new Error('database or disk is full'));
+  });
+
+  expect(restartedPhone.getUserServices().userId).toBe(phone.user.id);
+});
+
 it('deletes the data at sign-out', async () => {
   const phone = await startWithCachedProperty();
 

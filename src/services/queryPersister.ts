@@ -141,7 +141,9 @@ export function createQueryPersister(
         .map(entry => entry.query);
       hydrate(queryClient, { queries, mutations: [] });
       storedQueries = dehydrateQueries();
-      await storage.removeMany(keys.filter(key => !storedQueries.has(key)));
+      await storage
+        .removeMany(keys.filter(key => !storedQueries.has(key)))
+        .catch(ignoreError);
       unsubscribe = queryClient.getQueryCache().subscribe(({ query }) => {
         if (query.meta?.isPersisted) {
           scheduleWrite();

@@ -118,6 +118,18 @@ describe('when storage is full', () => {
     expect(porter.countPhotoFiles()).toBe(0);
   });
 
+  it('uploads after a token refresh whose result it cannot store', async () => {
+    const porter = await startTestPorter();
+    goOffline(porter);
+    await porter.recordPickup('101');
+    porter.server.expireAccessTokens();
+    porter.dependencies.photoFiles.setStorageFull(true);
+
+    await goOnline(porter);
+
+    expect(porter.server.state.pickups.size).toBe(1);
+  });
+
   it('uploads and frees space, and fails no item after a restart', async () => {
     const porter = await startTestPorter();
     const pickupCount = RETAINED_ITEM_COUNT + 3;

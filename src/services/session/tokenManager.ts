@@ -1,5 +1,6 @@
 import { readData, type AuthorizeRequest, type JsonClient } from '../apiClient';
 import { hasErrorCode, SessionEndedError } from '../apiErrors';
+import { ignoreError } from '../ignoreError';
 import type { SessionStorage } from './sessionStorage';
 
 interface TokenManagerOptions {
@@ -58,8 +59,10 @@ export function createTokenManager({
       publicApi.POST('/auth/refresh', { body: { refreshToken } }),
     ).catch(expireSessionOnInvalidToken);
     assertOpen();
-    // If this write fails, the stored token stays valid, because its successor is never used.
-    await sessionStorage.saveRefreshToken(sessionId, tokens.refreshToken);
+    // A full disk must not stop the uploads that free it. The stored token stays valid until its successor is used.
+    await sessionStorage
+      .saveRefreshToken(sessionId, tokens.refreshToken)
+      .catch(ignoreError);
     accessToken = tokens.accessToken;
     return accessToken;
   }
