@@ -9,7 +9,8 @@ import { QueryBoundary, type QueryState } from './QueryBoundary';
 
 /** The fields of a `useInfiniteQuery` result that the list reads. */
 interface PagedQueryState<Item> extends QueryState<{
-  pages: readonly { items: readonly Item[] }[];
+  // The two array types differ on purpose: TypeScript can stop inferring inside a repeated one.
+  pages: readonly { items: Item[] }[];
 }> {
   hasNextPage: boolean;
   isFetchNextPageError: boolean;
@@ -43,6 +44,7 @@ export function PagedList<Item>({
   const theme = useTheme();
   const {
     data,
+    errorUpdateCount,
     fetchStatus,
     refetch,
     hasNextPage,
@@ -96,7 +98,7 @@ export function PagedList<Item>({
 
   return (
     <QueryBoundary
-      query={{ data: items, error, fetchStatus, refetch }}
+      query={{ data: items, error, errorUpdateCount, fetchStatus, refetch }}
       skeleton={skeleton}
       isEmpty={loadedItems => loadedItems.length === 0}
       empty={

@@ -4,9 +4,11 @@ import { renderComponent } from '../../../test/renderComponent';
 import { Text } from '../Text';
 import { QueryBoundary, type QueryState } from './QueryBoundary';
 
-function renderBoundary(overrides: Partial<QueryState<string[]>>) {
+type QueryOverrides = Partial<QueryState<string[]>>;
+
+function renderBoundary(initialOverrides: QueryOverrides) {
   const refetch = jest.fn();
-  renderComponent(
+  const buildBoundary = (overrides: QueryOverrides) => (
     <QueryBoundary
       query={{
         data: undefined,
@@ -19,9 +21,14 @@ function renderBoundary(overrides: Partial<QueryState<string[]>>) {
       empty={<Text>No properties</Text>}
     >
       {names => <Text>{names.join()}</Text>}
-    </QueryBoundary>,
+    </QueryBoundary>
   );
-  return { refetch };
+  renderComponent(buildBoundary(initialOverrides));
+  return {
+    refetch,
+    setQuery: (overrides: QueryOverrides) =>
+      screen.rerender(buildBoundary(overrides)),
+  };
 }
 
 function createError(fields: { code: string; status?: number }): Error {
@@ -63,6 +70,26 @@ it('refetches when Retry is pressed', () => {
   fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
 
   expect(refetch).toHaveBeenCalledTimes(1);
+});
+
+it('keeps the error on screen while the failed query refetches', () => {
+  const { setQuery } = renderBoundary({
+    error: createError({ code: 'timeout' }),
+  });
+
+  setQuery({ fetchStatus: 'fetching', errorUpdateCount: 1 });
+
+  expect(screen.getByText(/took too long/)).toBeOnTheScreen();
+});
+
+it('shows a skeleton when another query replaces a failed one', () => {
+  const { setQuery } = renderBoundary({
+    error: createError({ code: 'timeout' }),
+  });
+
+  setQuery({ fetchStatus: 'fetching', errorUpdateCount: 0 });
+
+  expect(screen.getByLabelText('Loading')).toBeBusy();
 });
 
 it('keeps cached data, with a notice, when a refetch fails', () => {

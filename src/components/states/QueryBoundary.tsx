@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useContext, type ReactElement, type ReactNode } from 'react';
+import { useContext, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,6 +15,8 @@ import { SkeletonList } from './Skeleton';
 export interface QueryState<Data> extends Pick<UseQueryResult, 'fetchStatus'> {
   data: Data | undefined;
   error: unknown;
+  /** 0 tells a new query key from a refetch of the one that failed. */
+  errorUpdateCount?: number;
   refetch: () => Promise<unknown>;
 }
 
@@ -39,12 +41,26 @@ function isAccessRevoked(error: unknown): boolean {
   );
 }
 
+/** React Query clears `error` while a query without data refetches, which would flash the skeleton. */
+function useLastError({
+  error,
+  errorUpdateCount,
+}: QueryState<unknown>): unknown {
+  const [lastError, setLastError] = useState(error);
+  const currentError = error ?? (errorUpdateCount === 0 ? null : lastError);
+  if (currentError !== lastError) {
+    setLastError(currentError);
+  }
+  return currentError;
+}
+
 function NoDataState({
   query,
   skeleton,
 }: Pick<QueryBoundaryProps<unknown>, 'query' | 'skeleton'>): ReactElement {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
+  const error = useLastError(query);
   const retryAction = {
     label: t('actions.retry'),
     icon: 'refresh',
@@ -62,13 +78,13 @@ function NoDataState({
       />
     );
   }
-  if (query.error) {
+  if (error) {
     return (
       <EmptyState
         icon="alert-circle-outline"
         color="error"
         title={t('states.loadFailed')}
-        message={getErrorMessage(query.error)}
+        message={getErrorMessage(error)}
         action={retryAction}
       />
     );

@@ -5,10 +5,7 @@ import { EmptyState, PagedList, Screen, SearchField } from '../../components';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useNow } from '../../hooks/useNow';
-import {
-  useMessageThreads,
-  type ThreadSummary,
-} from '../../services/messageQueries';
+import { useMessageThreads } from '../../services/messageQueries';
 import type { TabScreenProps } from '../../types/navigation';
 import { ThreadCard } from './components/ThreadCard';
 
@@ -35,7 +32,7 @@ export function MessagesScreen({
         )
       }
     >
-      <PagedList<ThreadSummary>
+      <PagedList
         query={query}
         keyExtractor={thread => thread.property.id}
         empty={

@@ -72,7 +72,7 @@ export function MessageList({
 
   return (
     <>
-      <PagedList<ThreadEntry>
+      <PagedList
         isPagedAtStart
         ref={listRef}
         query={{ ...query, data: entries && { pages: [{ items: entries }] } }}

@@ -47,7 +47,7 @@ export function InvitationList({
     useState<Invitation | null>(null);
   return (
     <>
-      <PagedList<Invitation>
+      <PagedList
         query={query}
         keyExtractor={invitation => invitation.id}
         skeleton={<SkeletonList shape="row" />}

@@ -2,11 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { PagedList, SkeletonList } from '../../../components';
-import {
-  useUsers,
-  type PeopleFilter,
-  type User,
-} from '../../../services/userQueries';
+import { useUsers, type PeopleFilter } from '../../../services/userQueries';
 import { PeopleEmptyState } from './PeopleEmptyState';
 import { PersonCard } from './PersonCard';
 
@@ -19,7 +15,7 @@ export function UserList({ status, filter }: UserListProps): ReactElement {
   const navigation = useNavigation();
   const query = useUsers({ ...filter, active: status === 'active' });
   return (
-    <PagedList<User>
+    <PagedList
       query={query}
       keyExtractor={user => user.id}
       skeleton={<SkeletonList shape="row" />}
