@@ -77,10 +77,6 @@ export function createFakeFileSystem(
       documentFiles.get(relativePath) !== undefined,
     calculateSha256: async relativePath =>
       bytesToHex(sha256(readFile(resolveUri(relativePath)))),
-    listFiles: async relativeDirectory =>
-      [...documentFiles.keys()].filter(
-        path => path.slice(0, path.lastIndexOf('/')) === relativeDirectory,
-      ),
     async deleteFile(relativePath) {
       await documentFiles.delete(relativePath);
     },

@@ -73,14 +73,7 @@ export function createFakeHttpTransport(
   return {
     fetch: sendRequest,
     async uploadFile(request) {
-      const {
-        url,
-        method = 'POST',
-        headers,
-        file,
-        fields = {},
-        signal,
-      } = request;
+      const { url, headers, file, fields = {}, signal } = request;
       const bytes = fileSystem.readFile(file.uri);
       const body = new FormData();
       Object.entries(fields).forEach(([name, value]) =>
@@ -93,7 +86,9 @@ export function createFakeHttpTransport(
       );
       await simulateUploadProgress(bytes.length, request);
       return runOverNetwork(signal, () =>
-        handleRequest(new Request(url, { method, headers, body, signal })),
+        handleRequest(
+          new Request(url, { method: 'POST', headers, body, signal }),
+        ),
       );
     },
     async downloadFile({ url, headers, fileName, mimeType }) {

@@ -7,8 +7,6 @@ export interface UploadProgress {
 
 export interface UploadRequest {
   url: string;
-  /** Defaults to POST. */
-  method?: 'POST' | 'PUT';
   headers: Record<string, string>;
   /** Sent as the multipart field `file`. */
   file: LocalFile;
@@ -36,6 +34,7 @@ export interface DownloadResult {
  * `fetch` and `uploadFile` have no timeout: the caller aborts `signal`.
  */
 export interface HttpTransport {
+  /** Both bodies are text. */
   fetch(request: Request): Promise<Response>;
   uploadFile(request: UploadRequest): Promise<Response>;
   downloadFile(request: DownloadRequest): Promise<DownloadResult>;

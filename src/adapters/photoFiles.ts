@@ -13,8 +13,6 @@ export interface PhotoFiles {
   hasFile(relativePath: string): Promise<boolean>;
   /** Returns the digest as lowercase hexadecimal. */
   calculateSha256(relativePath: string): Promise<string>;
-  /** Returns the relative paths of the files directly in `relativeDirectory`; none when it is missing. */
-  listFiles(relativeDirectory: string): Promise<string[]>;
   /** Resolves also when the file is missing. */
   deleteFile(relativePath: string): Promise<void>;
 }

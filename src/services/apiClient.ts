@@ -30,7 +30,7 @@ interface UrlParams {
 
 interface UploadOptions<Params> extends Pick<
   UploadRequest,
-  'file' | 'fields' | 'signal' | 'onProgress'
+  'file' | 'fields' | 'signal'
 > {
   params?: Params & UrlParams;
 }

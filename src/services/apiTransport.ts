@@ -7,6 +7,10 @@ import { ApiError, ConnectionError } from './apiErrors';
 import { parseJson } from './parseJson';
 
 const TIMEOUT_MS = 15_000;
+/** 64 kbit/s, the slowest link on which an upload must finish. */
+const MIN_UPLOAD_BYTES_PER_MS = 8;
+/** The time in which that link empties a send buffer of 1 MB. */
+const MAX_SEND_BUFFER_DELAY_MS = 125_000;
 
 const successBodySchema = z.union([z.object({}), z.array(z.unknown())]);
 const errorBodySchema = z.object({
@@ -31,18 +35,21 @@ export function buildHeaders(
   };
 }
 
-/** Runs `send` and reads the response body. `restartTimeout` grants another `TIMEOUT_MS`. */
+/** Runs `send` and reads the response body. `restartTimeout` grants `TIMEOUT_MS` plus `extraMs`. */
 async function receiveResponse(
   callerSignal: AbortSignal | undefined,
-  send: (signal: AbortSignal, restartTimeout: () => void) => Promise<Response>,
+  send: (
+    signal: AbortSignal,
+    restartTimeout: (extraMs: number) => void,
+  ) => Promise<Response>,
 ): Promise<RawResponse> {
   const controller = new AbortController();
   const abortRequest = (): void => controller.abort();
   let timer = setTimeout(abortRequest, TIMEOUT_MS);
 
-  function restartTimeout(): void {
+  function restartTimeout(extraMs: number): void {
     clearTimeout(timer);
-    timer = setTimeout(abortRequest, TIMEOUT_MS);
+    timer = setTimeout(abortRequest, TIMEOUT_MS + extraMs);
   }
 
   if (callerSignal?.aborted) {
@@ -103,22 +110,33 @@ export async function sendRequest(
   return requireSuccess(rawResponse);
 }
 
+/**
+ * Returns how long `sentBytes` can still take to leave the phone. A progress event counts the
+ * bytes in the socket's send buffer as sent, and that buffer can hold a whole photo.
+ */
+function getSendBufferDelayMs(sentBytes: number, elapsedMs: number): number {
+  const delayMs = sentBytes / MIN_UPLOAD_BYTES_PER_MS - elapsedMs;
+  return Math.min(Math.max(delayMs, 0), MAX_SEND_BUFFER_DELAY_MS);
+}
+
 /** The timeout restarts on each progress event, so that a slow link can finish. */
 export async function sendUpload(
   dependencies: AppDependencies,
-  upload: Omit<UploadRequest, 'headers'>,
+  upload: Omit<UploadRequest, 'headers' | 'onProgress'>,
   accessToken: string,
 ): Promise<Response> {
+  const { clock, http } = dependencies;
+  const startedAtMs = clock.getCurrentTime().getTime();
   const rawResponse = await receiveResponse(
     upload.signal,
     (signal, restartTimeout) =>
-      dependencies.http.uploadFile({
+      http.uploadFile({
         ...upload,
         headers: buildHeaders(dependencies, accessToken),
         signal,
-        onProgress(progress) {
-          restartTimeout();
-          upload.onProgress?.(progress);
+        onProgress({ sentBytes }) {
+          const elapsedMs = clock.getCurrentTime().getTime() - startedAtMs;
+          restartTimeout(getSendBufferDelayMs(sentBytes, elapsedMs));
         },
       }),
   );

@@ -234,6 +234,21 @@ describe('unreliable networks', () => {
     expect(porter.server.state.pickups.size).toBe(1);
   });
 
+  it('waits for a 400 kB photo that the send buffer accepted at once', async () => {
+    const porter = await startTestPorter();
+    porter.server.injectFault(
+      { type: 'delay', delayMs: 50_000 },
+      { path: '/media' },
+    );
+
+    await porter.recordPickup('101', {
+      photoUri: porter.capturePhoto(new Uint8Array(400_000)),
+    });
+    await jest.advanceTimersByTimeAsync(51_000);
+
+    expect(porter.server.state.pickups.size).toBe(1);
+  });
+
   it('uploads a photo once when only its record needs a retry', async () => {
     const porter = await startTestPorter();
     porter.server.injectFault(

@@ -11,6 +11,7 @@ import { downloadFile } from './downloadFile';
 import { eventStream } from './eventStream';
 import { filePicker } from './filePicker';
 import { haptics } from './haptics';
+import { fetchText, uploadFile } from './httpRequests';
 import { idGenerator } from './idGenerator';
 import { keepAwake } from './keepAwake';
 import { createKeyValueStorage } from './keyValueStorage';
@@ -23,7 +24,6 @@ import { photoFiles } from './photoFiles';
 import { resolveApiUrl } from './resolveApiUrl';
 import { secureStorage } from './secureStorage';
 import { sharing } from './sharing';
-import { uploadFile } from './uploadFile';
 
 /** The database holds unsent work. Renaming it would lose that work on update. */
 const DATABASE_NAME = 'nightround';
@@ -49,7 +49,7 @@ export function createNativeDependencies(): AppDependencies {
     eventStream,
     filePicker,
     haptics,
-    http: { fetch: request => fetch(request), uploadFile, downloadFile },
+    http: { fetch: fetchText, uploadFile, downloadFile },
     idGenerator,
     keepAwake,
     location,

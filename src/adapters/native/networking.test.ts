@@ -1,7 +1,7 @@
 import { DeviceEventEmitter, NativeModules } from 'react-native';
 import type { UploadRequest } from '../httpTransport';
 import { eventStream } from './eventStream';
-import { uploadFile } from './uploadFile';
+import { fetchText, uploadFile } from './httpRequests';
 
 // Installs React Native's own XMLHttpRequest, FormData and Response. Only the native module is simulated.
 jest.requireActual('react-native/Libraries/Core/setUpXHR');
@@ -19,6 +19,53 @@ beforeEach(() => {
     (_request: unknown, onCreated: (id: number) => void) =>
       onCreated(requestId),
   );
+});
+
+describe('fetchText', () => {
+  const PICKUPS_URL = 'https://api.nightround.test/pickups';
+
+  /** Resolves once the native module has the request. */
+  async function startRequest(init?: RequestInit) {
+    const response = fetchText(new Request(PICKUPS_URL, init));
+    await jest.advanceTimersByTimeAsync(0);
+    return { response };
+  }
+
+  beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick'] }));
+  afterEach(() => jest.useRealTimers());
+
+  it('sends the method, headers and body', async () => {
+    await startRequest({
+      method: 'POST',
+      headers: { 'content-type': 'application/json' },
+      body: '{"id":"pickup-1"}',
+    });
+
+    expect(networking.sendRequest.mock.lastCall[0]).toMatchObject({
+      method: 'POST',
+      url: PICKUPS_URL,
+      headers: { 'content-type': 'application/json' },
+      data: { string: '{"id":"pickup-1"}' },
+    });
+  });
+
+  it('sends no body for a request without one', async () => {
+    await startRequest({ method: 'PUT' });
+
+    expect(networking.sendRequest.mock.lastCall[0].data).not.toHaveProperty(
+      'string',
+    );
+  });
+
+  it('resolves while timers are suspended', async () => {
+    const { response } = await startRequest();
+
+    emitNativeEvent('didReceiveNetworkResponse', 201, {});
+    emitNativeEvent('didReceiveNetworkData', '{"id":"pickup-1"}');
+    emitNativeEvent('didCompleteNetworkResponse');
+
+    expect(await (await response).json()).toEqual({ id: 'pickup-1' });
+  }, 5_000);
 });
 
 describe('uploadFile', () => {

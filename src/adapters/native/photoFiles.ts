@@ -4,7 +4,6 @@ import {
   hash,
   mkdir,
   moveFile,
-  readDir,
   unlink,
 } from '@dr.pogodin/react-native-fs';
 import type { PhotoFiles } from '../photoFiles';
@@ -23,13 +22,6 @@ export const photoFiles: PhotoFiles = {
   resolveUri: relativePath => `file://${resolvePath(relativePath)}`,
   hasFile: relativePath => exists(resolvePath(relativePath)),
   calculateSha256: relativePath => hash(resolvePath(relativePath), 'sha256'),
-  async listFiles(relativeDirectory) {
-    const directory = resolvePath(relativeDirectory);
-    const entries = (await exists(directory)) ? await readDir(directory) : [];
-    return entries
-      .filter(entry => entry.isFile())
-      .map(entry => `${relativeDirectory}/${entry.name}`);
-  },
   async deleteFile(relativePath) {
     const path = resolvePath(relativePath);
     try {
