@@ -45,14 +45,14 @@ export function RouteForm({
   const navigation = useNavigation();
   const { showToast, showErrorToast } = useToast();
   const [isRemovalSheetVisible, setIsRemovalSheetVisible] = useState(false);
+  const [isRemoving, setIsRemoving] = useState(false);
   const { mutateAsync: saveRoute } = useSaveServiceRoute(propertyId, routeId);
-  const removal = useRemoveServiceRoute();
+  const { mutateAsync: removeRoute } = useRemoveServiceRoute();
   const { control, formState, handleSubmit } = useValidatedForm(
     createRouteSchema(t),
     { defaultValues },
   );
   const { isDirty, isSubmitting } = formState;
-  const isRemoving = removal.isPending || removal.isSuccess;
 
   async function closeOnSuccess(
     request: Promise<unknown>,
@@ -65,6 +65,12 @@ export function RouteForm({
     } catch (error) {
       showErrorToast(error);
     }
+  }
+
+  async function confirmRemoval(id: string): Promise<void> {
+    setIsRemoving(true);
+    await closeOnSuccess(removeRoute(id), t('removal.done'));
+    setIsRemoving(false);
   }
 
   const submitForm = handleSubmit(
@@ -119,9 +125,7 @@ export function RouteForm({
             message={t('removal.message')}
             confirmLabel={t('removal.confirm')}
             loading={isRemoving}
-            onConfirm={() =>
-              closeOnSuccess(removal.mutateAsync(routeId), t('removal.done'))
-            }
+            onConfirm={() => confirmRemoval(routeId)}
           />
         </>
       ) : null}
