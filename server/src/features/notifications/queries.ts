@@ -40,20 +40,19 @@ export async function selectRecipientIds(
   return rows.map(row => row.id);
 }
 
-/** Returns the ids of the requests that did not exist yet. */
+/** Returns the requests that did not exist yet. */
 export async function insertPushRequests(
   executor: Executor,
   requests: (typeof pushRequests.$inferInsert)[],
-): Promise<string[]> {
+): Promise<{ id: string; userId: string }[]> {
   if (requests.length === 0) {
     return [];
   }
-  const rows = await executor
+  return executor
     .insert(pushRequests)
     .values(requests)
     .onConflictDoNothing()
-    .returning({ id: pushRequests.id });
-  return rows.map(row => row.id);
+    .returning({ id: pushRequests.id, userId: pushRequests.userId });
 }
 
 export async function findUnsentPushRequest(

@@ -16,13 +16,13 @@ interface NotificationRequest {
   content: NotificationContent;
 }
 
-/** Notifies the active users among `recipients` when `transaction` commits. */
-export async function notifyUsers(
+/** As `notifyUsers`, and returns the ids of the users who had not been notified under `idempotencyKey`. */
+export async function enqueuePushes(
   transaction: Executor,
   { recipients, idempotencyKey, content }: NotificationRequest,
-): Promise<void> {
+): Promise<string[]> {
   const userIds = await queries.selectRecipientIds(transaction, recipients);
-  const pushRequestIds = await queries.insertPushRequests(
+  const requests = await queries.insertPushRequests(
     transaction,
     userIds.map(userId => ({
       userId,
@@ -30,9 +30,18 @@ export async function notifyUsers(
       content,
     })),
   );
-  for (const pushRequestId of pushRequestIds) {
+  for (const { id: pushRequestId } of requests) {
     await enqueueJob(transaction, sendPushJob, { pushRequestId });
   }
+  return requests.map(request => request.userId);
+}
+
+/** Notifies the active users among `recipients` when `transaction` commits. */
+export async function notifyUsers(
+  transaction: Executor,
+  request: NotificationRequest,
+): Promise<void> {
+  await enqueuePushes(transaction, request);
 }
 
 /** Passes a notification to the push gateway. Call it from a job, which retries a failure. */

@@ -5,7 +5,7 @@ import { sendBrandedMail } from '../../emails/brandedMail.tsx';
 import { enqueueJob } from '../../jobs/enqueueJob.ts';
 import { selectUser } from '../auth/queries.ts';
 import type { NotificationContent } from '../notifications/contentSchemas.ts';
-import { notifyUsers } from '../notifications/service.ts';
+import { enqueuePushes, notifyUsers } from '../notifications/service.ts';
 import {
   formatNotificationBody,
   formatNotificationTitle,
@@ -31,13 +31,13 @@ function buildServiceFields({ id, serviceDate, property }: ServiceSubject) {
   };
 }
 
-export function notifyAssignmentChange(
+export async function notifyAssignmentChange(
   transaction: Executor,
   kind: 'assignment_added' | 'assignment_removed',
   service: ServiceSubject,
   porterIds: string[],
 ): Promise<void> {
-  return notifyUsers(transaction, {
+  await notifyUsers(transaction, {
     recipients: { userIds: porterIds },
     idempotencyKey: randomUUID(),
     content: { kind, ...buildServiceFields(service) },
@@ -68,12 +68,12 @@ async function notifyManagers(
 ): Promise<void> {
   const managers = await selectActiveManagers(transaction, content.propertyId);
   const userIds = managers.map(manager => manager.id);
-  await notifyUsers(transaction, {
+  const notifiedIds = await enqueuePushes(transaction, {
     recipients: { userIds },
     idempotencyKey,
     content,
   });
-  for (const managerId of userIds) {
+  for (const managerId of notifiedIds) {
     await enqueueJob(transaction, sendCancellationMailJob, {
       managerId,
       content,
@@ -96,7 +96,6 @@ export async function notifyCancellationChange(
       ? service.status !== 'cancelled'
       : service.cancelReason === cancelReason,
   );
-  const notifiedPropertyIds = new Set<string>();
   await database.transaction(async transaction => {
     for (const service of unchangedServices) {
       const propertyId = service.property.id;
@@ -107,19 +106,21 @@ export async function notifyCancellationChange(
       );
       const recipients = { userIds: service.porters.map(porter => porter.id) };
       await notifyUsers(transaction, { recipients, idempotencyKey, content });
-      if (!notifiedPropertyIds.has(propertyId)) {
-        notifiedPropertyIds.add(propertyId);
-        await notifyManagers(transaction, idempotencyKey, content);
-      }
+      await notifyManagers(transaction, idempotencyKey, content);
     }
   });
 }
 
+/** Skips a manager who lost access to the property while the job was waiting. */
 export async function sendCancellationMail(
   dependencies: Dependencies,
   { managerId, content }: CancellationMail,
 ): Promise<void> {
   const { database, config } = dependencies;
+  const managers = await selectActiveManagers(database, content.propertyId);
+  if (!managers.some(({ id }) => id === managerId)) {
+    return;
+  }
   const manager = await selectUser(database, managerId);
   const title = formatNotificationTitle(content);
   await sendBrandedMail(dependencies, manager.companyId, {

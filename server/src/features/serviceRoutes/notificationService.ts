@@ -79,7 +79,7 @@ async function notifyPorter(
     const service = { id: serviceId, serviceDate, property };
     return notifyAssignmentChange(transaction, kind, service, [porterId]);
   }
-  return notifyUsers(transaction, {
+  await notifyUsers(transaction, {
     recipients: { userIds: [porterId] },
     idempotencyKey: randomUUID(),
     content: {
