@@ -35,12 +35,16 @@ export const dateQuerySchema = z.object({
     .describe('Defaults to the current service date'),
 });
 
-/** Returns the schema of user-entered text. PostgreSQL cannot store the NUL character. */
+/**
+ * Returns the schema of user-entered text. PostgreSQL can store neither the NUL character nor a
+ * lone surrogate. The latter is replaced, because a text field's length limit can split an emoji.
+ */
 export function createTextSchema(maxLength: number): z.ZodString {
   return z
     .string()
     .trim()
     .max(maxLength)
+    .overwrite(text => text.replace(/\p{Surrogate}/gu, '\uFFFD'))
     .refine(text => !text.includes('\0'), 'must not contain the NUL character');
 }
 
