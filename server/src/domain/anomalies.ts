@@ -64,10 +64,13 @@ export function detectAnomalies(input: AnomalyInput): AnomalyCode[] {
     anomalyCodes.push('mock_location');
   }
   const sentAtMs = (input.sentAt ?? input.receivedAt).getTime();
-  if (Math.abs(sentAtMs - input.receivedAt.getTime()) > MAX_CLOCK_SKEW_MS) {
+  const uploadDelayMs = sentAtMs - input.recordedAt.getTime();
+  const requestSkewMs = Math.abs(sentAtMs - input.receivedAt.getTime());
+  // A negative delay means that the device clock was set back after the record was made.
+  if (Math.max(requestSkewMs, -uploadDelayMs) > MAX_CLOCK_SKEW_MS) {
     anomalyCodes.push('clock_skew');
   }
-  if (sentAtMs - input.recordedAt.getTime() > MAX_UPLOAD_DELAY_MS) {
+  if (uploadDelayMs > MAX_UPLOAD_DELAY_MS) {
     anomalyCodes.push('late_upload');
   }
   return anomalyCodes;

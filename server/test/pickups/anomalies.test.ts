@@ -46,6 +46,19 @@ describe('pickup anomaly codes', () => {
     expect(response.body.anomalyCodes).toEqual(['clock_skew']);
   });
 
+  it('records clock_skew when the device clock was set back before the upload', async () => {
+    const { porter, shift } = await createOpenShift(server);
+    const pickup = await shift.buildPickup('101', {
+      capturedAt: '2027-01-09T05:30:00.000Z',
+    });
+
+    const response = await porter.client
+      .withHeaders({ 'X-Device-Time': server.clock.now().toISOString() })
+      .post('/pickups', pickup);
+
+    expect(response.body.anomalyCodes).toEqual(['clock_skew']);
+  });
+
   it.each([
     { hours: 2, expectedCodes: [] },
     { hours: 7, expectedCodes: ['late_upload'] },
