@@ -48,6 +48,14 @@ describe('POST /return-visits', () => {
     });
   });
 
+  it('stores one visit for ten parallel requests', async () => {
+    const scenario = await createScenario(server);
+
+    await Promise.all(Array.from({ length: 10 }, () => requestVisit(scenario)));
+
+    expect(await listVisits(scenario)).toHaveLength(1);
+  });
+
   it('announces the changed assignment to the porter', async () => {
     const scenario = await createScenario(server);
     const stream = await recordEventStream(scenario.porter.client);

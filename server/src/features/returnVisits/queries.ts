@@ -115,10 +115,16 @@ export async function isOnActiveRoute(
 
 /** Replaces the note of the requester's open visit at that unit, or inserts a visit. */
 export async function saveReturnVisit(
-  executor: Executor,
+  transaction: Executor,
   visit: typeof returnVisits.$inferInsert,
 ): Promise<typeof returnVisits.$inferSelect> {
-  const [existing] = await executor
+  // The lock makes parallel requests find each other's visit.
+  await transaction
+    .select({ id: units.id })
+    .from(units)
+    .where(eq(units.id, visit.unitId))
+    .for('no key update');
+  const [existing] = await transaction
     .update(returnVisits)
     .set({ note: visit.note })
     .where(
@@ -131,7 +137,9 @@ export async function saveReturnVisit(
     .returning();
   return (
     existing ??
-    getSingleRow(await executor.insert(returnVisits).values(visit).returning())
+    getSingleRow(
+      await transaction.insert(returnVisits).values(visit).returning(),
+    )
   );
 }
 
