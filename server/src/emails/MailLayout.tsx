@@ -99,7 +99,7 @@ export const MailLayout: FC<MailLayoutProps & { hasLogo: boolean }> = ({
   content,
   hasLogo,
 }) => (
-  <html lang="en">
+  <html lang={content.language ?? 'en'}>
     <head>
       <meta charset="utf-8" />
       <meta name="viewport" content="width=device-width, initial-scale=1" />

@@ -57,7 +57,10 @@ describe('POST /auth/forgot-password', () => {
     await runQueuedJobs(server);
 
     expect(server.mailer.sentMails).toMatchObject([
-      { subject: 'Restablece tu contraseña' },
+      {
+        subject: 'Restablece tu contraseña',
+        html: expect.stringContaining('<html lang="es"'),
+      },
     ]);
   });
 

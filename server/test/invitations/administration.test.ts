@@ -33,6 +33,12 @@ it.each([
   ]);
 });
 
+it('declares the language of a Spanish invitation in its HTML', async () => {
+  await createInvitedScenario(server, { language: 'es' });
+
+  expect(server.mailer.sentMails[0]?.html).toContain('<html lang="es"');
+});
+
 it('retries the mail after an outage', async () => {
   const { admin } = await createScenario(server);
   server.mailer.isAvailable = false;

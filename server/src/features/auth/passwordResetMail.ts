@@ -27,6 +27,7 @@ export function buildPasswordResetMail(
     TEXT_BY_LANGUAGE[language];
   return {
     to: email,
+    language,
     subject,
     heading: subject,
     subheading: email,

@@ -44,6 +44,7 @@ export function buildInvitationMail(
   const subject = text.formatSubject(companyName);
   return {
     to: invitation.email,
+    language: invitation.language,
     subject,
     heading: subject,
     paragraphs: [
