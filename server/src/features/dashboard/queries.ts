@@ -1,4 +1,4 @@
-import { and, desc, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, isNull, or, sql, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../database/connection.ts';
 import { users } from '../../database/schema/accounts.ts';
 import { pickups, unitResults } from '../../database/schema/pickups.ts';
@@ -27,11 +27,17 @@ export interface DashboardPropertyRow extends Pick<
   hasStartedLocalDate: boolean;
 }
 
+/** Includes an archived property only when it has figures on `date`. */
 export function selectDashboardProperties(
   executor: Executor,
   userId: string,
   now: Date,
+  date: string | undefined,
 ): Promise<DashboardPropertyRow[]> {
+  const hasFigures = sql`(
+    select count(*) > 0 from service_summaries
+    where property_id = properties.id and service_date = ${date}
+  )`.if(date);
   return executor
     .select({
       id: properties.id,
@@ -48,7 +54,7 @@ export function selectDashboardProperties(
     .where(
       and(
         isAccessibleProperty(properties.id, userId, now),
-        isNull(properties.archivedAt),
+        or(isNull(properties.archivedAt), hasFigures),
       ),
     )
     .orderBy(properties.name, properties.id);

@@ -128,6 +128,7 @@ export async function getDashboard(
     database,
     actor.userId,
     now,
+    query.date,
   );
   const currentServiceDate =
     findEarliestServiceDate(properties) ??
@@ -177,6 +178,7 @@ export async function listDashboardMarkers(
     database,
     actor.userId,
     clock.now(),
+    filter.date,
   );
   const entries = await loadEntries(dependencies, actor, properties, filter);
   const items = entries.map(
