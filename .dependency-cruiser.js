@@ -59,7 +59,11 @@ module.exports = {
     forbid(
       'server-deploys-alone',
       { path: '^server/' },
-      { pathNot: '^server/', dependencyTypesNot: ['core'] },
+      // pdfmake/interfaces.js exists only as a declaration file, which the resolver does not find.
+      {
+        pathNot: ['^server/', '^pdfmake/interfaces\\.js$'],
+        dependencyTypesNot: ['core'],
+      },
     ),
     forbid(
       'domain-imports-only-domain',

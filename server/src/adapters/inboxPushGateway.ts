@@ -3,7 +3,7 @@ import {
   insertNotification,
   insertPendingPushes,
   insertPushRegistration,
-} from '../features/notifications/deviceQueries.ts';
+} from '../features/notifications/gatewayQueries.ts';
 import type { EventBus } from './eventBus.ts';
 import type { PushGateway } from './pushGateway.ts';
 
