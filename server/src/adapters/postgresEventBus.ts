@@ -1,5 +1,6 @@
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { z } from 'zod';
 import {
   changeEventSchema,
   type EventBus,
@@ -39,9 +40,10 @@ export async function createPostgresEventBus(
 
   function handleNotification({ payload = '[]' }: pg.Notification): void {
     // A newer release on another instance may publish a topic that this one does not know.
-    const { data: events = [] } = changeEventSchema
-      .array()
-      .safeParse(JSON.parse(payload));
+    const items = z.array(z.unknown()).parse(JSON.parse(payload));
+    const events = items.flatMap(
+      item => changeEventSchema.safeParse(item).data ?? [],
+    );
     subscribers.forEach(subscriber => subscriber.onEvents(events));
   }
 
