@@ -5,7 +5,8 @@ import { findCompanyProperty, type PropertyRow } from './propertyQueries.ts';
 
 /**
  * Loads a property that `actor` may read. Throws `not_found` for another company's
- * property and `forbidden` for one outside the actor's list or assignments.
+ * property and `forbidden` for one outside the actor's list or assignments. The messages omit `propertyId`,
+ * because it can come from a record that `actor` may not read.
  */
 export async function getAccessibleProperty(
   { database, clock }: Dependencies,
@@ -14,12 +15,12 @@ export async function getAccessibleProperty(
 ): Promise<PropertyRow> {
   const { property, isAccessible } = requireFound(
     await findCompanyProperty(database, actor, propertyId, clock.now()),
-    `property ${propertyId}`,
+    'the requested property',
   );
   if (!isAccessible) {
     throw new ApiError(
       'forbidden',
-      `user ${actor.userId} has no access to property ${propertyId}`,
+      `user ${actor.userId} has no access to the requested property`,
     );
   }
   return property;
