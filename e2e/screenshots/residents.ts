@@ -132,13 +132,17 @@ test('resident screens in large text and unusual states', async ({
     SUMMARY_PATH,
     buildResidentSummary({ isQuietHours: true }),
   );
+  await phone.restart();
+  await openResidentQr(phone.page);
   await pressButton(phone, /^Announcements/);
   await captureVisit(phone, /^New announcement/, 'compose-quiet-hours');
-  await pressButton(phone, 'Back');
+
   await phone.stubRoute(
     SUMMARY_PATH,
     buildResidentSummary({ subscribedCount: 0, isArchived: true }),
   );
+  await phone.restart();
+  await openResidentQr(phone.page);
   await captureVisit(phone, /^Announcements/, 'announcements-no-recipients');
   await captureScreen(phone, 'residents/code-archived');
 });

@@ -4,7 +4,6 @@ import { PNG } from 'pngjs';
 
 import { readData } from '../../src/services/apiClient';
 import { connectApi } from './api';
-import { SERVER_URL } from './environment';
 
 const MAX_REGISTRATION_COUNT = 20;
 
@@ -68,7 +67,7 @@ export async function visitResidentFormStates(
   await onState('form');
 
   await page.getByRole('button').click();
-  await expect(page.getByRole('alert')).toHaveCount(3);
+  await expect(page.getByRole('alert')).toHaveCount(4);
   await onState('form-errors');
 
   await submitRegistration(page, '602 555 0100');
@@ -76,11 +75,11 @@ export async function visitResidentFormStates(
   await onState('form-success');
 
   for (let count = 1; count < MAX_REGISTRATION_COUNT; count++) {
-    await page.request.post(formUrl, {
-      headers: { Origin: SERVER_URL },
-      form: { unitNumber: '204', phone: '602 555 0100', consent: 'on' },
-      maxRedirects: 0,
-    });
+    // Posted by the browser, because Node may reach localhost from another address.
+    await page.evaluate(async url => {
+      const fields = { unitNumber: '204', phone: '6025550100', consent: 'on' };
+      await fetch(url, { method: 'POST', body: new URLSearchParams(fields) });
+    }, formUrl);
   }
   await page.goto(formUrl);
   await submitRegistration(page, '602 555 0101');

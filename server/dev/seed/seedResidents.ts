@@ -26,7 +26,7 @@ export async function seedResidents(
   const sampledUnits = await transaction
     .select({
       propertyId: properties.id,
-      unitNumber: units.number,
+      unitNumber: sql<string>`${buildings.label} || '-' || ${units.number}`,
       companyName: companies.name,
     })
     .from(units)
@@ -48,15 +48,13 @@ export async function seedResidents(
     };
   });
   await transaction.insert(residentContacts).values(contacts);
-  await transaction
-    .insert(smsPreferences)
-    .values(
-      contacts
-        .filter((_, index) => index % 7 === 2)
-        .map(({ phoneE164 }) => ({
-          phoneE164,
-          optedOut: true,
-          changedAt: subHours(now, 1),
-        })),
-    );
+  await transaction.insert(smsPreferences).values(
+    contacts
+      .filter((_, index) => index % 7 === 2)
+      .map(({ phoneE164 }) => ({
+        phoneE164,
+        optedOut: true,
+        changedAt: subHours(now, 1),
+      })),
+  );
 }

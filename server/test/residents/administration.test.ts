@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { extractText } from 'unpdf';
 import { describe, expect, it } from 'vitest';
 import {
   residentContacts,
@@ -10,6 +9,7 @@ import {
   deleteExpiredSmsRecords,
   SMS_BATCH_SIZE,
 } from '../../src/features/residents/outboxService.ts';
+import { extractPdfPages } from '../support/pdf.ts';
 import { createScenario } from '../support/scenarios.ts';
 import { startTestServer } from '../support/testServer.ts';
 import {
@@ -19,7 +19,6 @@ import {
   PHONE_E164,
   postAnnouncement,
   postInboundSms,
-  postRegistration,
   removeSmsGateway,
   setChicagoTime,
 } from './support.ts';
@@ -224,12 +223,10 @@ it('renders the poster as one bilingual page, also for the longest name', async 
     `/properties/${property.id}/resident-poster`,
   );
 
-  const { text, totalPages } = await extractText(await response.arrayBuffer(), {
-    mergePages: true,
-  });
-  expect(totalPages).toBe(1);
-  expect(text).toMatch(/Summit Valet.*trash night.*Peña.*Regístrate/s);
-  expect(text).toContain(`${server.url}/r/${property.qrToken}`);
+  const pages = await extractPdfPages(await response.arrayBuffer());
+  expect(pages).toHaveLength(1);
+  expect(pages[0]).toMatch(/Summit Valet.*trash night.*Peña.*Regístrate/s);
+  expect(pages[0]).toContain(`${server.url}/r/${property.qrToken}`);
 });
 
 it.each([

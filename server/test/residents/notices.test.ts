@@ -127,12 +127,24 @@ describe('reminder', () => {
 
 describe('cancellation', () => {
   it('is sent once, and replaces the reminder', async () => {
-    const { route } = await createSubscriber(server);
+    const { admin, property } = await createSubscriber(server);
 
-    await setCancelled(route, true);
+    await admin.client.post('/schedule/cancel', {
+      serviceDate: SERVICE_DATE,
+      propertyId: property.id,
+      reason: 'Ice',
+    });
 
     expect(await collectTextsAt('12:01')).toEqual([CANCELLATION_TEXT]);
     expect(await collectTextsAt('18:00')).toEqual([]);
+  });
+
+  it('is sent when the property is archived', async () => {
+    const { admin, property } = await createSubscriber(server);
+
+    await admin.client.post(`/properties/${property.id}/archive`);
+
+    expect(await collectTexts(server)).toEqual([CANCELLATION_TEXT]);
   });
 
   it('names the buildings when another route still runs', async () => {

@@ -8,7 +8,7 @@ export const residents = {
   },
   code: {
     label: 'QR code to sign up at {{propertyName}}',
-    caption: 'Residents scan this to get pickup reminders by text.',
+    caption: 'Residents scan this to sign up for texts.',
     sharePoster: 'Print or share poster',
     shareLink: 'Share link',
     shareText:

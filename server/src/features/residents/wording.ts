@@ -5,17 +5,17 @@ import type { Language } from '../../domain/languages.ts';
 import { formatServiceDate } from '../../formatting/dates.ts';
 
 const english = {
-  formatConsent: (companyName: string) =>
+  formatConsent: (companyName: string): string =>
     `I agree to receive automated text messages about trash service from ${companyName} at this number. Message frequency varies, usually one per service night. Message and data rates may apply. Reply STOP to opt out or HELP for help. Consent is not a condition of service.`,
-  formatDate: (serviceDate: string) => formatServiceDate(serviceDate),
-  formatBuildings: (labels: string[]) =>
+  formatDate: (serviceDate: string): string => formatServiceDate(serviceDate),
+  formatBuildings: (labels: string[]): string =>
     `${labels.length === 1 ? 'building' : 'buildings'} ${labels.join(', ')}`,
-  formatConfirmation: (propertyName: string) =>
+  formatConfirmation: (propertyName: string): string =>
     `You're signed up for trash service texts at ${propertyName}. Usually 1 msg per service night. Msg & data rates may apply. Reply HELP for help.`,
-  formatReminder: (propertyName: string, date: string, time: string) =>
+  formatReminder: (propertyName: string, date: string, time: string): string =>
     `Trash pickup at ${propertyName} is on ${date}. Please set your bin out by ${time}.`,
-  formatExclusion: (buildings: string) => `No pickup for ${buildings}.`,
-  formatCancellation: (location: string, date: string) =>
+  formatExclusion: (buildings: string): string => `No pickup for ${buildings}.`,
+  formatCancellation: (location: string, date: string): string =>
     `Trash pickup at ${location} is canceled for ${date}. Please keep your bin inside.`,
   help: 'Trash service texts. For help, contact your leasing office. Msg & data rates may apply. Reply START to resume.',
   optOut: 'Reply STOP to opt out.',

@@ -1,10 +1,12 @@
 import type { FC } from 'hono/jsx';
+import { globeOutline } from 'ionicons/icons';
 import type { Language } from '../../domain/languages.ts';
 import { MAX_RESIDENT_UNIT_LENGTH } from '../../domain/residents.ts';
 import type { RegistrationTarget } from '../../features/residents/registrationService.ts';
 import type { RegistrationForm } from '../../features/residents/schemas.ts';
 import { SMS_WORDING } from '../../features/residents/wording.ts';
 import { CheckboxField, TextField } from '../components/fields.tsx';
+import { Icon } from '../components/Icon.tsx';
 import { Notice } from '../components/Notice.tsx';
 import { PublicPage } from '../components/PublicPage.tsx';
 import { RESIDENT_TEXT } from './residentText.ts';
@@ -30,7 +32,8 @@ const LanguageLink: FC<{ language: Language }> = ({ language }) => {
       lang={otherLanguage}
       hreflang={otherLanguage}
     >
-      {RESIDENT_TEXT[otherLanguage].languageLink}
+      <Icon source={globeOutline} />
+      <u>{RESIDENT_TEXT[otherLanguage].languageLink}</u>
     </a>
   );
 };
@@ -55,12 +58,16 @@ export const RegistrationPage: FC<RegistrationPageProps> = ({
       <p>
         <LanguageLink language={language} />
       </p>
+      {invalidFieldNames.length > 0 && (
+        <Notice tone="danger">{text.invalidFields}</Notice>
+      )}
       {isRateLimited && <Notice tone="danger">{text.rateLimited}</Notice>}
       {/* The browser's own validation messages would not follow the page's language. */}
       <form class="stack" method="post" action={`?lang=${language}`} novalidate>
         <TextField
           name="unitNumber"
           label={text.unitLabel}
+          hint={text.unitHint}
           error={getError('unitNumber')}
           value={fields.unitNumber}
           maxlength={MAX_RESIDENT_UNIT_LENGTH}

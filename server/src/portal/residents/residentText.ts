@@ -1,26 +1,27 @@
 import type { Language } from '../../domain/languages.ts';
-import { MAX_RESIDENT_UNIT_LENGTH } from '../../domain/residents.ts';
 
 const english = {
   languageLink: 'View in English',
   title: 'Never miss trash night',
-  formatDescription: (propertyName: string) =>
-    `Get a text before each pickup at ${propertyName}, and when service changes. No app needed.`,
+  formatDescription: (propertyName: string): string =>
+    `Get a text before each pickup at ${propertyName}, and when service changes.`,
   unitLabel: 'Unit number',
+  unitHint: 'Add your building if it has a number.',
   phoneLabel: 'Mobile number',
   phoneHint: 'We text only between 8 AM and 9 PM.',
   submit: 'Sign up for texts',
   errors: {
-    unitNumber: `Enter your unit number, such as 204, in up to ${MAX_RESIDENT_UNIT_LENGTH} characters.`,
+    unitNumber: 'Enter your unit number, such as 204.',
     phone:
       'Enter one mobile number with its area code, such as (214) 555-0142.',
     consent: 'Check the box to agree to receive texts.',
   },
+  invalidFields: 'You’re not signed up yet. Check the marked fields.',
   rateLimited:
     'There have been too many sign-ups just now, so yours was not saved. Try again in an hour, or switch between Wi-Fi and mobile data.',
   success: {
     title: 'You’re signed up',
-    formatMessage: (propertyName: string) =>
+    formatMessage: (propertyName: string): string =>
       `Your number is on the list for ${propertyName}.`,
     confirmation:
       'A new number gets a confirmation text between 8 AM and 9 PM. You can close this page.',
@@ -40,17 +41,19 @@ const spanish: typeof english = {
   languageLink: 'Ver en español',
   title: 'Que no se te pase sacar la basura',
   formatDescription: propertyName =>
-    `Recibe un mensaje antes de cada recolección en ${propertyName} y cuando cambie el servicio. No necesitas una app.`,
+    `Recibe un mensaje antes de cada recolección en ${propertyName} y cuando cambie el servicio.`,
   unitLabel: 'Número de unidad',
+  unitHint: 'Incluye tu edificio si tiene número.',
   phoneLabel: 'Número de celular',
   phoneHint: 'Solo enviamos mensajes de 8 a.m. a 9 p.m.',
   submit: 'Quiero recibir avisos',
   errors: {
-    unitNumber: `Escribe tu número de unidad, por ejemplo 204, con ${MAX_RESIDENT_UNIT_LENGTH} caracteres como máximo.`,
+    unitNumber: 'Escribe tu número de unidad, por ejemplo 204.',
     phone:
       'Escribe un solo celular con código de área, por ejemplo (214) 555-0142.',
     consent: 'Marca la casilla para aceptar los mensajes.',
   },
+  invalidFields: 'Aún no te registras. Revisa los campos marcados.',
   rateLimited:
     'Hubo demasiados registros en poco tiempo y el tuyo no se guardó. Inténtalo en una hora, o cambia entre Wi-Fi y datos móviles.',
   success: {
