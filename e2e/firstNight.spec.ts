@@ -68,7 +68,7 @@ test("a new company goes from no data to a porter's first clock-in", async ({
     );
     await porter.page.getByRole('button', { name: 'Clock In' }).click();
     await expect(
-      porter.page.getByRole('button', { name: /^Unit .*101, Pending/ }).first(),
+      porter.page.getByRole('button', { name: 'Unit 101, Next' }),
     ).toBeVisible();
   });
 

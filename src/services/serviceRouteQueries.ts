@@ -28,7 +28,7 @@ export function useServiceRoutes(
         }),
       ),
     select: page => page.items,
-    meta: { propertyId },
+    meta: { propertyId, additionalTopics: ['progress'] },
   });
 }
 
