@@ -58,7 +58,7 @@ export function RoutesScreen({
         isEmpty={serviceRoutes => serviceRoutes.length === 0}
         empty={
           <EmptyState
-            icon="git-branch-outline"
+            icon="trail-sign-outline"
             title={t('routes.emptyTitle')}
             message={t('routes.emptyMessage')}
             action={{

@@ -32,7 +32,7 @@ export function SetupRows({
       />
       <Divider />
       <ListRow
-        icon="git-branch"
+        icon="trail-sign"
         iconColor="accent"
         title={t('schedule:routes.title')}
         subtitle={t('schedule:routes.count', { count: property.routeCount })}

@@ -104,7 +104,7 @@ export function RouteForm({
         name="name"
         label={t('form.name')}
         placeholder={t('form.namePlaceholder')}
-        icon="git-branch-outline"
+        icon="trail-sign-outline"
         returnKeyType="done"
       />
       <SectionTitle title={t('form.timeSection')} />

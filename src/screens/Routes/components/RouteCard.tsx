@@ -53,7 +53,7 @@ export function RouteCard({
           serviceRoute.windowStart,
           serviceRoute.windowEnd,
         )}
-        leading={<IconCircle icon="git-branch" />}
+        leading={<IconCircle icon="trail-sign" />}
         onPress={onEdit}
       />
       <ServiceDayStrip serviceDays={serviceRoute.serviceDays} />

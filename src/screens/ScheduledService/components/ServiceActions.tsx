@@ -37,7 +37,7 @@ export function ServiceActions({
         </>
       )}
       <ListRow
-        icon="git-branch"
+        icon="trail-sign"
         iconColor="accent"
         title={t('routes.title')}
         subtitle={t('service.routesDetail')}
