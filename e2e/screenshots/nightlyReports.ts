@@ -28,7 +28,7 @@ test('manager reports and compliance', async ({ openPhone }) => {
   await phone.page.getByRole('radio', { name: 'This month' }).click();
   await pressButton(phone, 'Back');
 
-  await pressButton(phone, /^Wed, Jan 6/);
+  await pressButton(phone, /^Alder Creek · Jan 6/);
   await pressButton(phone, /^See this night/);
   await captureScreen(phone, 'reports/night');
 });
@@ -47,6 +47,7 @@ test('report states', async ({ openPhone }) => {
 
   await phone.updateSettings({ isOnline: false });
   await pressButton(phone, /^Compliance/);
+  await phone.page.getByText('This will load as soon as').waitFor();
   await captureScreen(phone, 'reports/offline');
 });
 

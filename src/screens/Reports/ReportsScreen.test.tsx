@@ -143,6 +143,16 @@ describe('compliance', () => {
     expect(screen.getByLabelText('Leaking bag, 2')).toBeOnTheScreen();
   });
 
+  it('says that the phone is offline', async () => {
+    const { dependencies } = await openReports('manager', []);
+    await screen.findByText('Compliance');
+    act(() => dependencies.connectivity.setOnline(false));
+
+    await pressButton(/Compliance/);
+
+    expect(await screen.findByText("You're offline")).toBeOnTheScreen();
+  });
+
   it('loads the dates of a chosen preset', async () => {
     const { server } = await openReports('manager', []);
     server.setRoute('get', '/properties/{id}/compliance', ({ query }) =>

@@ -3,7 +3,11 @@ import { formatNumber } from '../../domain/numberFormat.ts';
 import { sendBrandedMail } from '../../emails/brandedMail.tsx';
 import type { MailContent } from '../../emails/mailContent.ts';
 import { formatServiceDate } from '../../formatting/dates.ts';
-import { formatIssueTitle } from '../../formatting/labels.ts';
+import {
+  formatIssueTitle,
+  formatUnitLocation,
+} from '../../formatting/labels.ts';
+import type { IssueRow } from '../issues/queries.ts';
 import { listServiceDateIssues } from '../issues/service.ts';
 import { readPhoto } from '../media/service.ts';
 import { getServiceDateUrl } from './contentService.ts';
@@ -17,7 +21,7 @@ import {
   listStatusCounts,
 } from './wording.ts';
 
-const MAX_THUMBNAIL_COUNT = 3;
+const MAX_SHOWN_ISSUE_COUNT = 3;
 
 function formatSubject(report: ReportRow): string {
   const title = report.revision > 1 ? 'corrected report' : 'nightly report';
@@ -38,14 +42,18 @@ function listDetails(report: ReportRow): MailContent['details'] {
   ];
 }
 
-/** Returns one photo of each of the first issues. The PDF has them all, so an unreadable one is omitted. */
+function formatIssueLine(issue: IssueRow): string {
+  const location = issue.unit ? ` (${formatUnitLocation(issue.unit)})` : '';
+  return `Reported: ${formatIssueTitle(issue)}${location}`;
+}
+
+/** Returns one photo of each issue. The PDF has them all, so an unreadable one is omitted. */
 async function readIssuePhotos(
   dependencies: Dependencies,
-  report: ReportRow,
+  issues: IssueRow[],
 ): Promise<MailContent['photos']> {
-  const issues = await listServiceDateIssues(dependencies, report);
   const photos = [];
-  for (const issue of issues.slice(0, MAX_THUMBNAIL_COUNT)) {
+  for (const issue of issues) {
     const [photoKey] = issue.photoKeys;
     const content =
       photoKey &&
@@ -64,6 +72,8 @@ export async function sendReportMail(
 ): Promise<void> {
   const { propertyName, serviceDate } = report;
   const { fileName, content } = await readStoredPdf(dependencies, report);
+  const issues = await listServiceDateIssues(dependencies, report);
+  const shownIssues = issues.slice(0, MAX_SHOWN_ISSUE_COUNT);
   const { hostname } = new URL(dependencies.config.publicUrl);
   await sendBrandedMail(dependencies, report.companyId, {
     to: delivery.managerEmail,
@@ -77,8 +87,9 @@ export async function sendReportMail(
         : undefined,
     paragraphs: [
       `${formatCompletionBasis(report)} The full report is attached.`,
+      ...shownIssues.map(formatIssueLine),
     ],
-    photos: await readIssuePhotos(dependencies, report),
+    photos: await readIssuePhotos(dependencies, shownIssues),
     details: listDetails(report),
     button: {
       label: 'See this night in the portal',
