@@ -177,3 +177,18 @@ test('a long queue with an unreadable item', async ({ openPhone }) => {
   await phone.page.mouse.wheel(0, 100_000);
   await captureScreen(phone, 'sync/long-queue-scrolled');
 });
+
+test('a deactivated account with unsent work', async ({ openPhone }) => {
+  const phone = await openPhone('porter');
+  await openStoredQueue(phone);
+  await phone.failRoute('/shifts');
+  await phone.failRoute('/media');
+  await phone.failRoute('/me', 403, 'account_deactivated');
+  await phone.updateSettings({ isOnline: true });
+  await phone.restart();
+  await phone.page.getByText('was deactivated').waitFor();
+  await captureScreen(phone, 'sync/deactivated');
+
+  await phone.page.getByRole('button', { name: 'Sign out' }).click();
+  await captureScreen(phone, 'sync/deactivated-sign-out');
+});

@@ -8,12 +8,12 @@ import { expect, type Page } from '@playwright/test';
 import type { Credentials } from '../../src/types/api';
 import { getServerTime } from './api';
 import {
-  DEV_TOOLS_URL,
   getTestDatabaseUrl,
   ROOT_DIRECTORY,
   SERVER_PORT,
   SERVER_URL,
 } from './environment';
+import { waitForMail } from './mail';
 
 export function createUniqueEmail(name: string): string {
   return `${name}.${randomUUID().slice(0, 6)}@lakeside.example`;
@@ -80,21 +80,10 @@ export async function createCompanyAdmin(page: Page): Promise<Credentials> {
   };
 }
 
-async function findMailText(email: string, subject: RegExp): Promise<string> {
-  const response = await fetch(`${DEV_TOOLS_URL}/mail.json`);
-  const mails: { to: string; subject: string; text: string }[] =
-    await response.json();
-  return (
-    mails.find(mail => mail.to === email && subject.test(mail.subject))?.text ??
-    ''
-  );
-}
-
 /** Returns the link in the newest mail to `email` whose subject matches. */
 export async function waitForMailLink(
   email: string,
   subject: RegExp,
 ): Promise<string> {
-  await expect.poll(() => findMailText(email, subject)).not.toBe('');
-  return extractLink(await findMailText(email, subject));
+  return extractLink((await waitForMail(email, subject)).text);
 }

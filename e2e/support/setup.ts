@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import type { Phone } from './phone';
 
 const LOGO_SVG = `<svg width="256" height="256" viewBox="0 0 64 64">
@@ -15,14 +17,20 @@ export async function openSetupRow(
   await page.getByRole('button', { name: new RegExp(`^${title}`) }).click();
 }
 
-/** Draws a PNG logo and picks it on the Branding screen. */
-export async function pickSampleLogo({ page }: Phone): Promise<void> {
+/** Returns a logo as PNG. */
+export async function drawSampleLogo(page: Page): Promise<Buffer> {
   const drawingPage = await page.context().newPage();
   await drawingPage.setContent(LOGO_SVG);
   const buffer = await drawingPage
     .locator('svg')
     .screenshot({ omitBackground: true });
   await drawingPage.close();
+  return buffer;
+}
+
+/** Picks a logo on the Branding screen. */
+export async function pickSampleLogo({ page }: Phone): Promise<void> {
+  const buffer = await drawSampleLogo(page);
   const fileChooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: 'Add your logo' }).click();
   await (

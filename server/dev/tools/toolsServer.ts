@@ -7,6 +7,7 @@ import { SMTP_PORT_OFFSET, TOOLS_PORT_OFFSET } from '../devConfig.ts';
 import type { FakeSmsGateway } from '../fakeSmsGateway.ts';
 import { FakeSmtpServer } from './fakeSmtpServer.ts';
 import { createMailRoutes } from './mailRoutes.tsx';
+import { createReportRoutes } from './reportRoutes.ts';
 import { createSmsRoutes } from './smsRoutes.tsx';
 
 const STYLESHEET_URL = new URL('tools.css', import.meta.url);
@@ -28,6 +29,7 @@ export async function startToolsServer(
     }),
   );
   app.route('/', createMailRoutes(smtpServer));
+  app.route('/', createReportRoutes(dependencies));
   app.route('/', createSmsRoutes(dependencies, smsGateway));
 
   const port = config.port + TOOLS_PORT_OFFSET;
