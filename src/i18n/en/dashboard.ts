@@ -57,7 +57,7 @@ export const dashboard = {
   hint: {
     unassigned: 'No porter is assigned to this route.',
     late: 'No clock-in has arrived. The phone may have no signal.',
-    idle: 'No pickup has arrived. The phone may have no signal.',
+    idle: 'No new pickup has arrived. The phone may have no signal.',
   },
   noMatches: {
     title: 'No property matches',
@@ -81,7 +81,7 @@ export const dashboard = {
   shift: {
     clockIn: 'Clocked in',
     clockOut: 'Clocked out',
-    autoClosed: 'Closed automatically',
+    autoClosed: 'Auto-closed',
     lastPickup: 'Last pickup',
     lastLocation: 'Last GPS',
     lastActivity: 'Last activity',

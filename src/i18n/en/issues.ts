@@ -72,7 +72,7 @@ export const issues = {
     porterMessage:
       'See a violation, bulk debris or a hazard? Report it and the manager hears right away.',
     title: 'No issues yet',
-    message: 'Reports appear here as soon as a porter sends them.',
+    message: 'Issues appear here as soon as a porter reports them.',
     caughtUpTitle: "You're all caught up",
     filteredTitle: 'No issues match',
     filteredMessage: 'Change a filter to see more.',

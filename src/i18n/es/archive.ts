@@ -90,18 +90,18 @@ export const archive: typeof english = {
       'La unidad se resalta en la ruta actual o en la próxima del recolector. Recibirás su foto cuando termine.',
     note: 'Nota para el recolector',
     notePlaceholder: 'Aún hay dos bolsas en la puerta.',
-    submit: 'Solicitar una nueva visita',
-    requested: 'Nueva visita solicitada',
+    submit: 'Solicitar visita de regreso',
+    requested: 'Visita de regreso solicitada',
     requestedBy: 'Solicitada por {{name}} · {{time}}',
-    openTitle: 'Nuevas visitas pendientes',
+    openTitle: 'Visitas de regreso pendientes',
     openNotice:
-      'Hay una nueva visita en la ruta actual o en la próxima del recolector.',
+      'Hay una visita de regreso en la ruta actual o en la próxima del recolector.',
     status: {
       open: 'Esperando al recolector',
       completed: 'Realizada',
     },
     empty: {
-      title: 'No hay nuevas visitas',
+      title: 'No hay visitas de regreso',
       message:
         'Si quedó basura sin recoger, repórtalo y el recolector regresará.',
     },

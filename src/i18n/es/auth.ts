@@ -18,7 +18,7 @@ export const auth: typeof english = {
     title: 'Tu cuenta fue desactivada',
     message: 'Si es un error, habla con tu supervisor.',
     unsent_one: 'Falta enviar {{count, number}} registro',
-    unsent_other: 'Falta enviar {{count, number}} registros',
+    unsent_other: 'Faltan {{count, number}} registros por enviar',
     unsentHint:
       'Deja la app abierta y con señal. Tu trabajo se acepta durante 72 horas.',
     details: 'Detalles',

@@ -59,7 +59,7 @@ export const dashboard: typeof english = {
   hint: {
     unassigned: 'Esta ruta no tiene recolector asignado.',
     late: 'No ha llegado la entrada. Puede que el teléfono no tenga señal.',
-    idle: 'No han llegado recolecciones. Puede que el teléfono no tenga señal.',
+    idle: 'No han llegado recolecciones nuevas. Puede que el teléfono no tenga señal.',
   },
   noMatches: {
     title: 'Ninguna propiedad coincide',
@@ -78,7 +78,7 @@ export const dashboard: typeof english = {
     complete: 'Completo',
     doneCount: '{{doneCount, number}} de {{totalCount, number}}',
     shifts: 'Turnos',
-    schedule: 'Horario',
+    schedule: 'Calendario',
   },
   shift: {
     clockIn: 'Entrada',

@@ -37,7 +37,7 @@ export const errors: typeof english = {
   photo_already_used:
     'Esta foto ya pertenece a otra recolección. Toma una nueva.',
   photo_not_found: 'La foto no llegó al servidor. Envíala de nuevo.',
-  photo_required: 'Toma una foto para marcar esta unidad como recolectada.',
+  photo_required: 'Toma una foto para marcar esta unidad como recogida.',
   porter_unavailable:
     'Una de estas personas ya no es un recolector activo. Vuelve a elegir los recolectores.',
   property_archived:
@@ -47,7 +47,7 @@ export const errors: typeof english = {
   rate_limited:
     'Demasiados intentos. Espera unos minutos e inténtalo de nuevo.',
   reason_required: 'Primero elige un motivo.',
-  return_visit_completed: 'El recolector ya hizo esta nueva visita.',
+  return_visit_completed: 'El recolector ya hizo esta visita de regreso.',
   service_closed:
     'Esta noche ya terminó o se canceló, así que no se pueden cambiar sus recolectores.',
   service_unavailable:

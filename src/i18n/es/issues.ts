@@ -75,7 +75,8 @@ export const issues: typeof english = {
     porterMessage:
       '¿Ves una infracción, un desecho grande o un peligro? Repórtalo y el gerente lo sabrá enseguida.',
     title: 'Aún no hay incidencias',
-    message: 'Los reportes aparecen aquí en cuanto un recolector los envía.',
+    message:
+      'Las incidencias aparecen aquí en cuanto un recolector las reporta.',
     caughtUpTitle: 'Estás al día',
     filteredTitle: 'Ninguna incidencia coincide',
     filteredMessage: 'Cambia un filtro para ver más.',

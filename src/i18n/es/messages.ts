@@ -49,7 +49,7 @@ export const messages: typeof english = {
   },
   status: {
     sending: 'Enviando…',
-    waiting: 'Pendiente de envío',
+    waiting: 'Por enviar',
     failed: 'No se envió. {{cause}}',
     writtenAt: 'Escrito el {{time}}',
   },

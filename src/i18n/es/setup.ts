@@ -43,7 +43,7 @@ export const setup: typeof english = {
     heading: 'Guardar las fotos',
     unlimited: 'Sin límite de tiempo',
     period: 'Por {{days}} días',
-    hint: 'Incluye las fotos de recolecciones, reportes y mensajes. Los registros, las cifras y los informes en PDF se guardan siempre.',
+    hint: 'Incluye las fotos de recolecciones, incidencias y mensajes. Los registros, las cifras y los informes en PDF se guardan siempre.',
     confirmTitle: '¿Guardar las fotos por {{days}} días?',
     confirmMessage:
       'Desde ahora se borrarán las fotos de más de {{days}} días. No se podrán recuperar.',

@@ -32,7 +32,7 @@ const english = {
     submit: 'Create account',
     successTitle: 'Your account is ready',
     expired:
-      'It has expired or was already used. If you have created your account, sign in. Otherwise, ask the person who invited you for a new link.',
+      'It has expired or was already used. If you have created your account, sign in to the Nightround app or, as a manager, to the portal. Otherwise, ask the person who invited you for a new link.',
     emailInUseTitle: 'You already have an account',
     emailInUse:
       'This email address belongs to an existing account. Ask the person who invited you to use another address.',
@@ -85,7 +85,7 @@ const spanish: typeof english = {
     submit: 'Crear cuenta',
     successTitle: 'Tu cuenta está lista',
     expired:
-      'Venció o ya se usó. Si ya creaste tu cuenta, inicia sesión. Si no, pide un enlace nuevo a quien te invitó.',
+      'Venció o ya se usó. Si ya creaste tu cuenta, inicia sesión en la app Nightround o, si eres gerente, en el portal. Si no, pide un enlace nuevo a quien te invitó.',
     emailInUseTitle: 'Ya tienes una cuenta',
     emailInUse:
       'Este correo pertenece a otra cuenta. Pide a quien te invitó que use un correo distinto.',

@@ -122,7 +122,7 @@ invitationPageRoutes.post(`${INVITATION_PAGE_PATH}/:token`, async context => {
 
 invitationPageRoutes.onError((error, context) => {
   const language = getRequestLanguage(context);
-  const { expiredLinkTitle, invitation } = ACCOUNT_TEXT[language];
+  const { expiredLinkTitle, invitation, signIn } = ACCOUNT_TEXT[language];
   const code = error instanceof ApiError ? error.code : undefined;
   if (code === 'not_found') {
     return context.html(
@@ -130,7 +130,11 @@ invitationPageRoutes.onError((error, context) => {
         title={expiredLinkTitle}
         description={invitation.expired}
         lang={language}
-      />,
+      >
+        <a class="button" href="/portal/sign-in">
+          {signIn}
+        </a>
+      </PublicPage>,
       404,
     );
   }

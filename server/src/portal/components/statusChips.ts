@@ -17,14 +17,14 @@ function defineChip(
 }
 
 export const SERVICE_STATUS_CHIPS: Record<ServiceStatus, ChipProps> = {
-  late: defineChip('Not started', 'warning', icons.timeOutline),
-  idle: defineChip('Idle', 'warning', icons.pauseCircleOutline),
-  unassigned: defineChip('No porter', 'warning', icons.personOutline),
+  late: defineChip('Late', 'warning', icons.timeOutline),
+  idle: defineChip('No activity', 'warning', icons.pauseCircleOutline),
+  unassigned: defineChip('Unassigned', 'warning', icons.personOutline),
   not_serviced: defineChip('Not serviced', 'danger', icons.closeCircleOutline),
-  incomplete: defineChip('Incomplete', 'warning', icons.alertCircleOutline),
+  incomplete: defineChip('Unfinished', 'warning', icons.alertCircleOutline),
   active: defineChip('Live', 'info', icons.radio),
   scheduled: defineChip('Scheduled', 'neutral', icons.calendarOutline),
-  done: defineChip('Complete', 'success', icons.checkmark),
+  done: defineChip('Done', 'success', icons.checkmark),
   cancelled: defineChip('Cancelled', 'neutral', icons.banOutline),
   no_service: defineChip('No service', 'neutral', icons.moonOutline),
 };
