@@ -2,10 +2,10 @@ import {
   connectApi,
   expect,
   getScreenshotPath,
+  getServerTime,
   readData,
   test,
 } from '../support';
-import { getServerTime } from '../support/api';
 import { PREVIEW_URL } from '../support/environment';
 
 test.use({ viewport: { width: 1280, height: 960 } });
@@ -24,13 +24,12 @@ test('preview panel with a notification and a shared file', async ({
   expect(await (await download).failure()).toBeNull();
 
   const api = await connectApi('admin');
-  const { items } = await readData(
-    api.GET('/properties', { params: { query: { search: 'Harbor Point' } } }),
-  );
+  const { items } = await readData(api.GET('/properties'));
+  const property = items.find(({ name }) => name === 'Harbor Point');
   await api.POST('/messages', {
     body: {
       id: crypto.randomUUID(),
-      propertyId: items[0]?.id ?? '',
+      propertyId: property?.id ?? '',
       body: 'Dana is in the last building.',
       createdAt: await getServerTime(),
     },

@@ -1,8 +1,8 @@
-import type { Report } from '../../src/services/reportQueries';
+import type { NightlyReport } from '../../src/services/reportQueries';
 import { connectApi, readData, test } from '../support';
 import { capturePdf } from '../support/documentScreenshots';
 
-const REPORT_PREDICATES: Record<string, (report: Report) => boolean> = {
+const REPORT_PREDICATES: Record<string, (report: NightlyReport) => boolean> = {
   'small-property': report => report.unitCount === 24,
   'large-property': report =>
     report.unitCount === 600 &&
