@@ -23,19 +23,16 @@ export function SectionTitle({
   return (
     <View style={[styles.row, style]}>
       <View style={[styles.bar, { backgroundColor: theme.colors.primary }]} />
-      <Text role="heading" variant="heading" style={styles.title}>
-        {title}
-      </Text>
-      {detail ? (
-        <Text
-          variant="caption"
-          color="textMuted"
-          align="right"
-          style={styles.detail}
-        >
-          {detail}
+      <View style={styles.texts}>
+        <Text role="heading" variant="heading" style={styles.text}>
+          {title}
         </Text>
-      ) : null}
+        {detail ? (
+          <Text variant="caption" color="textMuted" style={styles.text}>
+            {detail}
+          </Text>
+        ) : null}
+      </View>
       {trailing}
     </View>
   );
@@ -44,6 +41,14 @@ export function SectionTitle({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 10, minHeight: 28 },
   bar: { width: 4, height: 24, borderRadius: radii.round },
-  title: { flexGrow: 1, flexShrink: 1 },
-  detail: { flexShrink: 1 },
+  // With large text, the detail moves below the title.
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 10,
+  },
+  text: { flexShrink: 1 },
 });

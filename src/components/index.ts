@@ -42,6 +42,7 @@ export { PhotoThumbnail } from './photos/PhotoThumbnail';
 export { PhotoViewer, type ViewerPhoto } from './photos/PhotoViewer';
 export { DateFilterChip } from './pickers/DateFilterChip';
 export { DatePickerSheet } from './pickers/DatePickerSheet';
+export { DateStepper } from './pickers/DateStepper';
 export { DateRangePickerSheet } from './pickers/DateRangePickerSheet';
 export { MultiPropertyPickerSheet } from './pickers/MultiPropertyPickerSheet';
 export type { PickerOption } from './pickers/OptionList';

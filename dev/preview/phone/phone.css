@@ -51,7 +51,18 @@ body > [style*='safe-area-inset'] {
 
 /* Approximates the system font scale, which applies to text and not to icons. */
 [dir='auto']:not(input, textarea, [style*='Ionicons']) {
-  zoom: var(--text-scale, 1);
+  zoom: min(var(--text-scale, 1), var(--max-text-scale, 2));
+}
+
+/* react-native-web ignores maxFontSizeMultiplier, so the tab bar's limits are repeated here. */
+[role='tablist'] {
+  --max-text-scale: 1.15;
+}
+
+@media (max-width: 360px) {
+  [role='tablist'] {
+    --max-text-scale: 1;
+  }
 }
 
 .status-bar,

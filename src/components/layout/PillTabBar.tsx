@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
   colors,
   MAX_FONT_SCALE,
-  NARROW_WINDOW_WIDTH,
   radii,
   sizes,
   spacing,
 } from '../../constants/theme';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { CountBadge } from '../CountBadge';
 import { GradientFill } from '../GradientFill';
 import { Icon, type IconName } from '../Icon';
@@ -35,6 +35,8 @@ function TabButton({ tab, active, onPress }: TabButtonProps): ReactElement {
   const { t } = useTranslation();
   const { label, badgeCount = 0 } = tab;
   const color = active ? 'background' : 'textMuted';
+  // Five Spanish labels fill a narrow window at scale 1.
+  const maxFontScale = useIsNarrowWindow() ? 1 : MAX_FONT_SCALE.compact;
   return (
     <Touchable
       role="tab"
@@ -42,6 +44,8 @@ function TabButton({ tab, active, onPress }: TabButtonProps): ReactElement {
       aria-label={
         badgeCount > 0 ? t('badge.label', { label, count: badgeCount }) : label
       }
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
       onPress={onPress}
       style={styles.tab}
     >
@@ -57,7 +61,7 @@ function TabButton({ tab, active, onPress }: TabButtonProps): ReactElement {
           color={color}
           numberOfLines={1}
           adjustsFontSizeToFit
-          maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
+          maxFontSizeMultiplier={maxFontScale}
           style={active && styles.activeLabel}
         >
           {label}
@@ -83,7 +87,7 @@ export function PillTabBar({
   onSelect,
 }: PillTabBarProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowWindow();
   return (
     <View
       role="tablist"

@@ -1,15 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import {
-  MAX_FONT_SCALE,
-  NARROW_WINDOW_WIDTH,
-  radii,
-  sizes,
-  spacing,
-} from '../../constants/theme';
+import { MAX_FONT_SCALE, radii, sizes, spacing } from '../../constants/theme';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { CompanyLogo } from '../CompanyLogo';
 import { GradientFill } from '../GradientFill';
 import { IconButton } from '../IconButton';
@@ -43,7 +38,7 @@ export function ScreenHeader({
   const { t } = useTranslation();
   const theme = useTheme();
   const insets = useSafeAreaInsets();
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowWindow();
   const largeTitleVariant = isNarrow ? 'title' : 'headline';
   const isCompact = Boolean(onBack ?? onClose);
   return (

@@ -8,6 +8,9 @@ import { Banner } from '../Banner';
 import { useModalQueue } from './ModalQueueProvider';
 import { CurrentToastContext } from './ToastProvider';
 
+/** Keeps the back button, the title and the camera's unit number uncovered. */
+const TOP_OFFSET = 88;
+
 /** Draws the current toast, unless a modal covers this window and draws it instead. */
 export function ToastViewport(): ReactElement | null {
   const toast = useContext(CurrentToastContext);
@@ -25,7 +28,7 @@ export function ToastViewport(): ReactElement | null {
     <Animated.View
       key={toast.message}
       entering={FadeInUp.duration(motion.durationMs)}
-      style={[styles.viewport, { top: insets.top + spacing.xs }]}
+      style={[styles.viewport, { top: insets.top + TOP_OFFSET }]}
     >
       <Banner {...toast} style={styles.toast} />
     </Animated.View>

@@ -3,6 +3,5 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme';
 
 export const styles = StyleSheet.create({
-  fill: { flex: 1 },
   porterCard: { gap: spacing.xs, paddingVertical: spacing.md },
 });

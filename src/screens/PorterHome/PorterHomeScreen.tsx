@@ -7,6 +7,7 @@ import { SyncBadge } from '../../components/SyncBadge';
 import { getFirstName } from '../../domain';
 import { useCurrentAssignments } from '../../hooks/useCurrentAssignments';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useNow } from '../../hooks/useNow';
 import { hasOpenShift } from '../../hooks/useOpenAssignment';
 import { useFormatters } from '../../i18n';
@@ -18,6 +19,7 @@ export function PorterHomeScreen(): ReactElement {
   const { formatDate } = useFormatters();
   const { displayName, company } = useCurrentUser();
   const now = useNow();
+  const dateStyle = useIsNarrowWindow() ? 'medium' : 'long';
   const query = useCurrentAssignments();
   // This screen stays mounted below all others, so the heartbeat lasts the whole shift.
   useHeartbeat(query.data?.find(hasOpenShift)?.openShift.id ?? null);
@@ -25,7 +27,7 @@ export function PorterHomeScreen(): ReactElement {
 
   return (
     <Screen
-      overline={formatDate(now, timezone, 'long')}
+      overline={formatDate(now, timezone, dateStyle)}
       title={t('greeting', { name: getFirstName(displayName) })}
       actions={
         <>

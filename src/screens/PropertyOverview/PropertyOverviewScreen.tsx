@@ -1,14 +1,21 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton, QueryBoundary, Screen } from '../../components';
+import {
+  DateStepper,
+  IconButton,
+  QueryBoundary,
+  Screen,
+} from '../../components';
+import { useCompanyDate } from '../../hooks/useCompanyDate';
+import { useFormatters } from '../../i18n';
 import { usePropertyOverview } from '../../services/dashboardQueries';
 import { useProperty } from '../../services/propertyQueries';
 import type { RootScreenProps } from '../../types/navigation';
 import { BuildingGrid } from './components/BuildingGrid';
-import { DateStepper } from './components/DateStepper';
 import { OpenReturnVisits } from './components/OpenReturnVisits';
 import { OverviewSkeleton } from './components/OverviewSkeleton';
+import { PropertyLinks } from './components/PropertyLinks';
 import { ReportLink } from './components/ReportLink';
 import { ServiceList } from './components/ServiceList';
 import { ShiftList } from './components/ShiftList';
@@ -20,6 +27,8 @@ export function PropertyOverviewScreen({
   route,
 }: RootScreenProps<'PropertyOverview'>): ReactElement {
   const { t } = useTranslation(['dashboard', 'archive']);
+  const { formatServiceDate } = useFormatters();
+  const today = useCompanyDate();
   const { propertyId, date } = route.params;
   const property = useProperty(propertyId).data;
   const query = usePropertyOverview(propertyId, date);
@@ -47,6 +56,13 @@ export function PropertyOverviewScreen({
         serviceDate !== undefined && (
           <DateStepper
             value={serviceDate}
+            today={today}
+            labels={{
+              value: formatServiceDate(serviceDate, 'long'),
+              previous: t('overview.previousDate'),
+              next: t('overview.nextDate'),
+              picker: t('chooseDate'),
+            }}
             onChange={nextDate => navigation.setParams({ date: nextDate })}
           />
         )
@@ -56,6 +72,7 @@ export function PropertyOverviewScreen({
         {overview => (
           <>
             <StatusCard overview={overview} />
+            <PropertyLinks propertyId={propertyId} />
             <ReportLink propertyId={propertyId} date={overview.serviceDate} />
             <UnitFilterLinks overview={overview} />
             {overview.serviceDate === overview.currentServiceDate && (

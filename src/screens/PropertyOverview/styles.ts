@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 import { radii, spacing } from '../../constants/theme';
 
 export const styles = StyleSheet.create({
-  fill: { flex: 1 },
   statusText: { flex: 1, gap: spacing.xs },
   counts: {
     flexDirection: 'row',

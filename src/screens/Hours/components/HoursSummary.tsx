@@ -5,15 +5,13 @@ import { Banner, Row, StatCard } from '../../../components';
 import { useFormatters } from '../../../i18n';
 import type { PorterHours } from '../../../services/hoursQueries';
 
-const MS_PER_HOUR = 3_600_000;
-
 export function HoursSummary({
   porters,
 }: {
   porters: PorterHours[];
 }): ReactElement {
   const { t } = useTranslation('analytics');
-  const { formatNumber } = useFormatters();
+  const { formatDuration, formatNumber } = useFormatters();
   const sumField = (
     field: 'durationMs' | 'shiftCount' | 'autoClosedCount',
   ): number => porters.reduce((sum, porter) => sum + porter[field], 0);
@@ -23,7 +21,7 @@ export function HoursSummary({
       <Row>
         <StatCard
           label={t('hours.totalHours')}
-          value={formatNumber(sumField('durationMs') / MS_PER_HOUR)}
+          value={formatDuration(sumField('durationMs'))}
         />
         <StatCard
           label={t('hours.totalShifts')}

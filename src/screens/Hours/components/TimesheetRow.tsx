@@ -37,15 +37,14 @@ export function TimesheetRow({
   timezone,
 }: TimesheetRowProps): ReactElement {
   const { t } = useTranslation('analytics');
-  const { formatDate, formatTime } = useFormatters();
+  const { formatDate, formatInstantWindow, formatTime } = useFormatters();
   const { clockInAt, clockOutAt, lastActivityAt } = shift;
   const anomalyCodes = [
     ...new Set([...shift.clockInAnomalyCodes, ...shift.clockOutAnomalyCodes]),
   ];
-  const clockInTime = formatTime(clockInAt, timezone);
   const times = clockOutAt
-    ? `${clockInTime} – ${formatTime(clockOutAt, timezone)}`
-    : t('hours.clockedIn', { time: clockInTime });
+    ? formatInstantWindow(clockInAt, clockOutAt, timezone)
+    : t('hours.clockedIn', { time: formatTime(clockInAt, timezone) });
   const lastActivity = clockOutAt
     ? []
     : [t('hours.lastActivity', { time: formatTime(lastActivityAt, timezone) })];

@@ -1,16 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  ChoiceChip,
-  DatePickerSheet,
-  IconButton,
-  Row,
-} from '../../../components';
-import { spacing } from '../../../constants/theme';
-import { addServiceDays, type DateRange } from '../../../domain';
+import { DateStepper } from '../../../components';
+import { DAYS_PER_WEEK, type DateRange } from '../../../domain';
 import { useFormatters } from '../../../i18n';
-import { styles } from '../styles';
 
 interface WeekSelectorProps {
   week: DateRange;
@@ -26,37 +19,19 @@ export function WeekSelector({
 }: WeekSelectorProps): ReactElement {
   const { t } = useTranslation('analytics');
   const { formatDateRange } = useFormatters();
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
   return (
-    <Row gap={spacing.sm}>
-      <ChoiceChip
-        selected
-        role="button"
-        icon="calendar-outline"
-        label={formatDateRange(startDate, endDate)}
-        onPress={() => setIsPickerOpen(true)}
-        style={styles.fill}
-      />
-      <IconButton
-        icon="arrow-back"
-        accessibilityLabel={t('hours.previousWeek')}
-        onPress={() => onChange(addServiceDays(startDate, -1))}
-      />
-      <IconButton
-        icon="arrow-forward"
-        accessibilityLabel={t('hours.nextWeek')}
-        disabled={endDate >= today}
-        onPress={() => onChange(addServiceDays(endDate, 1))}
-      />
-      <DatePickerSheet
-        visible={isPickerOpen}
-        title={t('hours.chooseWeek')}
-        value={startDate}
-        today={today}
-        maxDate={today}
-        onChange={onChange}
-        onClose={() => setIsPickerOpen(false)}
-      />
-    </Row>
+    <DateStepper
+      value={startDate}
+      today={today}
+      maxDate={today}
+      stepDayCount={DAYS_PER_WEEK}
+      labels={{
+        value: formatDateRange(startDate, endDate),
+        previous: t('hours.previousWeek'),
+        next: t('hours.nextWeek'),
+        picker: t('hours.chooseWeek'),
+      }}
+      onChange={onChange}
+    />
   );
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import {
   BottomSheet,
+  Button,
   IconButton,
   Row,
   SearchField,
@@ -26,7 +27,7 @@ export function RouteToolbar({
   hasNumericUnits,
   children,
 }: RouteToolbarProps): ReactElement {
-  const { t } = useTranslation('routeRun');
+  const { t } = useTranslation(['routeRun', 'common']);
   const [areOptionsVisible, setAreOptionsVisible] = useState(false);
   const { searchText, isPendingOnly, isReversed } = viewState.view;
 
@@ -42,8 +43,9 @@ export function RouteToolbar({
             onChangeText={viewState.setSearchText}
           />
         </View>
-        <IconButton
-          icon="close"
+        <Button
+          variant="ghost"
+          label={t('common:actions.cancel')}
           accessibilityLabel={t('search.close')}
           onPress={() => viewState.setSearchText(null)}
         />
