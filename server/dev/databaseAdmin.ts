@@ -15,7 +15,7 @@ export function getDatabaseName(): string {
 }
 
 /** Runs a statement in the maintenance database. Exits when PostgreSQL is unreachable. */
-async function runAdminQuery(
+export async function runAdminQuery(
   statement: string,
   values?: string[],
 ): Promise<pg.QueryResult> {
