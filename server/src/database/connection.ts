@@ -10,6 +10,8 @@ import type { Logger } from 'pino';
 const MAX_CONNECTION_COUNT = 20;
 const CONNECTION_TIMEOUT_MS = 10_000;
 
+export const DRIZZLE_CONFIG = { casing: 'snake_case' } as const;
+
 export type Database = NodePgDatabase & { $client: pg.Pool };
 
 /** The database or an open transaction. */
@@ -28,5 +30,5 @@ export function connectDatabase(databaseUrl: string, logger: Logger): Database {
     logger.warn({ error }, 'database connection failed');
   pool.on('error', logError);
   pool.on('connect', client => client.on('error', logError));
-  return drizzle(pool, { casing: 'snake_case' });
+  return drizzle(pool, DRIZZLE_CONFIG);
 }

@@ -1,4 +1,4 @@
-import type { MiddlewareHandler } from 'hono';
+import type { HonoRequest, MiddlewareHandler } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
 import { BYTES_PER_MEGABYTE, MAX_JSON_BODY_BYTES } from '../domain/limits.ts';
 import { ApiError } from '../errors.ts';
@@ -20,8 +20,17 @@ const limitJsonBody = bodyLimit({
   },
 });
 
+/** `bodyLimit` decides this case too, but only after constructing a web stream, which is slow. */
+function hasAllowedLength(request: HonoRequest): boolean {
+  return (
+    !request.header('Transfer-Encoding') &&
+    Number(request.header('Content-Length') ?? 0) <= MAX_JSON_BODY_BYTES
+  );
+}
+
 /** Limits every body except multipart ones: a route that reads those sets its own limit. */
 export const limitBodySize: MiddlewareHandler = (context, next) =>
+  hasAllowedLength(context.req) ||
   context.req.header('Content-Type')?.startsWith('multipart/form-data;')
     ? next()
     : limitJsonBody(context, next);

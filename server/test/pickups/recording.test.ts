@@ -52,6 +52,18 @@ describe('POST /pickups', () => {
     },
   );
 
+  it('stores an unpaired surrogate in the reason as a replacement character', async () => {
+    const { porter, shift } = await createOpenShift(server);
+    const pickup = await shift.buildPickup('101', {
+      status: 'skipped',
+      reason: 'Dog \ud83d',
+    });
+
+    const response = await porter.client.post('/pickups', pickup);
+
+    expect(response.body.reason).toBe('Dog \ufffd');
+  });
+
   it('stores and counts ten identical parallel requests once', async () => {
     const { admin, porter, property, shift } = await createOpenShift(server);
     const pickup = await shift.buildPickup('101');

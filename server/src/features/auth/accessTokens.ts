@@ -1,19 +1,32 @@
 import { addMinutes } from 'date-fns';
 import { jwtVerify, SignJWT } from 'jose';
+import type { Config } from '../../config.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../errors.ts';
+import { memoizeByObject } from '../../memoizeByObject.ts';
 
 const ACCESS_TOKEN_LIFETIME_MINUTES = 15;
 const ALGORITHM = 'HS256';
 
-export function signAccessToken(
+// Given the secret's bytes, jose would import the key for every request.
+const getSigningKey = memoizeByObject(({ signingSecret }: Config) =>
+  crypto.subtle.importKey(
+    'raw',
+    Buffer.from(signingSecret),
+    { name: 'HMAC', hash: 'SHA-256' },
+    false,
+    ['sign', 'verify'],
+  ),
+);
+
+export async function signAccessToken(
   { config, clock }: Dependencies,
   sessionId: string,
 ): Promise<string> {
   return new SignJWT({ sessionId })
     .setProtectedHeader({ alg: ALGORITHM })
     .setExpirationTime(addMinutes(clock.now(), ACCESS_TOKEN_LIFETIME_MINUTES))
-    .sign(Buffer.from(config.signingSecret));
+    .sign(await getSigningKey(config));
 }
 
 /** Returns the session id in `accessToken`. */
@@ -24,7 +37,7 @@ export async function verifyAccessToken(
   try {
     const { payload } = await jwtVerify<{ sessionId: string }>(
       accessToken,
-      Buffer.from(config.signingSecret),
+      await getSigningKey(config),
       {
         algorithms: [ALGORITHM],
         currentDate: clock.now(),

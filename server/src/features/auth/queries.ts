@@ -1,5 +1,6 @@
 import { and, eq, gt, inArray, lte, ne, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/connection.ts';
+import { definePreparedQuery } from '../../database/preparedQueries.ts';
 import {
   invitationTokens,
   passwordResetTokens,
@@ -32,12 +33,8 @@ export async function selectUser(
   );
 }
 
-export async function findSessionActor(
-  executor: Executor,
-  sessionId: string,
-  now: Date,
-): Promise<Actor | undefined> {
-  const [actor] = await executor
+const prepareSessionActor = definePreparedQuery('session_actor', executor =>
+  executor
     .select({
       userId: users.id,
       companyId: users.companyId,
@@ -48,7 +45,23 @@ export async function findSessionActor(
     })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(and(eq(sessions.id, sessionId), gt(sessions.expiresAt, now)));
+    .where(
+      and(
+        eq(sessions.id, sql.placeholder('sessionId')),
+        gt(sessions.expiresAt, sql.placeholder('now')),
+      ),
+    ),
+);
+
+export async function findSessionActor(
+  executor: Executor,
+  sessionId: string,
+  now: Date,
+): Promise<Actor | undefined> {
+  const [actor] = await prepareSessionActor(executor).execute({
+    sessionId,
+    now,
+  });
   return actor;
 }
 

@@ -1,27 +1,36 @@
-import { and, eq, gt, inArray, sql } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/connection.ts';
+import {
+  bindRows,
+  definePreparedQuery,
+  isAnyPlaceholderId,
+  selectBoundRows,
+} from '../../database/preparedQueries.ts';
 import { photos } from '../../database/schema/photos.ts';
+
+const prepareUpsertPhoto = definePreparedQuery('upsert_photo', executor =>
+  executor
+    .insert(photos)
+    .select(selectBoundRows(photos))
+    .onConflictDoUpdate({
+      target: photos.photoKey,
+      set: {
+        uploadedAt: sql`excluded.uploaded_at`,
+        storageKey: sql`coalesce(${photos.storageKey}, excluded.storage_key)`,
+      },
+      setWhere: sql`(${photos.uploaderId}, ${photos.sha256}) = (excluded.uploader_id, excluded.sha256)`,
+    })
+    .returning({ storageKey: photos.storageKey }),
+);
 
 /** Returns the photo's `storageKey`, or null when `photoKey` exists with another uploader or content. */
 export async function upsertPhoto(
   executor: Executor,
-  photo: typeof photos.$inferInsert,
+  photo: typeof photos.$inferSelect,
 ): Promise<string | null> {
-  const [stored] = await executor
-    .insert(photos)
-    .values(photo)
-    .onConflictDoUpdate({
-      target: photos.photoKey,
-      set: {
-        uploadedAt: photo.uploadedAt,
-        storageKey: sql`coalesce(${photos.storageKey}, excluded.storage_key)`,
-      },
-      setWhere: and(
-        eq(photos.uploaderId, photo.uploaderId),
-        eq(photos.sha256, photo.sha256),
-      ),
-    })
-    .returning({ storageKey: photos.storageKey });
+  const [stored] = await prepareUpsertPhoto(executor).execute(
+    bindRows([photo]),
+  );
   return stored?.storageKey ?? null;
 }
 
@@ -36,6 +45,19 @@ export async function findStorageKey(
   return photo?.storageKey;
 }
 
+const prepareOwnPhotoKeys = definePreparedQuery('own_photo_keys', executor =>
+  executor
+    .select({ photoKey: photos.photoKey })
+    .from(photos)
+    .where(
+      and(
+        isAnyPlaceholderId(photos.photoKey, 'photoKeys'),
+        eq(photos.uploaderId, sql.placeholder('uploaderId')),
+        gt(photos.uploadedAt, sql.placeholder('uploadedAfter')),
+      ),
+    ),
+);
+
 /** Returns those of `photoKeys` that `uploaderId` uploaded after `uploadedAfter`. */
 export async function selectOwnPhotoKeys(
   executor: Executor,
@@ -43,15 +65,10 @@ export async function selectOwnPhotoKeys(
   photoKeys: string[],
   uploadedAfter: Date,
 ): Promise<string[]> {
-  const rows = await executor
-    .select({ photoKey: photos.photoKey })
-    .from(photos)
-    .where(
-      and(
-        inArray(photos.photoKey, photoKeys),
-        eq(photos.uploaderId, uploaderId),
-        gt(photos.uploadedAt, uploadedAfter),
-      ),
-    );
+  const rows = await prepareOwnPhotoKeys(executor).execute({
+    uploaderId,
+    photoKeys,
+    uploadedAfter,
+  });
   return rows.map(row => row.photoKey);
 }

@@ -43,6 +43,7 @@ export async function storePhoto(
     uploadedAt: clock.now(),
     appVersion,
     deviceModel,
+    isReferenceConfirmed: false,
   });
   if (storedKey !== storageKey) {
     await mediaStore.delete(storageKey);

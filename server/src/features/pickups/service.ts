@@ -1,22 +1,14 @@
-import type { Executor } from '../../database/connection.ts';
-import { isUniqueViolation } from '../../database/sqlHelpers.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { detectAnomalies } from '../../domain/anomalies.ts';
-import { isExceptionStatus, selectUnitResult } from '../../domain/pickups.ts';
+import { isExceptionStatus } from '../../domain/pickups.ts';
 import { ApiError, requireFound } from '../../errors.ts';
 import { convertToServerTime, type DeviceInfo } from '../../http/deviceInfo.ts';
 import { assertRecordedWhileActive, type Actor } from '../auth/actor.ts';
 import { assertOwnPhotos } from '../media/service.ts';
-import { updateReturnVisits } from '../returnVisits/closingService.ts';
 import { publishReturnVisitChange } from '../returnVisits/service.ts';
-import { updateLastActivity, updateLastLocation } from '../shifts/queries.ts';
-import {
-  lockSummaries,
-  recountBuildings,
-  recountShifts,
-} from '../summaries/queries.ts';
-import * as queries from './queries.ts';
+import { findPickupContext } from './queries.ts';
 import type { Pickup, PickupInput } from './schemas.ts';
+import { storePickup } from './storageService.ts';
 
 function assertHasEvidence({
   id,
@@ -38,58 +30,6 @@ function assertHasEvidence({
   }
 }
 
-async function storePickup(
-  transaction: Executor,
-  pickup: queries.NewPickup,
-): Promise<Pickup> {
-  const stored = await queries
-    .upsertPickup(transaction, pickup)
-    .catch((error: unknown) => {
-      throw isUniqueViolation(error, 'pickups_photo_key_unique')
-        ? new ApiError(
-            'photo_already_used',
-            `photoKey ${pickup.photoKey} belongs to another pickup`,
-          )
-        : error;
-    });
-  if (!stored) {
-    throw new ApiError(
-      'id_conflict',
-      `pickup ${pickup.id} exists with a different shiftId or unitId`,
-    );
-  }
-  return stored;
-}
-
-/** Derives the unit's result and the summaries from all of its pickups, so arrival order has no effect. */
-async function updateUnitResult(
-  transaction: Executor,
-  unitDate: queries.UnitDate,
-): Promise<void> {
-  const pickups = await queries.selectUnitPickups(transaction, unitDate);
-  await queries.upsertUnitResult(
-    transaction,
-    unitDate,
-    selectUnitResult(pickups),
-  );
-  await recountBuildings(transaction, unitDate, [unitDate.buildingId]);
-  await recountShifts(
-    transaction,
-    pickups.map(pickup => pickup.shiftId),
-  );
-}
-
-async function updateShiftActivity(
-  transaction: Executor,
-  { shiftId, lat, lng }: Pickup,
-  recordedAt: Date,
-): Promise<void> {
-  await updateLastActivity(transaction, shiftId, recordedAt);
-  if (lat !== null && lng !== null) {
-    await updateLastLocation(transaction, shiftId, { recordedAt, lat, lng });
-  }
-}
-
 /**
  * Stores a pickup and updates the figures of its service date. Idempotent by `input.id`.
  * The state of the shift, assignment, property and unit is no reason for a refusal.
@@ -104,25 +44,15 @@ export async function recordPickup(
   const activityAt = convertToServerTime(input.capturedAt, device, receivedAt);
   assertHasEvidence(input);
   assertRecordedWhileActive(actor, activityAt);
-  const {
-    serviceDate,
-    property,
-    buildingId,
-    isDuplicatePhoto,
-    hasReturnVisits,
-  } = requireFound(
-    await queries.findPickupContext(database, actor.userId, input),
+  const context = requireFound(
+    await findPickupContext(database, actor.userId, input),
     `shift ${input.shiftId}`,
   );
-  const unitDate = {
-    propertyId: property.id,
-    buildingId: requireFound(
-      buildingId,
-      `unit ${input.unitId} of property ${property.id}`,
-    ),
-    unitId: input.unitId,
-    serviceDate,
-  };
+  const { serviceDate, property, isDuplicatePhoto, hasReturnVisits } = context;
+  const buildingId = requireFound(
+    context.buildingId,
+    `unit ${input.unitId} of property ${property.id}`,
+  );
   if (input.photoKey) {
     await assertOwnPhotos(database, actor, [input.photoKey], receivedAt);
   }
@@ -137,25 +67,20 @@ export async function recordPickup(
     anomalyCodes.push('duplicate_photo');
   }
 
-  const pickup = await database.transaction(async transaction => {
-    await lockSummaries(transaction, unitDate);
-    const stored = await storePickup(transaction, {
+  const pickup = await storePickup(database, {
+    pickup: {
       ...input,
       porterId: actor.userId,
       serviceDate,
       receivedAt,
       anomalyCodes,
-    });
-    await updateUnitResult(transaction, unitDate);
-    await updateShiftActivity(transaction, stored, activityAt);
-    if (hasReturnVisits) {
-      await updateReturnVisits(
-        transaction,
-        stored,
-        convertToServerTime(stored.capturedAt, device, receivedAt),
-      );
-    }
-    return stored;
+    },
+    propertyId: property.id,
+    serviceDate,
+    buildingId,
+    hasReturnVisits,
+    activityAt,
+    device,
   });
   eventBus.publish({ topic: 'progress', propertyId: property.id });
   if (hasReturnVisits) {

@@ -1,5 +1,6 @@
-import { and, desc, eq, inArray, lt, lte, ne, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, lte, ne, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/connection.ts';
+import { definePreparedQuery } from '../../database/preparedQueries.ts';
 import { properties } from '../../database/schema/properties.ts';
 import {
   assignments,
@@ -139,39 +140,36 @@ export async function closeShift(
     .where(and(eq(shifts.id, shiftId), ne(shifts.status, 'closed')));
 }
 
-/** Stores the location unless the shift has a later one. */
-export async function updateLastLocation(
-  executor: Executor,
-  shiftId: string,
-  location: HeartbeatInput,
-): Promise<void> {
-  await executor
-    .update(shifts)
-    .set({
-      lastLocationAt: location.recordedAt,
-      lastLat: location.lat,
-      lastLng: location.lng,
-    })
-    .where(
-      and(
-        eq(shifts.id, shiftId),
-        lt(shifts.lastLocationAt, location.recordedAt),
-      ),
-    );
-}
+const prepareUpdateActivity = definePreparedQuery(
+  'update_shift_activity',
+  executor => {
+    const locationAt = sql.placeholder('locationAt');
+    const isLaterLocation = sql`${locationAt} > ${shifts.lastLocationAt}`;
+    return executor
+      .update(shifts)
+      .set({
+        lastActivityAt: sql`greatest(${shifts.lastActivityAt}, ${sql.placeholder('activityAt')})`,
+        lastLocationAt: sql`greatest(${shifts.lastLocationAt}, ${locationAt})`,
+        lastLat: sql`case when ${isLaterLocation} then ${sql.placeholder('lat')} else ${shifts.lastLat} end`,
+        lastLng: sql`case when ${isLaterLocation} then ${sql.placeholder('lng')} else ${shifts.lastLng} end`,
+      })
+      .where(eq(shifts.id, sql.placeholder('shiftId')));
+  },
+);
 
-/** Stores `lastActivityAt` unless the shift has a later one. */
-export async function updateLastActivity(
+/** Stores each of `activityAt` and `location`, unless the shift has a later one. */
+export async function updateShiftActivity(
   executor: Executor,
   shiftId: string,
-  lastActivityAt: Date,
+  { activityAt, location }: { activityAt?: Date; location?: HeartbeatInput },
 ): Promise<void> {
-  await executor
-    .update(shifts)
-    .set({ lastActivityAt })
-    .where(
-      and(eq(shifts.id, shiftId), lt(shifts.lastActivityAt, lastActivityAt)),
-    );
+  await prepareUpdateActivity(executor).execute({
+    shiftId,
+    activityAt,
+    locationAt: location?.recordedAt,
+    lat: location?.lat,
+    lng: location?.lng,
+  });
 }
 
 export function autoCloseOverdueShifts(

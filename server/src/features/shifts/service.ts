@@ -135,9 +135,8 @@ export async function recordHeartbeat(
     device,
     clock.now(),
   );
-  await queries.updateLastLocation(database, shiftId, {
-    ...location,
-    recordedAt,
+  await queries.updateShiftActivity(database, shiftId, {
+    location: { ...location, recordedAt },
   });
   eventBus.publish({ topic: 'progress', propertyId: property.id });
 }

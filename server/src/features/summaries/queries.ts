@@ -1,12 +1,30 @@
-import { sql } from 'drizzle-orm';
+import { and, sql, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../database/connection.ts';
-import { isAnyId } from '../../database/sqlHelpers.ts';
+import {
+  definePreparedQuery,
+  isAnyPlaceholderId,
+} from '../../database/preparedQueries.ts';
+import { buildingSummaries } from '../../database/schema/pickups.ts';
+import { serviceSummaries } from '../../database/schema/serviceSummaries.ts';
+import { shifts } from '../../database/schema/shifts.ts';
 
 /** One property on one service date, across its routes. */
 export interface PropertyDate {
   propertyId: string;
   serviceDate: string;
 }
+
+const propertyIdPlaceholder = sql.placeholder('propertyId');
+const serviceDatePlaceholder = sql.placeholder('serviceDate');
+const isPropertyDate = sql`(property_id, service_date) = (${propertyIdPlaceholder}, ${serviceDatePlaceholder})`;
+
+const prepareLock = definePreparedQuery('lock_summaries', executor =>
+  executor
+    .select({})
+    .from(
+      sql`pg_advisory_xact_lock(hashtext(${propertyIdPlaceholder}), hashtext(${serviceDatePlaceholder}))`,
+    ),
+);
 
 /**
  * Serializes the transactions that change the unit results of one property and date,
@@ -16,45 +34,88 @@ export async function lockSummaries(
   transaction: Executor,
   { propertyId, serviceDate }: PropertyDate,
 ): Promise<void> {
-  await transaction.execute(
-    sql`select pg_advisory_xact_lock(hashtext(${propertyId}), hashtext(${serviceDate}))`,
-  );
+  await prepareLock(transaction).execute({ propertyId, serviceDate });
 }
 
-async function recountServices(
-  transaction: Executor,
-  { propertyId, serviceDate }: PropertyDate,
-): Promise<void> {
-  await transaction.execute(sql`
-    insert into service_summaries (
-      scheduled_service_id, property_id, service_date, window_end_at,
-      unit_count, collected_count, no_bin_count, route_unit_count, route_collected_count, route_no_bin_count
-    )
-    select
-      id, property_id, service_date, window_end_at,
-      coalesce(sum(unit_count) filter (where is_last_service), 0),
-      coalesce(sum(collected_count) filter (where is_last_service), 0),
-      coalesce(sum(no_bin_count) filter (where is_last_service), 0),
-      sum(unit_count), sum(collected_count), sum(no_bin_count)
-    from (
-      select *, row_number() over (partition by building_id order by window_end_at desc, id) = 1 as is_last_service
-      from scheduled_services
-      join building_summaries using (property_id, service_date)
-      where property_id = ${propertyId} and service_date = ${serviceDate}
-        and cancelled_at is null and building_id = any(snapshot_building_ids)
-    ) as service_buildings
-    group by id, property_id, service_date, window_end_at
-    on conflict (scheduled_service_id) do update set
-      window_end_at = excluded.window_end_at,
-      unit_count = excluded.unit_count,
-      collected_count = excluded.collected_count,
-      no_bin_count = excluded.no_bin_count,
-      route_unit_count = excluded.route_unit_count,
-      route_collected_count = excluded.route_collected_count,
-      route_no_bin_count = excluded.route_no_bin_count,
-      is_report_requested = false
-  `);
+const prepareRecountServices = definePreparedQuery(
+  'recount_services',
+  executor =>
+    executor
+      .insert(serviceSummaries)
+      .select(
+        executor
+          .select({
+            scheduledServiceId: sql`id`.as('id'),
+            propertyId: sql`property_id`.as('property_id'),
+            serviceDate: sql`service_date`.as('service_date'),
+            windowEndAt: sql`window_end_at`.as('window_end_at'),
+            unitCount: sql`sum(unit_count * is_last_service::int)`.as(
+              'unit_count',
+            ),
+            collectedCount: sql`sum(collected_count * is_last_service::int)`.as(
+              'collected_count',
+            ),
+            noBinCount: sql`sum(no_bin_count * is_last_service::int)`.as(
+              'no_bin_count',
+            ),
+            routeUnitCount: sql`sum(unit_count)`.as('route_unit_count'),
+            routeCollectedCount: sql`sum(collected_count)`.as(
+              'route_collected_count',
+            ),
+            routeNoBinCount: sql`sum(no_bin_count)`.as('route_no_bin_count'),
+            isReportRequested: sql`false`.as('is_report_requested'),
+          })
+          .from(
+            sql`(
+          select *, row_number() over (partition by building_id order by window_end_at desc, id) = 1 as is_last_service
+          from scheduled_services
+          join building_summaries using (property_id, service_date)
+          where ${isPropertyDate} and cancelled_at is null and building_id = any(snapshot_building_ids)
+        ) as service_buildings`,
+          )
+          .groupBy(sql`id, property_id, service_date, window_end_at`),
+      )
+      .onConflictDoUpdate({
+        target: serviceSummaries.scheduledServiceId,
+        set: {
+          windowEndAt: sql`excluded.window_end_at`,
+          unitCount: sql`excluded.unit_count`,
+          collectedCount: sql`excluded.collected_count`,
+          noBinCount: sql`excluded.no_bin_count`,
+          routeUnitCount: sql`excluded.route_unit_count`,
+          routeCollectedCount: sql`excluded.route_collected_count`,
+          routeNoBinCount: sql`excluded.route_no_bin_count`,
+          isReportRequested: false,
+        },
+      }),
+);
+
+function countBuildingResults(condition: SQL): SQL {
+  return sql`(
+    select count(*) from unit_results
+    where ${isPropertyDate} and building_id = building_summaries.building_id and is_scheduled and ${condition}
+  )`;
 }
+
+const prepareRecountBuildings = definePreparedQuery(
+  'recount_buildings',
+  executor =>
+    executor
+      .update(buildingSummaries)
+      .set({
+        unitCount: countBuildingResults(sql`true`),
+        collectedCount: countBuildingResults(sql`status = 'collected'`),
+        noBinCount: countBuildingResults(sql`status = 'no_bin'`),
+        skippedCount: countBuildingResults(sql`status = 'skipped'`),
+        photoCount: countBuildingResults(sql`has_photo`),
+      })
+      .where(
+        and(
+          isPropertyDate,
+          isAnyPlaceholderId(buildingSummaries.buildingId, 'buildingIds'),
+        ),
+      ),
+);
 
 /** Recounts the summaries of `buildingIds`, then those of the date's services. */
 export async function recountBuildings(
@@ -62,38 +123,36 @@ export async function recountBuildings(
   { propertyId, serviceDate }: PropertyDate,
   buildingIds: string[],
 ): Promise<void> {
-  await transaction.execute(sql`
-    update building_summaries as summary
-    set (unit_count, collected_count, no_bin_count, skipped_count, photo_count) = (
-      select
-        count(*),
-        count(*) filter (where status = 'collected'),
-        count(*) filter (where status = 'no_bin'),
-        count(*) filter (where status = 'skipped'),
-        count(*) filter (where has_photo)
-      from unit_results
-      where is_scheduled
-        and (property_id, service_date, building_id) = (summary.property_id, summary.service_date, summary.building_id)
-    )
-    where property_id = ${propertyId} and service_date = ${serviceDate} and ${isAnyId(sql`building_id`, buildingIds)}
-  `);
-  await recountServices(transaction, { propertyId, serviceDate });
+  await prepareRecountBuildings(transaction).execute({
+    propertyId,
+    serviceDate,
+    buildingIds,
+  });
+  await prepareRecountServices(transaction).execute({
+    propertyId,
+    serviceDate,
+  });
 }
+
+const prepareRecountShifts = definePreparedQuery('recount_shifts', executor =>
+  executor
+    .update(shifts)
+    .set({
+      collectedCount: sql`(
+        select count(*)
+        from unit_results
+        where unit_results.status = 'collected'
+          and (property_id, service_date, shift_id) = (shifts.property_id, shifts.service_date, shifts.id)
+      )`,
+    })
+    .where(isAnyPlaceholderId(shifts.id, 'shiftIds')),
+);
 
 export async function recountShifts(
   transaction: Executor,
   shiftIds: string[],
 ): Promise<void> {
-  await transaction.execute(sql`
-    update shifts
-    set collected_count = (
-      select count(*)
-      from unit_results
-      where unit_results.status = 'collected'
-        and (property_id, service_date, shift_id) = (shifts.property_id, shifts.service_date, shifts.id)
-    )
-    where ${isAnyId(sql`id`, shiftIds)}
-  `);
+  await prepareRecountShifts(transaction).execute({ shiftIds });
 }
 
 /** Recomputes `isCancelled` of each building, and the service summaries. Call it after a service is cancelled or restored. */
@@ -114,5 +173,8 @@ export async function updateCancelledBuildings(
   await transaction.execute(
     sql`delete from service_summaries where property_id = ${propertyId} and service_date = ${serviceDate}`,
   );
-  await recountServices(transaction, { propertyId, serviceDate });
+  await prepareRecountServices(transaction).execute({
+    propertyId,
+    serviceDate,
+  });
 }

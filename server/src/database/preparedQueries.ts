@@ -1,0 +1,67 @@
+import { toUSVString } from 'node:util';
+import {
+  getTableColumns,
+  sql,
+  type SQL,
+  type SQLWrapper,
+  type Table,
+} from 'drizzle-orm';
+import { drizzle } from 'drizzle-orm/node-postgres';
+import type pg from 'pg';
+import { memoizeByObject } from '../memoizeByObject.ts';
+import { DRIZZLE_CONFIG, type Database, type Executor } from './connection.ts';
+
+/**
+ * Declares a query that Drizzle builds once for each executor and PostgreSQL plans once for each
+ * connection. For the short statements of an upload, those steps cost more than the execution.
+ */
+export function definePreparedQuery<Query>(
+  name: string,
+  buildQuery: (executor: Executor) => { prepare(name: string): Query },
+): (executor: Executor) => Query {
+  return memoizeByObject(executor => buildQuery(executor).prepare(name));
+}
+
+const getConnectionExecutor = memoizeByObject((connection: pg.PoolClient) =>
+  drizzle(connection, DRIZZLE_CONFIG),
+);
+
+/** Like `database.transaction`, but the executor lives as long as its connection, and so do its prepared queries. */
+export async function runPreparedTransaction<Result>(
+  database: Database,
+  runStatements: (transaction: Executor) => Promise<Result>,
+): Promise<Result> {
+  const connection = await database.$client.connect();
+  try {
+    const executor = getConnectionExecutor(connection);
+    return await executor.transaction(() => runStatements(executor));
+  } finally {
+    connection.release();
+  }
+}
+
+/** `isAnyId` for a prepared query. The subquery hides the array's length, for which PostgreSQL would plan again. */
+export function isAnyPlaceholderId(
+  column: SQLWrapper,
+  placeholderName: string,
+): SQL {
+  return sql`${column} = any((select ${sql.placeholder(placeholderName)}::uuid[])::uuid[])`;
+}
+
+/** Selects the rows that `bindRows` encodes, so that one prepared insert takes any number of them. */
+export function selectBoundRows(table: Table): SQL {
+  const columnDefinitions = Object.entries(getTableColumns(table)).map(
+    ([key, column]) =>
+      sql`${sql.identifier(key)} ${sql.raw(column.getSQLType())}`,
+  );
+  return sql`select * from json_to_recordset(${sql.placeholder('rowsJson')}) as (${sql.join(columnDefinitions, sql`, `)})`;
+}
+
+/** Returns the placeholder values for `selectBoundRows`. An omitted column is null, not its default. */
+export function bindRows(rows: object[]): { rowsJson: string } {
+  // PostgreSQL refuses JSON that contains an unpaired surrogate.
+  const rowsJson = JSON.stringify(rows, (_key, value: unknown) =>
+    typeof value === 'string' ? toUSVString(value) : value,
+  );
+  return { rowsJson };
+}
