@@ -295,11 +295,11 @@ describe('the list of assignments', () => {
   });
 
   it.each([
-    ['hides', 'no shift', buildAssignment(), false],
-    ['shows', 'an open shift', buildAssignmentWithOpenShift(), true],
+    ['no shift', buildAssignment()],
+    ['a shift that was left open', buildAssignmentWithOpenShift()],
   ])(
-    "%s the previous day's cached assignment with %s",
-    async (_verb, _shift, assignment, isExpected) => {
+    "hides the previous day's cached assignment with %s",
+    async (_, assignment) => {
       const { porter, route } = await openRoute(assignment);
       await route.unmount();
 
@@ -308,9 +308,21 @@ describe('the list of assignments', () => {
         await porter.restart(goOffline),
       );
 
-      expect(reopenedRoute.getAssignment() !== undefined).toBe(isExpected);
+      expect(reopenedRoute.getAssignment()).toBeUndefined();
     },
   );
+
+  it('keeps an offline shift open when a fast device clock passes the auto-close time', async () => {
+    const { porter, route } = await openRoute(buildAssignment());
+    goOffline(porter);
+    porter.dependencies.clock.advanceTime(12 * 3_600_000);
+    await act(() => porter.clockIn());
+
+    porter.dependencies.clock.advanceTime(2 * 3_600_000);
+    await act(() => porter.recordPickup('101'));
+
+    expect(route.getAssignment()?.openShift?.status).toBe('open');
+  });
 
   it('shows a fetched assignment although the device clock is a day ahead', async () => {
     const porter = await startTestPorter(buildAssignment());

@@ -1,4 +1,5 @@
 import type { FetchStatus } from '@tanstack/react-query';
+import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
 import { shallowEqual } from 'react-redux';
 
 import { useDependencies } from '../adapters/DependenciesProvider';
@@ -17,9 +18,12 @@ export interface AssignmentQuery<Data> {
   refetch: () => Promise<unknown>;
 }
 
+/** An older open shift is a forgotten one, which the server has auto-closed. */
+const MAX_SHIFT_DURATION_MS = hoursToMilliseconds(12);
+
 /**
- * Detects an earlier night's assignment in the cache, on which nobody should clock in.
- * Both times come from the device clock, so a wrong clock cannot hide a fresh response.
+ * Detects an earlier service date's assignment in the cache, which would take tonight's pickups
+ * and clock-out. The times come from the device clock, so a wrong clock hides no current work.
  */
 function hasExpiredInCache(
   { autoCloseAt, openShift }: CurrentAssignment,
@@ -27,7 +31,10 @@ function hasExpiredInCache(
   nowMs: number,
 ): boolean {
   const autoCloseAtMs = Date.parse(autoCloseAt);
-  return !openShift && fetchedAtMs < autoCloseAtMs && autoCloseAtMs <= nowMs;
+  const isWorking =
+    openShift !== null &&
+    nowMs - Date.parse(openShift.clockInAt) < MAX_SHIFT_DURATION_MS;
+  return !isWorking && fetchedAtMs < autoCloseAtMs && autoCloseAtMs <= nowMs;
 }
 
 /** Returns the porter's cached assignments with queued writes applied. Unchanged objects keep their identity. */
