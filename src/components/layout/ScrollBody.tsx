@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { BodyContext, PADDED_BODY } from './BodyContext';
+import { FormScrollView } from './FormScrollView';
 import { useScrollProps, type RefreshHandler } from './useScrollProps';
 
 interface ScrollBodyProps {
@@ -17,7 +18,7 @@ export function ScrollBody({
 }: ScrollBodyProps): ReactElement {
   const scrollProps = useScrollProps(onRefresh);
   return (
-    <ScrollView
+    <FormScrollView
       {...scrollProps}
       contentContainerStyle={[
         scrollProps.contentContainerStyle,
@@ -25,7 +26,7 @@ export function ScrollBody({
       ]}
     >
       <BodyContext value={PADDED_BODY}>{children}</BodyContext>
-    </ScrollView>
+    </FormScrollView>
   );
 }
 

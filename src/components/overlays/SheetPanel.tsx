@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
   Pressable,
-  ScrollView,
   StyleSheet,
   useWindowDimensions,
   View,
@@ -20,6 +19,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { colors, radii, spacing } from '../../constants/theme';
 import { IconButton } from '../IconButton';
 import { BodyContext, PADDED_BODY } from '../layout/BodyContext';
+import { FormScrollView } from '../layout/FormScrollView';
 import { Row } from '../layout/Row';
 import { Text } from '../Text';
 import { useOpenProgress } from './ModalLayer';
@@ -124,14 +124,13 @@ export function SheetPanel({
         </GestureDetector>
         <BodyContext value={PADDED_BODY}>
           {scrollable ? (
-            <ScrollView
+            <FormScrollView
               alwaysBounceVertical={false}
               indicatorStyle="white"
-              keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.content}
             >
               {children}
-            </ScrollView>
+            </FormScrollView>
           ) : (
             children
           )}
