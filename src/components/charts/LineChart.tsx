@@ -120,7 +120,8 @@ export function LineChart({
       </View>
       <View
         accessible
-        role="slider"
+        // iOS does not make `role="slider"` adjustable.
+        accessibilityRole="adjustable"
         aria-label={accessibilityLabel}
         aria-valuemin={0}
         aria-valuemax={points.length}

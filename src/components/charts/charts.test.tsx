@@ -34,7 +34,7 @@ describe('LineChart', () => {
         accessibilityLabel="Completion rate"
       />,
     );
-    const chart = screen.getByRole('slider');
+    const chart = screen.getByRole('adjustable');
     fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 316 } } });
     return chart;
   }

@@ -126,7 +126,9 @@ describe('Analytics', () => {
     await pressButton(/^Average route/);
 
     expect(
-      screen.getByRole('slider', { name: /^Average route, .*: 2 h overall/ }),
+      screen.getByRole('adjustable', {
+        name: /^Average route, .*: 2 h overall/,
+      }),
     ).toBeOnTheScreen();
   });
 
