@@ -9,7 +9,7 @@ const SITE_COORDINATES = { lat: 30.2672, lng: -97.7431 };
 /** 8:42 PM on Thursday, January 7 at the default property, inside the default window. */
 export const DURING_WINDOW_AT = '2027-01-08T02:42:00.000Z';
 
-export function buildCompany(
+function buildCompany(
   overrides: Partial<Schemas['Company']> = {},
 ): Schemas['Company'] {
   return {

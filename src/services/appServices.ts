@@ -19,7 +19,7 @@ export interface AppServices {
   restoreState(): Promise<void>;
 }
 
-export function createAppServices(dependencies: AppDependencies): AppServices {
+function createAppServices(dependencies: AppDependencies): AppServices {
   const store = createAppStore();
   const publicApi = createPublicClient(dependencies);
   const auth = createAuthService(dependencies, store, publicApi);

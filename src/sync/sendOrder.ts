@@ -24,7 +24,7 @@ export function compareRetryOrder(first: QueueItem, second: QueueItem): number {
 }
 
 /** Returns the id of the record that the server must have before it accepts `item`. */
-export function getDependencyId(item: QueueItem): string | null {
+function getDependencyId(item: QueueItem): string | null {
   switch (item.type) {
     case 'pickup':
     case 'clock_out':

@@ -41,6 +41,5 @@ export type Credentials = RequestBody<'post', '/auth/login'>;
 export type CurrentUser = Schemas['CurrentUser'];
 export type ErrorCode = Schemas['ErrorCode'];
 export type Photo = Schemas['Photo'];
-export type Pickup = Schemas['Pickup'];
 export type Property = Schemas['Property'];
 export type Shift = Schemas['Shift'];

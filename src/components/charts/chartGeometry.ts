@@ -8,7 +8,7 @@ import {
 const MAX_INTERVAL_COUNT = 3;
 const TICK_STEP_FACTORS = [1, 2, 5];
 /** Keeps the line and its markers inside the drawing. */
-export const PLOT_INSET = 8;
+const PLOT_INSET = 8;
 
 /** Returns evenly spaced round values, ascending, that enclose the non-negative `values`. */
 export function calculateTicks(values: readonly number[]): number[] {

@@ -20,7 +20,7 @@ export function listProperties(
   return removeDuplicates(assignments.map(({ property }) => property));
 }
 
-export function listUnits(
+export function listPropertyUnits(
   assignments: CurrentAssignment[],
   propertyId: string | undefined,
 ): QueuedUnit[] {
@@ -44,8 +44,9 @@ export function getInitialLocation(
   return {
     property: properties.find(({ id }) => id === selectedId) ?? null,
     unit:
-      listUnits(assignments, selectedId).find(({ id }) => id === unitId) ??
-      null,
+      listPropertyUnits(assignments, selectedId).find(
+        ({ id }) => id === unitId,
+      ) ?? null,
   };
 }
 

@@ -9,7 +9,7 @@ import {
 import { useFormatters } from '../../../i18n';
 import type { CurrentAssignment } from '../../../sync/assignmentOverlay';
 import type { QueuedUnit } from '../../../sync/queueItem';
-import { listUnits } from '../reportLocations';
+import { listPropertyUnits } from '../reportLocations';
 
 interface UnitFieldProps {
   assignments: CurrentAssignment[];
@@ -28,7 +28,7 @@ export function UnitField({
   const { formatUnitLocation } = useFormatters();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const units = useMemo(
-    () => listUnits(assignments, propertyId),
+    () => listPropertyUnits(assignments, propertyId),
     [assignments, propertyId],
   );
   const options = useMemo<PickerOption<string | null>[]>(
