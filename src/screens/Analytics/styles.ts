@@ -13,5 +13,4 @@ export const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.xxs,
   },
-  presets: { paddingBottom: spacing.sm },
 });

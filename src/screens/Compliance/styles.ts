@@ -1,7 +1,0 @@
-import { StyleSheet } from 'react-native';
-
-import { spacing } from '../../constants/theme';
-
-export const styles = StyleSheet.create({
-  presets: { paddingBottom: spacing.sm },
-});
