@@ -2,6 +2,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import type { Page } from '../src/services/pagination';
 import type { Schemas } from '../src/types/api';
+import { buildUser } from './factories';
 
 export function buildScheduledService(
   overrides: Partial<Schemas['ScheduledServiceDetail']> = {},
@@ -46,4 +47,8 @@ export async function expectRequestBody(
       expect.objectContaining({ body }),
     ),
   );
+}
+
+export function buildPorter(id: string, displayName: string): Schemas['User'] {
+  return { ...buildUser({ id, displayName }), active: true };
 }

@@ -93,6 +93,7 @@ export const schedule = {
     noOtherRoutes: 'No other routes this night',
     assign: 'Assign a porter',
     add: 'Add a porter',
+    change: 'Change',
     replace: 'Replace with another porter',
     replaceTitle: 'Replace {{name}}',
     remove: 'Remove from this night',

@@ -95,6 +95,7 @@ export const schedule: typeof english = {
     noOtherRoutes: 'Sin otras rutas esa noche',
     assign: 'Asignar recolector',
     add: 'Agregar recolector',
+    change: 'Cambiar',
     replace: 'Reemplazar por otro recolector',
     replaceTitle: 'Reemplazar a {{name}}',
     remove: 'Quitar de esta noche',

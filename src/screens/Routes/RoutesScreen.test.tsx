@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildUser } from '../../../test/factories';
 import { pressButton } from '../../../test/pressButton';
 import {
   buildPropertySetup,
@@ -8,6 +7,7 @@ import {
 } from '../../../test/propertySetup';
 import {
   buildPage,
+  buildPorter,
   expectRequestBody,
   pressRole,
 } from '../../../test/scheduleSupport';
@@ -21,8 +21,8 @@ const BUILDINGS = ['A', 'B'].map(label => ({
   isRouted: false,
 }));
 const PORTERS = [
-  buildUser({ id: 'dana', displayName: 'Dana Reyes' }),
-  buildUser({ id: 'luis', displayName: 'Luis Ortega' }),
+  buildPorter('dana', 'Dana Reyes'),
+  buildPorter('luis', 'Luis Ortega'),
 ];
 const ROUTE: ServiceRoute = {
   id: 'route-1',

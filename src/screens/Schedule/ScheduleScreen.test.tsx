@@ -1,25 +1,22 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { Refusal } from '../../../dev/server/routing';
-import {
-  buildProperty,
-  buildUser,
-  DURING_WINDOW_AT,
-} from '../../../test/factories';
+import { buildProperty, DURING_WINDOW_AT } from '../../../test/factories';
 import { pressButton } from '../../../test/pressButton';
 import { fillField } from '../../../test/propertySetup';
 import { renderApp } from '../../../test/renderApp';
 import {
   buildPage,
+  buildPorter,
   buildScheduledService,
   expectRequestBody,
   pressRole,
 } from '../../../test/scheduleSupport';
 import type { Role } from '../../domain';
 
-const LUIS = buildUser({ id: 'luis', displayName: 'Luis Ortega' });
-const DANA = buildUser({ id: 'dana', displayName: 'Dana Reyes' });
-const SAM = buildUser({ id: 'sam', displayName: 'Sam Kim' });
+const LUIS = buildPorter('luis', 'Luis Ortega');
+const DANA = buildPorter('dana', 'Dana Reyes');
+const SAM = buildPorter('sam', 'Sam Kim');
 const SHARED_SERVICE = buildScheduledService({
   status: 'active',
   porters: [LUIS, SAM].map(porter => ({

@@ -110,6 +110,7 @@ export function ScheduleScreen({
         }
         empty={
           <EmptyState
+            compact
             icon="calendar-outline"
             title={t('week.emptyTitle')}
             message={t('week.emptyMessage')}

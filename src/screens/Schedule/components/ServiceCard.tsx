@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Card, Icon, ListRow, Text, useTheme } from '../../../components';
+import { Card, ListRow, Text, useTheme } from '../../../components';
 import { ServiceStaffing } from '../../../components/schedule/ServiceStaffing';
 import { getWeekday } from '../../../domain';
 import { useFormatters } from '../../../i18n';
@@ -37,7 +37,7 @@ export function ServiceCard({
       <ListRow
         titleVariant="heading"
         title={property.name}
-        subtitle={`${route.name} · ${windowText}`}
+        subtitle={`${windowText} · ${route.name}`}
         leading={
           <View
             style={[styles.dateTile, { backgroundColor: selectedBackground }]}
@@ -50,7 +50,6 @@ export function ServiceCard({
             </Text>
           </View>
         }
-        trailing={<Icon name="chevron-forward" size={20} color="textMuted" />}
       />
       <ServiceStaffing service={service} />
     </Card>

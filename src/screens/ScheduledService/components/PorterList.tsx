@@ -34,6 +34,8 @@ export function PorterList({
     useServicePorters(service);
   const remainingIds = assignedIds.filter(id => id !== selectedPorter?.id);
   const name = selectedPorter?.displayName ?? '';
+  const canChange = (porter: ServicePorter) =>
+    porter.isAssigned && isEditable(service);
   const closeSheet = () => setOpenSheet(null);
 
   function describePorter({
@@ -73,12 +75,9 @@ export function PorterList({
             title={porter.displayName}
             subtitle={describePorter(porter)}
             subtitleColor={porter.hasOpenShift ? 'accent' : 'textMuted'}
+            value={canChange(porter) ? t('service.change') : undefined}
             disabled={isSaving}
-            onPress={
-              porter.isAssigned && isEditable(service)
-                ? () => openActions(porter)
-                : undefined
-            }
+            onPress={canChange(porter) ? () => openActions(porter) : undefined}
           />
         </Fragment>
       ))}
