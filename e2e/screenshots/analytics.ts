@@ -1,26 +1,16 @@
 import {
   captureScreen,
   connectApi,
+  openTab,
+  pressButton,
   readData,
   test,
-  type Phone,
 } from '../support';
-
-async function openAnalytics({ page }: Phone): Promise<void> {
-  await page.getByRole('tab', { name: 'Analytics' }).click();
-}
-
-async function pressButton(
-  { page }: Phone,
-  name: string | RegExp,
-): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).last().click();
-}
 
 test('analytics charts', async ({ openPhone }) => {
   const phone = await openPhone('admin');
   const { page } = phone;
-  await openAnalytics(phone);
+  await openTab(phone, 'Analytics');
   await captureScreen(phone, 'analytics/completion');
 
   await pressButton(phone, /^Average route/);
@@ -43,7 +33,7 @@ test('analytics charts', async ({ openPhone }) => {
 test('analytics filters', async ({ openPhone }) => {
   const phone = await openPhone('admin');
   const { page } = phone;
-  await openAnalytics(phone);
+  await openTab(phone, 'Analytics');
   await pressButton(phone, 'Properties');
   await page.getByRole('radio', { name: 'Juniper Flats' }).click();
   await captureScreen(phone, 'analytics/missed-and-cancelled-nights');
@@ -66,7 +56,7 @@ test('analytics states', async ({ openPhone }) => {
   const phone = await openPhone('admin');
   await phone.failRoute('/analytics');
   const releaseRoute = await phone.holdRoute('/analytics');
-  await openAnalytics(phone);
+  await openTab(phone, 'Analytics');
   await captureScreen(phone, 'analytics/loading');
 
   await releaseRoute();
@@ -75,7 +65,7 @@ test('analytics states', async ({ openPhone }) => {
 
   await phone.stubRoute('/analytics', analytics);
   await phone.restart();
-  await openAnalytics(phone);
+  await openTab(phone, 'Analytics');
   await captureScreen(phone, 'analytics/empty');
 
   await phone.updateSettings({ isOnline: false });
@@ -87,7 +77,7 @@ test('analytics states', async ({ openPhone }) => {
 
 test('hours', async ({ openPhone }) => {
   const phone = await openPhone('admin');
-  await openAnalytics(phone);
+  await openTab(phone, 'Analytics');
   await pressButton(phone, 'Hours');
   await captureScreen(phone, 'hours/week');
 
@@ -106,7 +96,7 @@ test('hours states', async ({ openPhone }) => {
   const phone = await openPhone('admin');
   await phone.failRoute('/hours');
   const releaseRoute = await phone.holdRoute('/hours');
-  await openAnalytics(phone);
+  await openTab(phone, 'Analytics');
   await pressButton(phone, 'Hours');
   await captureScreen(phone, 'hours/loading');
 

@@ -2,9 +2,13 @@ import type { Page } from '@playwright/test';
 
 import {
   captureScreen,
+  chooseOption,
   connectApi,
   DEV_TOOLS_URL,
   expect,
+  openTab,
+  pressButton,
+  pressNotification,
   test,
 } from '../support';
 import {
@@ -12,12 +16,6 @@ import {
   SITE_COORDINATES,
   type BrandedCompany,
 } from '../support/brandedCompany';
-import {
-  chooseOption,
-  openTab,
-  pressButton,
-  pressNotification,
-} from '../support/controls';
 import {
   captureMail,
   capturePage,

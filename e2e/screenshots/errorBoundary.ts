@@ -1,5 +1,4 @@
-import { captureScreen, test } from '../support';
-import { openTab, pressButton } from '../support/controls';
+import { captureScreen, openTab, pressButton, test } from '../support';
 import { REGULAR_VIEWPORT, startPhone } from '../support/phone';
 
 test.use({ viewport: REGULAR_VIEWPORT });

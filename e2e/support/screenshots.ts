@@ -5,7 +5,7 @@ import { REGULAR_VIEWPORT, type Phone } from './phone';
 
 /** Longer than the app's transitions. */
 const RENDER_DELAY_MS = 400;
-const MAX_REQUEST_ROUND_COUNT = 4;
+const MAX_POLL_COUNT = 4;
 
 const ENGLISH_VARIANT = { languageTag: 'en-US', viewport: REGULAR_VIEWPORT };
 const SPANISH_VARIANT = {
@@ -26,16 +26,22 @@ async function applyVariant(
   await phone.updateSettings({ languageTag });
 }
 
-async function saveScreenshot(phone: Phone, name: string): Promise<void> {
-  // A response can start further requests, such as those of a list's photos.
-  for (let round = 0; round < MAX_REQUEST_ROUND_COUNT; round++) {
+/** Waits until requests stop starting and no skeleton shows. A loading state uses every poll. */
+async function waitForContent(phone: Phone): Promise<void> {
+  const skeletons = phone.page.locator('[role=progressbar][aria-busy]:visible');
+  for (let pollCount = 0; pollCount < MAX_POLL_COUNT; pollCount++) {
     await phone.waitForRequests();
     const requestCount = phone.getRequestCount();
     await phone.page.waitForTimeout(RENDER_DELAY_MS);
-    if (phone.getRequestCount() === requestCount) {
-      break;
+    const hasSkeleton = (await skeletons.count()) > 0;
+    if (!hasSkeleton && phone.getRequestCount() === requestCount) {
+      return;
     }
   }
+}
+
+async function saveScreenshot(phone: Phone, name: string): Promise<void> {
+  await waitForContent(phone);
   await phone.page.screenshot({ path: getScreenshotPath(name) });
 }
 
