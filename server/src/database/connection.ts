@@ -9,6 +9,15 @@ import type { Logger } from 'pino';
 
 const MAX_CONNECTION_COUNT = 20;
 const CONNECTION_TIMEOUT_MS = 10_000;
+/** Long, because a new connection has to load the catalog and plan the prepared queries again. */
+const IDLE_TIMEOUT_MS = 120_000;
+const PLANNER_SETTINGS = [
+  // Every query is shorter than a JIT compilation or the start of a parallel worker.
+  'jit=off',
+  'max_parallel_workers_per_gather=0',
+  // The default assumes a rotating disk, and prefers scanning all service dates to 500 index lookups.
+  'random_page_cost=1.1',
+];
 
 export const DRIZZLE_CONFIG = { casing: 'snake_case' } as const;
 
@@ -22,8 +31,8 @@ export function connectDatabase(databaseUrl: string, logger: Logger): Database {
     connectionString: databaseUrl,
     max: MAX_CONNECTION_COUNT,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    // Every query is short, and a high row estimate alone can trigger a much longer JIT compilation.
-    options: '-c jit=off',
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
+    options: PLANNER_SETTINGS.map(setting => `-c ${setting}`).join(' '),
   });
   // Without these listeners, a dropped connection terminates the process.
   const logError = (error: Error): void =>

@@ -1,4 +1,3 @@
-import { toUSVString } from 'node:util';
 import {
   getTableColumns,
   sql,
@@ -59,9 +58,5 @@ export function selectBoundRows(table: Table): SQL {
 
 /** Returns the placeholder values for `selectBoundRows`. An omitted column is null, not its default. */
 export function bindRows(rows: object[]): { rowsJson: string } {
-  // PostgreSQL refuses JSON that contains an unpaired surrogate.
-  const rowsJson = JSON.stringify(rows, (_key, value: unknown) =>
-    typeof value === 'string' ? toUSVString(value) : value,
-  );
-  return { rowsJson };
+  return { rowsJson: JSON.stringify(rows) };
 }

@@ -1,4 +1,4 @@
-import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm';
 import pg from 'pg';
 
 const UNIQUE_VIOLATION_SQLSTATE = '23505';
@@ -19,7 +19,7 @@ export function containsText(column: SQLWrapper, searchText: string): SQL {
 
 /** Returns the calendar date of `now` in the time zone that `timezoneColumn` holds. */
 export function selectLocalDate(
-  now: Date,
+  now: Date | Placeholder,
   timezoneColumn: SQLWrapper,
 ): SQL<string> {
   return sql<string>`(${now}::timestamptz at time zone ${timezoneColumn})::date`;

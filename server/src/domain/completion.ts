@@ -31,6 +31,10 @@ export function countDoneUnits(counts: UnitCounts): number {
   return counts.collectedCount + counts.noBinCount + counts.skippedCount;
 }
 
+export function countPendingUnits(counts: UnitCounts): number {
+  return counts.unitCount - countDoneUnits(counts);
+}
+
 export function sumUnitCounts(countsList: readonly UnitCounts[]): UnitCounts {
   const total = {
     unitCount: 0,

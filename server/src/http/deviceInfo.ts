@@ -28,6 +28,9 @@ export function getDeviceInfo(
   };
 }
 
+/** For a write that comes from the portal. */
+export const NO_DEVICE_INFO = getDeviceInfo({});
+
 /** Corrects `deviceTime` by the clock skew of this request. The result is never after `receivedAt`. */
 export function convertToServerTime(
   deviceTime: Date,

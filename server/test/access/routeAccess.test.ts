@@ -1,4 +1,4 @@
-import { beforeAll, describe, expect, it } from 'vitest';
+import { beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 import { pageRoutes } from '../../src/portal/pageRoutes.ts';
 import type { TestResponse } from '../support/testClient.ts';
 import { API_RULES } from './rules/apiRules.ts';
@@ -10,16 +10,29 @@ import { listSchemaErrors, OPENAPI_ROUTES } from './support/openApi.ts';
 import {
   listFields,
   replaceField,
+  sendRouteRequest,
   type RouteRequest,
 } from './support/routeRequest.ts';
+import { ACCESS_NOTES, RESIDENT_PHONE } from './support/tenant.ts';
 
 const {
+  server,
   tenant,
   foreignTenant,
   routeCases,
   callRoute,
+  restoreSnapshot,
   hiddenValuesByMembership,
 } = await createAccessFixture();
+
+const PASSWORD_HASH_PREFIX = '$argon2';
+
+/** What a role must not read even in its own properties. */
+const HIDDEN_VALUES_BY_ROLE = {
+  admin: [PASSWORD_HASH_PREFIX],
+  manager: [PASSWORD_HASH_PREFIX, RESIDENT_PHONE, ACCESS_NOTES],
+  porter: [PASSWORD_HASH_PREFIX, RESIDENT_PHONE],
+};
 
 interface Call extends CallResult {
   caller: Caller;
@@ -68,7 +81,11 @@ function getOutcome(
 function listLeakedValues({ caller, request, response }: Call): string[] {
   const requestText = JSON.stringify(request);
   const responseText = JSON.stringify([[...response.headers], response.body]);
-  return hiddenValuesByMembership[caller.membership]
+  const hiddenValues = [
+    ...hiddenValuesByMembership[caller.membership],
+    ...(caller.role ? HIDDEN_VALUES_BY_ROLE[caller.role] : []),
+  ];
+  return hiddenValues
     .filter(
       value => responseText.includes(value) && !requestText.includes(value),
     )
@@ -94,6 +111,36 @@ it('declares an access rule for each page and form', () => {
     .map(({ method, path }) => `${method} ${path}`);
 
   expect(Object.keys(PAGE_RULES).sort()).toEqual([...new Set(routes)].sort());
+});
+
+it('admits a deactivated porter only to the upload routes', async () => {
+  onTestFinished(restoreSnapshot);
+  const { admin, porter } = tenant;
+  await admin.client.patch(`/users/${porter.id}`, { active: false });
+
+  const admittedRoutes = [];
+  for (const [route, { roles, buildRequest }] of Object.entries(API_RULES)) {
+    const response =
+      roles &&
+      (await sendRouteRequest(
+        server,
+        porter.client,
+        route,
+        buildRequest(tenant),
+      ));
+    if (response && response.body.code !== 'account_deactivated') {
+      admittedRoutes.push(route);
+    }
+  }
+
+  expect(admittedRoutes.sort()).toEqual([
+    'POST /issues',
+    'POST /media',
+    'POST /messages',
+    'POST /pickups',
+    'POST /shifts',
+    'POST /shifts/{id}/clock-out',
+  ]);
 });
 
 for (const routeCase of routeCases) {

@@ -4,7 +4,7 @@ import { scheduledServices } from '../../src/database/schema/schedule.ts';
 import { updateCancelledBuildings } from '../../src/features/summaries/queries.ts';
 import { recordShift, type ShiftPlan } from '../support/analytics.ts';
 import { createServiceRoute } from '../support/factories.ts';
-import { createScenario } from '../support/scenarios.ts';
+import { createScenario, type Scenario } from '../support/scenarios.ts';
 import {
   runScheduler,
   SERVICE_DATE,
@@ -12,7 +12,7 @@ import {
 } from '../support/testServer.ts';
 
 const server = await startTestServer();
-let scenario: Awaited<ReturnType<typeof createScenario>>;
+let scenario: Scenario;
 
 // Five units, serviced on Friday, January 8 and Sunday, January 10.
 beforeEach(async () => {

@@ -69,7 +69,7 @@ describe('colors', () => {
     await saveColors(admin);
 
     await expect
-      .poll(() => stream.changes, { timeout: 5_000 })
+      .poll(() => stream.changes)
       .toContainEqual({ topic: 'company', propertyId: null });
   });
 });

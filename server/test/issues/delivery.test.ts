@@ -107,12 +107,22 @@ describe('issue delivery', () => {
     expect(server.mailer.sentMails).toHaveLength(1);
   });
 
-  it('stays open while both channels are down, and is sent once they are restored', async () => {
+  async function createUndeliveredIssue() {
     server.pushGateway.isAvailable = false;
     server.mailer.isAvailable = false;
-    const { getStatus } = await createReportedIssue();
+    const reportedIssue = await createReportedIssue();
     await runQueuedJobs(server);
+    return reportedIssue;
+  }
+
+  it('stays open while both channels are down', async () => {
+    const { getStatus } = await createUndeliveredIssue();
+
     expect(await getStatus()).toBe('open');
+  });
+
+  it('is sent on both channels once they are restored', async () => {
+    const { getStatus } = await createUndeliveredIssue();
 
     server.pushGateway.isAvailable = true;
     server.mailer.isAvailable = true;

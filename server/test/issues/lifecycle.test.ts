@@ -1,4 +1,4 @@
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { recordEventStream } from '../support/eventStream.ts';
 import { createUser } from '../support/factories.ts';
 import { reportIssue } from '../support/issues.ts';
@@ -70,14 +70,12 @@ describe('the issue lifecycle', () => {
 
     await manager.client.post(`${path}/acknowledge`);
 
-    await vi.waitFor(
-      () =>
-        expect(stream.changes).toContainEqual({
-          topic: 'issues',
-          propertyId: null,
-        }),
-      10_000,
-    );
+    await expect
+      .poll(() => stream.changes)
+      .toContainEqual({
+        topic: 'issues',
+        propertyId: null,
+      });
   });
 
   it("marks the manager's notification as read on acknowledgement", async () => {

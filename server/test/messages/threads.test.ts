@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
-import { createInboxPushGateway } from '../../src/adapters/inboxPushGateway.ts';
 import { createProperty, type TestUser } from '../support/factories.ts';
 import { listMessageBodies, postMessage } from '../support/messages.ts';
+import { enableInboxPushGateway } from '../support/notifications.ts';
 import { createScenario } from '../support/scenarios.ts';
 import { runQueuedJobs, startTestServer } from '../support/testServer.ts';
 
@@ -97,9 +97,7 @@ describe('unread messages', () => {
 
   it("marks the thread's notifications as read", async () => {
     const { admin, manager, property } = await createScenario(server);
-    Object.assign(server, {
-      pushGateway: createInboxPushGateway(server.database, server.eventBus),
-    });
+    enableInboxPushGateway(server);
     await postMessage(admin, property);
     await runQueuedJobs(server);
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import { pendingPushes } from '../../src/database/schema/notifications.ts';
 import type { NotificationContent } from '../../src/features/notifications/contentSchemas.ts';
 import type { Recipients } from '../../src/features/notifications/queries.ts';
@@ -179,14 +179,12 @@ describe('push to devices', () => {
 
     await sendNotification({ userIds: [user.id] });
 
-    await vi.waitFor(
-      () =>
-        expect(stream.changes).toContainEqual({
-          topic: 'notifications',
-          propertyId: null,
-        }),
-      10_000,
-    );
+    await expect
+      .poll(() => stream.changes)
+      .toContainEqual({
+        topic: 'notifications',
+        propertyId: null,
+      });
   });
 
   it('keeps a push pending on each device until that device confirms it', async () => {

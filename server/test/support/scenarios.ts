@@ -63,6 +63,8 @@ export async function createScenario(
   return { company, admin, manager, porter, property, route };
 }
 
+export type Scenario = Awaited<ReturnType<typeof createScenario>>;
+
 interface ShiftOptions {
   porter: TestUser;
   property: TestProperty;

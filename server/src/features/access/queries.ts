@@ -1,4 +1,4 @@
-import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Executor } from '../../database/connection.ts';
 import { properties } from '../../database/schema/properties.ts';
 import { isAnyId, selectLocalDate } from '../../database/sqlHelpers.ts';
@@ -8,7 +8,7 @@ import { isAnyId, selectLocalDate } from '../../database/sqlHelpers.ts';
  * whose window or shift is still open. The query must join `assignments`,
  * `scheduled_services` and `properties`.
  */
-export function isCurrentAssignment(now: Date): SQL {
+export function isCurrentAssignment(now: Date | Placeholder): SQL {
   // The first condition only bounds the index scan; it holds in every time zone.
   return sql`(
     assignments.service_date between ${now}::timestamptz::date - 4 and ${now}::timestamptz::date + 2
@@ -27,7 +27,7 @@ export function isCurrentAssignment(now: Date): SQL {
 }
 
 /** The access rule: one `(user_id, property_id)` row for each property that a user may read. */
-function selectPropertyAccess(now: Date): SQL {
+export function selectPropertyAccess(now: Date | Placeholder): SQL {
   return sql`(
     select users.id as user_id, properties.id as property_id
     from users

@@ -1,3 +1,4 @@
+import { sumField } from '../../collections.ts';
 import { calculateCompletionPct } from '../../domain/completion.ts';
 import type { DateRange } from '../../domain/dateRanges.ts';
 import {
@@ -23,15 +24,13 @@ const TREND_NORMALIZERS: Record<Measure, (value: number) => number> = {
 
 /** Sums the counts of `rows` and derives each measure from the sums. */
 export function calculateFigures(rows: Partial<Counts>[]): Figures {
-  const sumField = (field: keyof Counts): number =>
-    rows.reduce((sum, row) => sum + (row[field] ?? 0), 0);
   const counts: Counts = {
-    unitCount: sumField('unitCount'),
-    collectedCount: sumField('collectedCount'),
-    noBinCount: sumField('noBinCount'),
-    timedRouteCount: sumField('timedRouteCount'),
-    timedDurationMs: sumField('timedDurationMs'),
-    timedCollectedCount: sumField('timedCollectedCount'),
+    unitCount: sumField(rows, 'unitCount'),
+    collectedCount: sumField(rows, 'collectedCount'),
+    noBinCount: sumField(rows, 'noBinCount'),
+    timedRouteCount: sumField(rows, 'timedRouteCount'),
+    timedDurationMs: sumField(rows, 'timedDurationMs'),
+    timedCollectedCount: sumField(rows, 'timedCollectedCount'),
   };
   return {
     ...counts,

@@ -1,3 +1,4 @@
+import { sumField } from '../../collections.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import {
   calculateCompletionPct,
@@ -19,13 +20,6 @@ import {
   type Ratio,
 } from './schemas.ts';
 import { selectDateCounts } from './serviceQueries.ts';
-
-function sumField<Field extends string>(
-  rows: Record<Field, number>[],
-  field: Field,
-): number {
-  return rows.reduce((total, row) => total + row[field], 0);
-}
 
 function createRatio(count: number, totalCount: number): Ratio {
   return { count, totalCount, pct: calculatePct(count, totalCount) };

@@ -1,5 +1,8 @@
 import { max } from 'date-fns';
-import { getPropertyStatus } from '../../domain/serviceStatus.ts';
+import {
+  getPropertyStatus,
+  type ServiceStatus,
+} from '../../domain/serviceStatus.ts';
 import type { Actor } from '../auth/actor.ts';
 import type { ServiceRow, ShiftRow } from './queries.ts';
 import type {
@@ -58,9 +61,21 @@ function listActivePorters(shifts: ShiftRow[]): StatusSummary['activePorters'] {
     }));
 }
 
+/** A manager sees an idle service as active during its window, and as incomplete after it. */
+function getManagerStatus(
+  status: ServiceStatus,
+  service: ServiceRow | null,
+  now: Date,
+): ServiceStatus {
+  if (status !== 'idle' || !service) {
+    return status;
+  }
+  return now < service.windowEndAt ? 'active' : 'incomplete';
+}
+
 /**
  * Summarizes the services and shifts of one property and date. Staffing is internal, so for a
- * manager an unassigned service is scheduled or late, and an idle one is active.
+ * manager an unassigned service is scheduled or late.
  */
 export function summarizeStatus(
   { services, shifts }: { services: ServiceRow[]; shifts: ShiftRow[] },
@@ -81,7 +96,7 @@ export function summarizeStatus(
       ? service.shifts.filter(shift => shift.status === 'open')
       : shifts;
   return {
-    status: status === 'idle' && !isAdmin ? 'active' : status,
+    status: isAdmin ? status : getManagerStatus(status, service, now),
     service: service && serializeService(service, actor),
     activePorters: listActivePorters(shifts),
     lastActivityAt:

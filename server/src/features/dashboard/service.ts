@@ -1,3 +1,4 @@
+import { groupByKey } from '../../collections.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { countDoneUnits } from '../../domain/completion.ts';
 import { filterBySearchText } from '../../domain/search.ts';
@@ -32,13 +33,7 @@ interface DashboardEntry extends PropertyDate {
 function groupByProperty<Row extends { propertyId: string }>(
   rows: Row[],
 ): Map<string, Row[]> {
-  const groups = new Map<string, Row[]>();
-  for (const row of rows) {
-    const group = groups.get(row.propertyId) ?? [];
-    group.push(row);
-    groups.set(row.propertyId, group);
-  }
-  return groups;
+  return groupByKey(rows, row => row.propertyId);
 }
 
 function findEarliestServiceDate(

@@ -2,6 +2,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import { formatShortName } from '../../domain/names.ts';
 import { sendBrandedMail } from '../../emails/brandedMail.tsx';
 import type { MailContent } from '../../emails/mailContent.ts';
+import { readMailPhotos } from '../../emails/mailPhotos.ts';
 import {
   formatDateTimeWithZone,
   formatServiceDate,
@@ -12,28 +13,9 @@ import {
   formatViolationCount,
 } from '../../formatting/labels.ts';
 import { selectUser } from '../auth/queries.ts';
-import { readPhoto } from '../media/service.ts';
 import type { IssueDelivery } from './deliveryQueries.ts';
 import type { IssueRow } from './queries.ts';
 import { getIssueUrl } from './service.ts';
-
-/** Omits a photo that cannot be read, so that it does not hold back the notice. */
-async function readThumbnails(
-  dependencies: Dependencies,
-  photoKeys: string[],
-): Promise<MailContent['photos']> {
-  const thumbnails = await Promise.all(
-    photoKeys.map(photoKey =>
-      readPhoto(dependencies, photoKey, 'thumbnail').catch((error: unknown) => {
-        dependencies.logger.warn({ error, photoKey }, 'reading a photo failed');
-        return null;
-      }),
-    ),
-  );
-  return thumbnails
-    .filter(content => content !== null)
-    .map((content, index) => ({ content, caption: `Photo ${index + 1}` }));
-}
 
 function listDetails(issue: IssueRow): MailContent['details'] {
   const details = [
@@ -74,7 +56,13 @@ export async function sendIssueMail(
       ? 'This may be unsafe for residents. Please check it as soon as you can.'
       : undefined,
     paragraphs: issue.note ? [issue.note] : [],
-    photos: await readThumbnails(dependencies, issue.photoKeys),
+    photos: await readMailPhotos(
+      dependencies,
+      issue.photoKeys.map((photoKey, index) => ({
+        photoKey,
+        caption: `Photo ${index + 1}`,
+      })),
+    ),
     details: listDetails(issue),
     button: {
       label: 'Review and acknowledge',

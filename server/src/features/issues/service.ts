@@ -2,6 +2,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import { MAX_EXPORTED_ISSUE_COUNT } from '../../domain/issues.ts';
 import { ApiError, requireFound } from '../../errors.ts';
 import { buildPage, decodeCursor, type Page } from '../../http/pagination.ts';
+import { getIssuePath } from '../../portal/paths.ts';
 import { getAccessibleProperty } from '../access/service.ts';
 import { assertRole, type Actor } from '../auth/actor.ts';
 import { signPhotoUrls } from '../media/signedUrls.ts';
@@ -36,7 +37,7 @@ export function publishIssueChange(
 }
 
 export function getIssueUrl({ config }: Dependencies, issueId: string): string {
-  return `${config.publicUrl}/portal/issues/${issueId}`;
+  return config.publicUrl + getIssuePath(issueId);
 }
 
 /** Throws `not_found` for another company's issue and `forbidden` for one that `actor` may not read. */

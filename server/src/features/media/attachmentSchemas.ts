@@ -1,4 +1,5 @@
 import { z } from '@hono/zod-openapi';
+import { hasNoDuplicates } from '../../collections.ts';
 import { MAX_ATTACHED_PHOTO_COUNT } from '../../domain/limits.ts';
 import { idSchema } from '../../http/schemas.ts';
 
@@ -6,4 +7,4 @@ import { idSchema } from '../../http/schemas.ts';
 export const photoKeysSchema = z
   .array(idSchema)
   .max(MAX_ATTACHED_PHOTO_COUNT)
-  .refine(keys => new Set(keys).size === keys.length, 'must be distinct');
+  .refine(hasNoDuplicates, 'must be distinct');

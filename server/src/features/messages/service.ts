@@ -2,7 +2,7 @@ import type { Executor } from '../../database/connection.ts';
 import { getSingleRow } from '../../database/sqlHelpers.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError, requireFound } from '../../errors.ts';
-import { convertToServerTime, type DeviceInfo } from '../../http/deviceInfo.ts';
+import { convertToServerTime, NO_DEVICE_INFO } from '../../http/deviceInfo.ts';
 import { buildPage, decodeCursor, type Page } from '../../http/pagination.ts';
 import { getAccessibleProperty } from '../access/service.ts';
 import { getUploadProperty } from '../access/uploadService.ts';
@@ -17,12 +17,6 @@ import {
   type MessageListQuery,
 } from './schemas.ts';
 import { selectReaders } from './threadQueries.ts';
-
-const NO_DEVICE: DeviceInfo = {
-  sentAt: null,
-  appVersion: null,
-  deviceModel: null,
-};
 
 export function serializeMessage(
   dependencies: Dependencies,
@@ -73,7 +67,7 @@ export async function sendMessage(
   dependencies: Dependencies,
   actor: Actor,
   input: MessageInput,
-  device = NO_DEVICE,
+  device = NO_DEVICE_INFO,
 ): Promise<Message> {
   const { database, clock, eventBus } = dependencies;
   const receivedAt = clock.now();

@@ -7,6 +7,7 @@ import {
   formatUnitLocation,
   PICKUP_STATUS_LABELS,
 } from '../../formatting/labels.ts';
+import { getUnitPath } from '../../portal/paths.ts';
 import { findCompanyPickup } from '../archive/pickupQueries.ts';
 import { readPhoto } from '../media/service.ts';
 import * as queries from './queries.ts';
@@ -57,7 +58,7 @@ export async function sendReturnVisitMail(
     ],
     button: {
       label: "View the unit's history",
-      url: `${config.publicUrl}/portal/units/${visit.unitId}`,
+      url: config.publicUrl + getUnitPath(visit.unitId),
     },
     footnote: 'You receive this email because you reported a missed pickup.',
   });

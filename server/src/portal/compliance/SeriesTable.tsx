@@ -1,6 +1,6 @@
 import type { FC } from 'hono/jsx';
 import { checkmark, timeOutline } from 'ionicons/icons';
-import { countDoneUnits } from '../../domain/completion.ts';
+import { countPendingUnits } from '../../domain/completion.ts';
 import { formatNumber, formatPercent } from '../../domain/numberFormat.ts';
 import type { ComplianceDate } from '../../features/compliance/schemas.ts';
 import { formatServiceDate } from '../../formatting/dates.ts';
@@ -73,7 +73,7 @@ export const SeriesTable: FC<{
               <td>{formatNumber(entry.collectedCount)}</td>
               <td>{formatNumber(entry.noBinCount)}</td>
               <td>{formatNumber(entry.skippedCount)}</td>
-              <td>{formatNumber(entry.unitCount - countDoneUnits(entry))}</td>
+              <td>{formatNumber(countPendingUnits(entry))}</td>
             </tr>
           ))}
         </tbody>

@@ -1,4 +1,4 @@
-import { countDoneUnits, type UnitCounts } from '../../domain/completion.ts';
+import { countPendingUnits, type UnitCounts } from '../../domain/completion.ts';
 import { formatNumber } from '../../domain/numberFormat.ts';
 
 /** Returns "8 collected · 1 no bin out · 0 skipped · 1 not visited". */
@@ -7,6 +7,6 @@ export function formatCompletionCounts(counts: UnitCounts): string {
     `${formatNumber(counts.collectedCount)} collected`,
     `${formatNumber(counts.noBinCount)} no bin out`,
     `${formatNumber(counts.skippedCount)} skipped`,
-    `${formatNumber(counts.unitCount - countDoneUnits(counts))} not visited`,
+    `${formatNumber(countPendingUnits(counts))} not visited`,
   ].join(' · ');
 }

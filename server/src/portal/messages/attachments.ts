@@ -6,7 +6,7 @@ import {
 import { ApiError } from '../../errors.ts';
 import type { Actor } from '../../features/auth/actor.ts';
 import { storePhoto } from '../../features/media/service.ts';
-import { getDeviceInfo } from '../../http/deviceInfo.ts';
+import { NO_DEVICE_INFO } from '../../http/deviceInfo.ts';
 
 /** Stores the files of a form field and returns their photo keys, or null when one is refused. */
 export async function storeAttachments(
@@ -34,7 +34,7 @@ export async function storeAttachments(
         fields: {},
       };
       photoKeys.push(
-        await storePhoto(dependencies, actor, upload, getDeviceInfo({})),
+        await storePhoto(dependencies, actor, upload, NO_DEVICE_INFO),
       );
     }
     return photoKeys;

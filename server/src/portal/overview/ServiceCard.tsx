@@ -1,5 +1,5 @@
 import type { FC } from 'hono/jsx';
-import { countDoneUnits } from '../../domain/completion.ts';
+import { countDoneUnits, countPendingUnits } from '../../domain/completion.ts';
 import { formatNumber, formatPercent } from '../../domain/numberFormat.ts';
 import type { PropertyOverview } from '../../features/dashboard/schemas.ts';
 import {
@@ -125,7 +125,7 @@ export const ServiceCard: FC<{ overview: PropertyOverview; now: Date }> = ({
             />
             <Count
               label={hasEnded ? 'Not visited' : 'To go'}
-              count={overview.unitCount - countDoneUnits(overview)}
+              count={countPendingUnits(overview)}
             />
           </dl>
         )}

@@ -1,4 +1,4 @@
-import { countDoneUnits } from '../../domain/completion.ts';
+import { countPendingUnits } from '../../domain/completion.ts';
 import { formatShortName, getFirstName } from '../../domain/names.ts';
 import type {
   OverviewService,
@@ -77,7 +77,7 @@ export function formatHeadline(overview: PropertyOverview): string {
     case 'done':
       return 'The route is finished';
     case 'incomplete':
-      return `${formatCount(overview.unitCount - countDoneUnits(overview), 'door')} not visited`;
+      return `${formatCount(countPendingUnits(overview), 'door')} not visited`;
     case 'not_serviced':
       return 'No porter clocked in';
     case 'cancelled':

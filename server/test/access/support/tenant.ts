@@ -13,7 +13,11 @@ import {
   createJpeg,
   uploadPhoto,
 } from '../../support/photos.ts';
-import { createScenario, openShift } from '../../support/scenarios.ts';
+import {
+  createScenario,
+  openShift,
+  type Scenario,
+} from '../../support/scenarios.ts';
 import { getService } from '../../support/schedule.ts';
 import type { TestResponse } from '../../support/testClient.ts';
 import {
@@ -23,9 +27,8 @@ import {
 } from '../../support/testServer.ts';
 
 export const PREVIOUS_DATE = '2027-01-07';
+export const ACCESS_NOTES = 'Gate code 8203';
 export const RESIDENT_PHONE = '+12145550142';
-
-type Scenario = Awaited<ReturnType<typeof createScenario>>;
 
 /** A company with at least one record of every kind. */
 export type Tenant = Awaited<ReturnType<typeof createTenant>>;
@@ -140,7 +143,7 @@ export async function createTenant(server: TestServer, propertyName: string) {
   const scenario = await createScenario(server, {
     property: {
       name: propertyName,
-      accessNotes: `Gate of ${propertyName}`,
+      accessNotes: ACCESS_NOTES,
       region: 'North',
     },
     route: { serviceDays: [4, 5, 6] },
