@@ -1,3 +1,18 @@
+/** Compiles for Jest as Metro does for the phone: for Hermes, and with each import loaded on first use. */
+const JEST_OVERRIDE = {
+  // The imports of a test register Jest hooks, so they must load before it starts.
+  exclude: ['./test', './bench', /\.test\.tsx?$/],
+  presets: [
+    [
+      'module:@react-native/babel-preset',
+      {
+        unstable_transformProfile: 'hermes-stable',
+        lazyImportExportTransform: () => true,
+      },
+    ],
+  ],
+};
+
 module.exports = api => {
   const apiUrl = api.cache.using(() => process.env.API_URL ?? '');
   if (api.env('production') && !apiUrl.startsWith('https://')) {
@@ -8,6 +23,7 @@ module.exports = api => {
 
   return {
     presets: ['module:@react-native/babel-preset'],
+    overrides: api.env('test') ? [JEST_OVERRIDE] : [],
     plugins: [
       ['module:react-native-dotenv', { allowlist: ['API_URL'], quiet: true }],
       // Required by zod.

@@ -1,22 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
-
 import type { InMemoryServer } from '../dev/server/createInMemoryServer';
 import { Refusal } from '../dev/server/routing';
 import type { Schemas } from '../src/types/api';
 import { DURING_WINDOW_AT } from './factories';
-import { advanceTime } from './renderApp';
-
-/** Longer than a sheet takes to close. */
-const TRANSITION_DURATION_MS = 400;
-
-export async function pressControl(
-  role: string,
-  name: string | RegExp,
-): Promise<void> {
-  await userEvent.press(await screen.findByRole(role, { name }));
-  await advanceTime(0);
-  await advanceTime(TRANSITION_DURATION_MS);
-}
 
 export function buildIssue(
   overrides: Partial<Schemas['IssueDetail']> = {},

@@ -1,8 +1,6 @@
-import { screen, userEvent } from '@testing-library/react-native';
-
 import type { Schemas } from '../src/types/api';
 import { buildProperty } from './factories';
-import { pressButton } from './pressButton';
+import { pressButton, pressControl } from './interactions';
 import { renderApp } from './renderApp';
 
 type AppOptions = NonNullable<Parameters<typeof renderApp>[0]>;
@@ -22,10 +20,6 @@ export function buildPropertySetup(
   };
 }
 
-export async function fillField(label: string, text: string): Promise<void> {
-  await userEvent.paste(await screen.findByLabelText(label), text);
-}
-
 /** Signs in an admin and opens the setup screen of `property`. */
 export async function openPropertySetup(
   property: Schemas['PropertySetup'],
@@ -42,7 +36,7 @@ export async function openPropertySetup(
       return setUp?.(context);
     },
   });
-  await userEvent.press(await screen.findByRole('tab', { name: 'Setup' }));
+  await pressControl('tab', 'Setup');
   await pressButton(/^Properties/);
   await pressButton(new RegExp(property.name));
   return app;

@@ -17,7 +17,7 @@ interface RouteOptions extends TestPhoneOptions {
 }
 
 /** Presses a button, then waits for sheet transitions and the camera's input lock. */
-export async function pressButton(name: string | RegExp): Promise<void> {
+export async function pressRouteButton(name: string | RegExp): Promise<void> {
   fireEvent.press(await screen.findByRole('button', { name }));
   await advanceTime(0);
   await advanceTime(INPUT_LOCK_MS);
@@ -25,7 +25,7 @@ export async function pressButton(name: string | RegExp): Promise<void> {
 }
 
 export function takePhoto(unitNumber: string): Promise<void> {
-  return pressButton(`Take photo of unit ${unitNumber}`);
+  return pressRouteButton(`Take photo of unit ${unitNumber}`);
 }
 
 export async function renderHome({
@@ -50,13 +50,13 @@ export async function renderRouteRun(
   options?: RouteOptions,
 ): Promise<RouteApp> {
   const app = await renderHome(options);
-  await pressButton('Resume');
+  await pressRouteButton('Resume');
   return app;
 }
 
 export async function renderCapture(options?: RouteOptions): Promise<RouteApp> {
   const app = await renderRouteRun(options);
-  await pressButton(/^Photo \d/);
+  await pressRouteButton(/^Photo \d/);
   return app;
 }
 

@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 
 import type { Page } from '../src/services/pagination';
 import type { Schemas } from '../src/types/api';
@@ -29,13 +29,6 @@ export function buildScheduledService(
 
 export function buildPage<Item>(items: Item[]): Page<Item> {
   return { items, nextCursor: null };
-}
-
-export async function pressRole(
-  role: 'checkbox' | 'radio' | 'switch' | 'tab',
-  name: string | RegExp,
-): Promise<void> {
-  await userEvent.press(await screen.findByRole(role, { name }));
 }
 
 export async function expectRequestBody(

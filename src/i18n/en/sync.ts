@@ -61,6 +61,7 @@ export const sync = {
   retryAll: 'Retry all',
   discard: {
     action: 'Discard',
+    confirm: 'Discard record',
     keep: 'Keep it',
     title: 'Discard this record?',
     message:

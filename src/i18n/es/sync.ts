@@ -62,6 +62,7 @@ export const sync: typeof english = {
   retryAll: 'Reintentar todo',
   discard: {
     action: 'Descartar',
+    confirm: 'Descartar registro',
     keep: 'Conservar',
     title: '¿Descartar este registro?',
     message:

@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildShift } from '../../../test/factories';
 import { advanceTime, renderApp } from '../../../test/renderApp';
 import {
-  pressButton,
+  pressRouteButton,
   renderCapture,
   takePhoto,
 } from '../../../test/renderRoute';
@@ -32,7 +32,7 @@ it('switches the app to Spanish', async () => {
   await renderApp();
   await openAccountTab();
 
-  await pressButton(/Language/);
+  await pressRouteButton(/Language/);
   fireEvent.press(screen.getByRole('radio', { name: 'Español' }));
   await advanceTime(500);
 
@@ -54,7 +54,7 @@ it('totals the hours of each week, without a shift that lacks a clock-out', asyn
   });
   await openAccountTab();
 
-  await pressButton(/My shifts/);
+  await pressRouteButton(/My shifts/);
 
   expect(screen.getByText('3 h 15 min')).toBeVisible();
   expect(screen.getByText('2 h 20 min')).toBeVisible();
@@ -64,7 +64,7 @@ it('shows the introduction again', async () => {
   await renderApp();
   await openAccountTab();
 
-  await pressButton(/How to work a route/);
+  await pressRouteButton(/How to work a route/);
 
   expect(screen.getByText('One tap a door')).toBeVisible();
 });
@@ -82,8 +82,8 @@ it('signs out after a confirmation', async () => {
   await renderApp();
   await openAccountTab();
 
-  await pressButton('Sign out');
-  await pressButton('Yes, sign out');
+  await pressRouteButton('Sign out');
+  await pressRouteButton('Yes, sign out');
 
   expect(screen.getByRole('button', { name: 'Sign in' })).toBeVisible();
 });
@@ -92,11 +92,11 @@ it('warns about unsent work before signing out', async () => {
   const app = await renderCapture();
   act(() => goOffline(app));
   await takePhoto('101');
-  await pressButton('Close camera');
-  await pressButton('Back');
+  await pressRouteButton('Close camera');
+  await pressRouteButton('Back');
   await openAccountTab();
 
-  await pressButton('Sign out');
+  await pressRouteButton('Sign out');
 
   expect(screen.getByText("1 record hasn't been sent")).toBeVisible();
 });

@@ -1,5 +1,6 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
+import { pressButton, pressControl } from '../../../test/interactions';
 import { renderApp, type TestApp } from '../../../test/renderApp';
 import type { SetUp } from '../../../test/testPhone';
 import type { AnalyticsFigures } from '../../services/analyticsQueries';
@@ -93,12 +94,8 @@ const setUp: SetUp = ({ server }) => {
 
 async function openAnalytics(): Promise<TestApp> {
   const app = await renderApp({ role: 'admin', setUp });
-  await userEvent.press(await screen.findByRole('tab', { name: 'Analytics' }));
+  await pressControl('tab', 'Analytics');
   return app;
-}
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 /** Waits for the share sheet and returns the query of the exported file. */

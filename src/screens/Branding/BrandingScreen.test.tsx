@@ -1,7 +1,7 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { Refusal } from '../../../dev/server/routing';
-import { pressButton } from '../../../test/pressButton';
+import { pressButton, pressControl } from '../../../test/interactions';
 import { renderApp, type TestApp } from '../../../test/renderApp';
 
 async function openBranding(): Promise<TestApp> {
@@ -16,7 +16,7 @@ async function openBranding(): Promise<TestApp> {
       });
     },
   });
-  await userEvent.press(await screen.findByRole('tab', { name: 'Setup' }));
+  await pressControl('tab', 'Setup');
   await pressButton(/Branding/);
   return app;
 }

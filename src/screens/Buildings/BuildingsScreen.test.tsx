@@ -1,10 +1,13 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { Refusal } from '../../../dev/server/routing';
-import { pressButton } from '../../../test/pressButton';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+} from '../../../test/interactions';
 import {
   buildPropertySetup,
-  fillField,
   openPropertySetup,
 } from '../../../test/propertySetup';
 import type { Schemas } from '../../types/api';
@@ -123,9 +126,7 @@ describe('unit import', () => {
     await pressButton(/^Split buildings by/);
     server.setRoute('post', PREVIEW_PATH, () => ({ ...PREVIEW, buildings }));
 
-    await userEvent.press(
-      await screen.findByRole('radio', { name: /^Don't split/ }),
-    );
+    await pressControl('radio', /^Don't split/);
     await screen.findByText('1101');
     await pressButton('Import 1 unit');
 

@@ -7,7 +7,7 @@ import {
 import { advanceTime } from '../../../test/renderApp';
 import {
   listStoredPickups,
-  pressButton,
+  pressRouteButton,
   publishUnitChange,
   renderCapture,
   renderRouteRun,
@@ -38,7 +38,7 @@ describe('continuous capture', () => {
     );
 
     for (const name of ['Photo 101', ...unitTaps, 'Clock Out']) {
-      await pressButton(name);
+      await pressRouteButton(name);
     }
 
     const pickups = listStoredPickups(app);
@@ -54,7 +54,7 @@ describe('continuous capture', () => {
   it('records "Nothing at door" with one tap', async () => {
     const app = await renderCapture();
 
-    await pressButton('No bin out');
+    await pressRouteButton('No bin out');
 
     expect(listStoredPickups(app)).toMatchObject([
       { unitNumber: '101', status: 'no_bin', reason: 'nothing_at_door' },
@@ -68,7 +68,7 @@ describe('continuous capture', () => {
     for (const unitNumber of ['101', '102', '103']) {
       await takePhoto(unitNumber);
     }
-    await pressButton('Close camera');
+    await pressRouteButton('Close camera');
     expect(screen.getByRole('button', { name: '3 to send' })).toBeVisible();
 
     await act(() => goOnline(app));
@@ -79,7 +79,7 @@ describe('continuous capture', () => {
 
   it('announces a new building on screen and by a second haptic', async () => {
     const { dependencies } = await renderRouteRun();
-    await pressButton(/^Unit 103/);
+    await pressRouteButton(/^Unit 103/);
 
     await takePhoto('103');
 
@@ -89,10 +89,10 @@ describe('continuous capture', () => {
 
   it('remembers the torch', async () => {
     const { dependencies } = await renderCapture();
-    await pressButton('Turn flashlight on');
-    await pressButton('Close camera');
+    await pressRouteButton('Turn flashlight on');
+    await pressRouteButton('Close camera');
 
-    await pressButton('Photo 101');
+    await pressRouteButton('Photo 101');
     await takePhoto('101');
 
     expect(dependencies.camera.captures).toMatchObject([{ isTorchOn: true }]);
@@ -101,11 +101,11 @@ describe('continuous capture', () => {
   it('returns to the interrupted unit after a retake', async () => {
     const app = await renderCapture();
     await takePhoto('101');
-    await pressButton('More');
-    await pressButton(/Come back later/);
+    await pressRouteButton('More');
+    await pressRouteButton(/Come back later/);
 
-    await pressButton('101 collected, Change');
-    await pressButton('Retake photo');
+    await pressRouteButton('101 collected, Change');
+    await pressRouteButton('Retake photo');
     await takePhoto('101');
 
     expectCurrentUnit('103');
@@ -119,8 +119,8 @@ describe('continuous capture', () => {
     await renderCapture();
     await takePhoto('101');
 
-    await pressButton('101 collected, Change');
-    await pressButton('Clear result');
+    await pressRouteButton('101 collected, Change');
+    await pressRouteButton('Clear result');
 
     expectCurrentUnit('101');
   });
@@ -129,7 +129,7 @@ describe('continuous capture', () => {
     const app = await renderCapture();
     await publishUnitChange(app, '101', { returnVisit: RETURN_VISIT });
 
-    await pressButton('No bin out');
+    await pressRouteButton('No bin out');
     await takePhoto('101');
 
     expect(listStoredPickups(app)).toMatchObject([
@@ -141,10 +141,10 @@ describe('continuous capture', () => {
     const { server } = await renderCapture();
 
     for (const name of ['More', 'Report an issue', 'Add photo', 'Take photo']) {
-      await pressButton(name);
+      await pressRouteButton(name);
     }
     fireEvent.press(screen.getByRole('radio', { name: 'Leaking bag' }));
-    await pressButton('Send to manager');
+    await pressRouteButton('Send to manager');
 
     expect([...server.state.issues.values()]).toMatchObject([
       { type: 'violation', category: 'leaking' },
@@ -173,9 +173,9 @@ describe('each photo lands once on the unit that was on screen', () => {
 
   it('when one unit is cancelled and the next is photographed', async () => {
     const app = await renderCapture();
-    await pressButton('Close camera');
+    await pressRouteButton('Close camera');
 
-    await pressButton(/^Unit 102/);
+    await pressRouteButton(/^Unit 102/);
     await takePhoto('102');
 
     expect(listStoredPickups(app)).toMatchObject([
@@ -187,8 +187,8 @@ describe('each photo lands once on the unit that was on screen', () => {
     const app = await renderCapture();
     const completeCapture = app.dependencies.camera.deferNextCapture();
     await takePhoto('101');
-    await pressButton('Close camera');
-    await pressButton(/^Unit 103/);
+    await pressRouteButton('Close camera');
+    await pressRouteButton(/^Unit 103/);
 
     completeCapture();
     await advanceTime(1_000);
@@ -204,7 +204,7 @@ describe('each photo lands once on the unit that was on screen', () => {
     await publishUnitChange(app, '101', TEAMMATE_RESULT);
     expect(screen.getByText('Dana R. already did this unit.')).toBeVisible();
 
-    await pressButton(SHUTTER_NAME);
+    await pressRouteButton(SHUTTER_NAME);
 
     expect(listStoredPickups(app)).toMatchObject([
       { unitNumber: '101', photographedUnit: '101' },
@@ -229,7 +229,7 @@ describe('failures', () => {
       const app = await renderCapture();
       app.dependencies.photoFiles.setStorageFull(true);
 
-      await pressButton(name);
+      await pressRouteButton(name);
 
       expect(screen.getByText(/storage is full/)).toBeVisible();
       expect(listStoredPickups(app)).toEqual([]);
@@ -266,8 +266,8 @@ describe('failures', () => {
           dependencies.permissions.setStatus('camera', 'denied'),
       });
 
-      await pressButton(status);
-      await pressButton(label);
+      await pressRouteButton(status);
+      await pressRouteButton(label);
 
       expect(listStoredPickups(app)).toMatchObject([
         { unitNumber: '101', reason },
@@ -290,8 +290,8 @@ describe('releases the camera and the GPS', () => {
   it('below another screen', async () => {
     const { camera, location } = (await renderCapture()).dependencies;
 
-    await pressButton('More');
-    await pressButton('Report an issue');
+    await pressRouteButton('More');
+    await pressRouteButton('Report an issue');
 
     expect([camera.isActive(), location.getWatchCount()]).toEqual([false, 0]);
   });

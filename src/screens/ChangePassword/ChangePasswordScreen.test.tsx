@@ -1,7 +1,7 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { Refusal } from '../../../dev/server/routing';
-import { pressButton } from '../../../test/pressButton';
+import { pressButton, pressControl } from '../../../test/interactions';
 import { renderApp } from '../../../test/renderApp';
 
 const VALUES_BY_LABEL = {
@@ -24,7 +24,7 @@ async function submitPasswords(
     }
     return undefined;
   });
-  await userEvent.press(await screen.findByRole('tab', { name: 'Account' }));
+  await pressControl('tab', 'Account');
   await pressButton(/Change password/);
   for (const [label, text] of Object.entries({
     ...VALUES_BY_LABEL,

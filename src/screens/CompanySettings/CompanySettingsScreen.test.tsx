@@ -1,6 +1,6 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
-import { pressButton } from '../../../test/pressButton';
+import { pressButton, pressControl } from '../../../test/interactions';
 import { renderApp } from '../../../test/renderApp';
 
 async function editCompanyName(name: string): Promise<void> {
@@ -14,7 +14,7 @@ async function editCompanyName(name: string): Promise<void> {
       });
     },
   });
-  await userEvent.press(await screen.findByRole('tab', { name: 'Setup' }));
+  await pressControl('tab', 'Setup');
   await pressButton(/Company settings/);
   fireEvent.changeText(screen.getByLabelText('Company name'), name);
 }

@@ -5,6 +5,7 @@ import {
   userEvent,
 } from '@testing-library/react-native';
 
+import { pressButton, pressControl } from '../../../test/interactions';
 import {
   buildDashboard,
   buildDashboardProperty,
@@ -35,10 +36,6 @@ async function renderDashboard(
   // The app refetches once after its event stream opens.
   await advanceTime(2_000);
   return { ...app, property };
-}
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 describe('property cards', () => {
@@ -126,9 +123,7 @@ describe('filters', () => {
     );
 
     await pressButton('All regions');
-    await userEvent.press(
-      await screen.findByRole('radio', { name: 'Fort Worth' }),
-    );
+    await pressControl('radio', 'Fort Worth');
 
     expect(await screen.findByText('Fort Worth Lofts')).toBeOnTheScreen();
   });

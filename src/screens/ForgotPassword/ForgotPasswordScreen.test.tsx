@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { Refusal } from '../../../dev/server/routing';
-import { pressButton } from '../../../test/pressButton';
+import { pressButton } from '../../../test/interactions';
 import { renderApp } from '../../../test/renderApp';
 
 async function requestResetLink(handleRequest: () => undefined): Promise<void> {

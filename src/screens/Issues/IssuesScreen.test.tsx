@@ -1,10 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import {
-  addIssueReadRoutes,
-  buildIssue,
-  pressControl,
-} from '../../../test/issueSupport';
+import { pressButton, pressControl } from '../../../test/interactions';
+import { addIssueReadRoutes, buildIssue } from '../../../test/issueSupport';
 import { renderApp, type TestApp } from '../../../test/renderApp';
 import type { IssueDetail } from '../../services/issueQueries';
 
@@ -25,7 +22,7 @@ async function openList(
 
 async function openDetail(role: 'admin' | 'manager', issue = buildIssue()) {
   const { server } = await openList(role, [issue]);
-  await pressControl('button', /Leaking bag/);
+  await pressButton(/Leaking bag/);
   function updateIssue(changes: Partial<IssueDetail>): IssueDetail {
     const updatedIssue = { ...issue, ...changes };
     server.state.issues.set(issue.id, updatedIssue);
@@ -42,7 +39,7 @@ describe('the issue list', () => {
   it("adds a chosen filter to the manager's default", async () => {
     const app = await openList('manager', []);
 
-    await pressControl('button', 'Type');
+    await pressButton('Type');
     await pressControl('radio', 'Bulk debris');
 
     expect(String(findLastRequest(app, '/issues')?.query)).toBe(
@@ -67,9 +64,9 @@ describe('the issue list', () => {
     const app = await openList('admin', [buildIssue(), acknowledgedIssue]);
     app.server.setRoute('post', '/issues/resolve', () => ({ changedCount: 1 }));
 
-    await pressControl('button', 'More actions');
-    await pressControl('button', /Resolve 1 acknowledged issue/);
-    await pressControl('button', 'Resolve');
+    await pressButton('More actions');
+    await pressButton(/Resolve 1 acknowledged issue/);
+    await pressButton('Resolve');
 
     expect(findLastRequest(app, '/issues/resolve')?.body).toEqual({
       issueIds: [acknowledgedIssue.id],
@@ -108,7 +105,7 @@ describe('the issue detail', () => {
       updateIssue({ status: 'acknowledged' }),
     );
 
-    await pressControl('button', 'Acknowledge');
+    await pressButton('Acknowledge');
 
     expect(screen.getByText('Acknowledged')).toBeOnTheScreen();
   });
@@ -119,9 +116,9 @@ describe('the issue detail', () => {
       updateIssue({ outcome: body.outcome }),
     );
 
-    await pressControl('button', 'Record outcome');
+    await pressButton('Record outcome');
     await pressControl('radio', 'Fined');
-    await pressControl('button', 'Save');
+    await pressButton('Save');
 
     expect(
       screen.getByRole('button', { name: 'Change outcome' }),
@@ -131,11 +128,11 @@ describe('the issue detail', () => {
 
   it('keeps the note when saving the outcome fails', async () => {
     const { server } = await openDetail('manager');
-    await pressControl('button', 'Record outcome');
+    await pressButton('Record outcome');
     await userEvent.paste(screen.getByLabelText('Note (optional)'), '$25');
     server.injectFault({ type: 'drop_request' });
 
-    await pressControl('button', 'Save');
+    await pressButton('Save');
 
     expect(screen.getByText(/Can't reach the server/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Note (optional)')).toHaveDisplayValue('$25');
@@ -147,8 +144,8 @@ describe('the issue detail', () => {
       updateIssue({ status: 'resolved' }),
     );
 
-    await pressControl('button', 'Resolve');
-    await pressControl('button', 'Mark resolved');
+    await pressButton('Resolve');
+    await pressButton('Mark resolved');
 
     expect(screen.getByText('Resolved')).toBeOnTheScreen();
     expect(screen.getByText('Issue resolved')).toBeOnTheScreen();

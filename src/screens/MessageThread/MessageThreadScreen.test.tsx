@@ -1,11 +1,7 @@
-import {
-  fireEvent,
-  screen,
-  userEvent,
-  waitFor,
-} from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildAssignment, DURING_WINDOW_AT } from '../../../test/factories';
+import { pressButton, pressControl } from '../../../test/interactions';
 import { advanceTime, renderApp, type TestApp } from '../../../test/renderApp';
 import type { SetUp, TestEnvironment } from '../../../test/testPhone';
 import type { Role } from '../../domain';
@@ -84,12 +80,8 @@ function listStoredBodies({ server }: TestEnvironment): string[] {
   return [...server.state.messages.values()].map(({ body }) => body);
 }
 
-async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function openThread(): Promise<void> {
-  await userEvent.press(await screen.findByRole('tab', { name: /Messages/ }));
+  await pressControl('tab', /Messages/);
   await pressButton(new RegExp(property.name));
 }
 

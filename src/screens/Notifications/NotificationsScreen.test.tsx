@@ -1,11 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { DURING_WINDOW_AT } from '../../../test/factories';
-import {
-  addIssueReadRoutes,
-  buildIssue,
-  pressControl,
-} from '../../../test/issueSupport';
+import { pressButton, pressControl } from '../../../test/interactions';
+import { addIssueReadRoutes, buildIssue } from '../../../test/issueSupport';
 import { advanceTime, renderApp, type TestApp } from '../../../test/renderApp';
 import type { TestPhoneOptions } from '../../../test/testPhone';
 import type { Notification } from '../../services/notificationQueries';
@@ -169,7 +166,7 @@ describe('system notifications', () => {
     expect(app.countPendingPushes()).toBe(1);
 
     await pressControl('tab', /^Issues/);
-    await pressControl('button', 'Turn on');
+    await pressButton('Turn on');
 
     expect(app.countPendingPushes()).toBe(0);
   });
@@ -179,13 +176,13 @@ describe('the inbox', () => {
   async function openInbox(): Promise<void> {
     await (await renderManagerApp()).sendNotification();
     await pressControl('tab', /^Issues/);
-    await pressControl('button', 'Notifications, 1 new');
+    await pressButton('Notifications, 1 new');
   }
 
   it('opens the issue of a notification', async () => {
     await openInbox();
 
-    await pressControl('button', /New issue · Alder Creek/);
+    await pressButton(/New issue · Alder Creek/);
 
     expect(await findIssueDetail()).toBeOnTheScreen();
   });
@@ -193,8 +190,8 @@ describe('the inbox', () => {
   it('marks all notifications as read', async () => {
     await openInbox();
 
-    await pressControl('button', 'Mark all as read');
-    await pressControl('button', 'Back');
+    await pressButton('Mark all as read');
+    await pressButton('Back');
 
     expect(
       screen.getByRole('button', { name: 'Notifications' }),

@@ -7,7 +7,7 @@ import {
 
 import { Refusal } from '../../../dev/server/routing';
 import { buildProperty } from '../../../test/factories';
-import { pressButton } from '../../../test/pressButton';
+import { pressButton, pressControl } from '../../../test/interactions';
 import { renderApp, type TestApp } from '../../../test/renderApp';
 import type { Invitation } from '../../services/invitationQueries';
 import type { UserDetail } from '../../services/userQueries';
@@ -69,7 +69,7 @@ async function openPeople(): Promise<TestApp> {
       });
     },
   });
-  await userEvent.press(await screen.findByRole('tab', { name: 'Setup' }));
+  await pressControl('tab', 'Setup');
   await pressButton(/People/);
   return app;
 }
@@ -159,9 +159,7 @@ describe('a profile', () => {
     await pressButton(/Dana/);
 
     await pressButton(/Role/);
-    await userEvent.press(
-      await screen.findByRole('radio', { name: /Property manager/ }),
-    );
+    await pressControl('radio', /Property manager/);
     await pressButton('Change role');
 
     expect(

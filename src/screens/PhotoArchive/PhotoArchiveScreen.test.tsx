@@ -1,5 +1,6 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
+import { pressButton } from '../../../test/interactions';
 import {
   buildArchivePickup,
   buildArchiveUnit,
@@ -9,10 +10,6 @@ import {
 } from '../../../test/operationsFactories';
 import { renderApp } from '../../../test/renderApp';
 import type { ReturnVisit } from '../../services/returnVisitQueries';
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 /** Opens the history of unit 204 from the dashboard: two taps and the unit number. */
 async function openUnitHistory(entry = buildHistoryEntry()) {

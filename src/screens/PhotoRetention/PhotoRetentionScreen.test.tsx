@@ -1,6 +1,6 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '../../../test/pressButton';
+import { pressButton, pressControl } from '../../../test/interactions';
 import { renderApp } from '../../../test/renderApp';
 import type { Schemas } from '../../types/api';
 
@@ -16,11 +16,9 @@ async function selectNinetyDays(): Promise<Schemas['PhotoRetention']> {
       });
     },
   });
-  await userEvent.press(await screen.findByRole('tab', { name: 'Setup' }));
+  await pressControl('tab', 'Setup');
   await pressButton(/Photo retention/);
-  await userEvent.press(
-    await screen.findByRole('radio', { name: 'For 90 days' }),
-  );
+  await pressControl('radio', 'For 90 days');
   return retention;
 }
 

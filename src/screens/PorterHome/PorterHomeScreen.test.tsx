@@ -8,7 +8,7 @@ import {
 import { advanceTime, renderApp } from '../../../test/renderApp';
 import {
   moveFromSite,
-  pressButton,
+  pressRouteButton,
   publishUnitChange,
   renderHome,
   RETURN_VISIT,
@@ -43,7 +43,7 @@ describe('clock-in', () => {
     );
     const clockInAt = new Date().toISOString();
 
-    await pressButton('Clock In');
+    await pressRouteButton('Clock In');
 
     expect([...server.state.shifts.values()]).toMatchObject([
       {
@@ -148,7 +148,7 @@ describe('clock-in', () => {
         ),
     });
 
-    await pressButton('Clock In');
+    await pressRouteButton('Clock In');
 
     expect(screen.getByText(/still clocked in at Alder Creek/)).toBeVisible();
     expect(app.server.state.shifts.size).toBe(1);
@@ -159,7 +159,7 @@ describe('clock-in', () => {
     await app.restart(goOffline);
     await screen.findByText('On site');
 
-    await pressButton('Clock In');
+    await pressRouteButton('Clock In');
 
     expect(screen.getByRole('button', { name: 'Photo 101' })).toBeVisible();
     expect(screen.getByRole('button', { name: '1 to send' })).toBeVisible();
@@ -174,7 +174,7 @@ describe('location access', () => {
     expect(screen.getByText('Share your location')).toBeVisible();
     expect(dependencies.permissions.promptedNames).toEqual([]);
 
-    await pressButton('Continue');
+    await pressRouteButton('Continue');
 
     expect(dependencies.permissions.promptedNames).toEqual(['location']);
     expect(getClockInButton()).toBeEnabled();
@@ -202,7 +202,7 @@ describe('location access', () => {
   ])('says "%s" and links to the %s settings', async (title, page, setUp) => {
     const { dependencies } = await renderBeforeShift(setUp);
 
-    await pressButton('Open settings');
+    await pressRouteButton('Open settings');
 
     expect(screen.getByText(title)).toBeVisible();
     expect(getClockInButton()).toBeDisabled();
@@ -265,7 +265,7 @@ describe('routes', () => {
   it("opens directions to the property's coordinates", async () => {
     const { dependencies } = await renderBeforeShift();
 
-    await pressButton('Navigate');
+    await pressRouteButton('Navigate');
 
     expect(dependencies.mapDirections.openedUrls).toEqual([
       'https://maps.apple.com/?daddr=30.267200,-97.743100&dirflg=d',

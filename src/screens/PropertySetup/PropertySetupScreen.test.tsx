@@ -1,10 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { Refusal } from '../../../dev/server/routing';
-import { pressButton } from '../../../test/pressButton';
+import { fillField, pressButton } from '../../../test/interactions';
 import {
   buildPropertySetup,
-  fillField,
   openPropertySetup,
 } from '../../../test/propertySetup';
 

@@ -5,7 +5,8 @@ import {
   buildAssignmentWithOpenShift,
   buildProperty,
 } from '../../../test/factories';
-import { addIssueReadRoutes, pressControl } from '../../../test/issueSupport';
+import { pressButton, pressControl } from '../../../test/interactions';
+import { addIssueReadRoutes } from '../../../test/issueSupport';
 import { advanceTime, renderApp, type TestApp } from '../../../test/renderApp';
 import type { SetUp } from '../../../test/testPhone';
 
@@ -23,13 +24,13 @@ async function openForm(
     },
   });
   await pressControl('tab', 'Issues');
-  await pressControl('button', 'Report issue');
+  await pressButton('Report issue');
   return app;
 }
 
 async function addPhoto(): Promise<void> {
-  await pressControl('button', 'Add photo');
-  await pressControl('button', 'Take photo');
+  await pressButton('Add photo');
+  await pressButton('Take photo');
 }
 
 function countPhotoFiles({ dependencies }: TestApp): number {
@@ -44,13 +45,13 @@ describe('sending a report', () => {
     await pressControl('radio', 'Mattress');
     await addPhoto();
     await addPhoto();
-    await pressControl('button', /^Unit,/);
+    await pressButton(/^Unit,/);
     await pressControl('radio', /Unit 102/);
     await userEvent.paste(
       screen.getByLabelText('Note (optional)'),
       'Blocks the walkway',
     );
-    await pressControl('button', 'Send to manager');
+    await pressButton('Send to manager');
 
     expect([...server.state.issues.values()]).toMatchObject([
       {
@@ -69,7 +70,7 @@ describe('sending a report', () => {
 
     await pressControl('radio', 'Other');
     await addPhoto();
-    await pressControl('button', 'Send to manager');
+    await pressButton('Send to manager');
 
     expect([...server.state.issues.values()]).toMatchObject([
       { type: 'other', category: null },
@@ -80,7 +81,7 @@ describe('sending a report', () => {
     const { connectivity } = (await openForm()).dependencies;
     act(() => connectivity.setOnline(false));
     await addPhoto();
-    await pressControl('button', 'Send to manager');
+    await pressButton('Send to manager');
     expect(screen.getByText('Waiting to send')).toBeOnTheScreen();
 
     act(() => connectivity.setOnline(true));
@@ -92,7 +93,7 @@ describe('sending a report', () => {
   it('requires a photo', async () => {
     const { server } = await openForm();
 
-    await pressControl('button', 'Send to manager');
+    await pressButton('Send to manager');
 
     expect(screen.getAllByText('Add at least one photo.')).not.toHaveLength(0);
     expect(server.state.issues.size).toBe(0);
@@ -133,8 +134,8 @@ describe('photos', () => {
     const app = await openForm();
     await addPhoto();
 
-    await pressControl('button', 'Photo 1');
-    await pressControl('button', 'Remove photo');
+    await pressButton('Photo 1');
+    await pressButton('Remove photo');
 
     expect(screen.getByText('0 of 5')).toBeOnTheScreen();
     expect(countPhotoFiles(app)).toBe(0);
@@ -145,7 +146,7 @@ describe('photos', () => {
     const completeCapture = camera.deferNextCapture();
     await addPhoto();
 
-    await pressControl('button', 'Take photo');
+    await pressButton('Take photo');
     completeCapture();
     await advanceTime(1_000);
 
@@ -167,8 +168,8 @@ describe('photos', () => {
       context.dependencies.permissions.setStatus('camera', 'blocked'),
     );
 
-    await pressControl('button', 'Add photo');
-    await pressControl('button', 'Open settings');
+    await pressButton('Add photo');
+    await pressButton('Open settings');
 
     expect(dependencies.permissions.openedSettings).toEqual(['app']);
   });
@@ -190,8 +191,8 @@ describe('a draft', () => {
 
     await app.restart();
     await pressControl('tab', 'Issues');
-    await pressControl('button', 'Continue');
-    await pressControl('button', 'Send to manager');
+    await pressButton('Continue');
+    await pressButton('Send to manager');
 
     expect([...app.server.state.issues.values()]).toMatchObject([
       { note: 'Torn bag', photoKeys: [expect.any(String)] },
@@ -202,8 +203,8 @@ describe('a draft', () => {
     const app = await openForm();
     await addPhoto();
 
-    await pressControl('button', 'Close');
-    await pressControl('button', 'Discard');
+    await pressButton('Close');
+    await pressButton('Discard');
 
     expect(
       await screen.findByRole('button', { name: 'Report issue' }),
@@ -215,13 +216,13 @@ describe('a draft', () => {
     const app = await openForm();
     await addPhoto();
     await app.restart();
-    await pressControl('button', 'Resume');
-    await pressControl('button', 'Unit 102, Pending');
+    await pressButton('Resume');
+    await pressButton('Unit 102, Pending');
     await advanceTime(1_000);
 
-    await pressControl('button', 'More');
-    await pressControl('button', /^Report an issue/);
-    await pressControl('button', 'Discard and start over');
+    await pressButton('More');
+    await pressButton(/^Report an issue/);
+    await pressButton('Discard and start over');
 
     expect(screen.getByText('0 of 5')).toBeOnTheScreen();
     expect(
@@ -235,7 +236,7 @@ describe('a draft', () => {
     jest
       .spyOn(app.dependencies.storage, 'removeItem')
       .mockRejectedValue(new Error('injected failure'));
-    await pressControl('button', 'Send to manager');
+    await pressButton('Send to manager');
 
     await app.restart();
     await pressControl('tab', 'Issues');

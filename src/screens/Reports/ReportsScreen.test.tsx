@@ -1,6 +1,7 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { buildProperty } from '../../../test/factories';
+import { pressButton, pressControl } from '../../../test/interactions';
 import { renderApp } from '../../../test/renderApp';
 import {
   buildComplianceSummary,
@@ -8,10 +9,6 @@ import {
 } from '../../../test/reportFactories';
 import type { NightlyReport } from '../../services/reportQueries';
 import type { Schemas } from '../../types/api';
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function openReports(
   role: 'admin' | 'manager',
@@ -161,9 +158,7 @@ describe('compliance', () => {
     await pressButton(/Compliance/);
 
     await pressButton('4 weeks');
-    await userEvent.press(
-      await screen.findByRole('radio', { name: 'Last month' }),
-    );
+    await pressControl('radio', 'Last month');
 
     expect(
       await screen.findByText(/Completion rate · Dec 1.*31/),

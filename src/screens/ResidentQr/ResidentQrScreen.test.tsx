@@ -2,10 +2,9 @@ import { screen, waitFor } from '@testing-library/react-native';
 import QRCode from 'react-native-qrcode-svg';
 
 import { Refusal } from '../../../dev/server/routing';
-import { pressButton } from '../../../test/pressButton';
+import { fillField, pressButton } from '../../../test/interactions';
 import {
   buildPropertySetup,
-  fillField,
   openPropertySetup,
 } from '../../../test/propertySetup';
 import type { TestApp } from '../../../test/renderApp';

@@ -5,7 +5,7 @@ import {
   listRenderedRows,
   listStoredPickups,
   moveFromSite,
-  pressButton,
+  pressRouteButton,
   publishUnitChange,
   renderRouteRun,
   takePhoto,
@@ -24,22 +24,22 @@ function listUnitNumbers(): string[] {
 
 async function openSkipReasons(unitNumber: string): Promise<void> {
   fireEvent(getRow(unitNumber), 'longPress');
-  await pressButton('Skipped');
+  await pressRouteButton('Skipped');
 }
 
 async function skipUnit(unitNumber: string): Promise<void> {
   await openSkipReasons(unitNumber);
-  await pressButton('Loose dog');
+  await pressRouteButton('Loose dog');
 }
 
 describe('results', () => {
   it('marks a photographed unit collected, with photo, time and GPS', async () => {
     const app = await renderRouteRun();
-    await pressButton(/^Unit 101/);
+    await pressRouteButton(/^Unit 101/);
     const capturedAt = new Date().toISOString();
 
     await takePhoto('101');
-    await pressButton('Close camera');
+    await pressRouteButton('Close camera');
 
     expect(getRow('101')).toHaveAccessibleName('Unit 101, Collected, 8:42 PM');
     expect(listStoredPickups(app)).toMatchObject([
@@ -70,7 +70,7 @@ describe('results', () => {
     await openSkipReasons('101');
 
     fireEvent.changeText(screen.getByLabelText('Another reason'), '  ');
-    await pressButton('Save');
+    await pressRouteButton('Save');
 
     expect(
       screen.getByText('Choose a reason above or type one.'),
@@ -83,7 +83,7 @@ describe('results', () => {
     await openSkipReasons('101');
 
     fireEvent.changeText(screen.getByLabelText('Another reason'), 'Wet paint');
-    await pressButton('Save');
+    await pressRouteButton('Save');
 
     expect(listStoredPickups(app)).toMatchObject([{ reason: 'Wet paint' }]);
   });
@@ -93,7 +93,7 @@ describe('results', () => {
     await openSkipReasons('102');
 
     fireEvent.press(screen.getByRole('switch', { name: 'Add a photo' }));
-    await pressButton('Too heavy');
+    await pressRouteButton('Too heavy');
     await takePhoto('102');
 
     expect(listStoredPickups(app)).toMatchObject([
@@ -107,7 +107,7 @@ describe('results', () => {
     fireEvent(getRow('103'), 'accessibilityAction', {
       nativeEvent: { actionName: 'no_bin' },
     });
-    await pressButton('Unit vacant');
+    await pressRouteButton('Unit vacant');
 
     expect(getRow('103')).toHaveAccessibleName(
       'Unit 103, No bin out, Unit vacant',
@@ -118,8 +118,8 @@ describe('results', () => {
     await renderRouteRun();
     await skipUnit('102');
 
-    await pressButton(/^Unit 102/);
-    await pressButton('Clear result');
+    await pressRouteButton(/^Unit 102/);
+    await pressRouteButton('Clear result');
 
     expect(getRow('102')).toHaveAccessibleName('Unit 102, Pending');
   });
@@ -128,7 +128,7 @@ describe('results', () => {
     const app = await renderRouteRun();
     await publishUnitChange(app, '101', TEAMMATE_RESULT);
 
-    await pressButton('Unit 101, Collected, 8:40 PM · Dana R.');
+    await pressRouteButton('Unit 101, Collected, 8:40 PM · Dana R.');
 
     expect(screen.getByText('Dana Reyes')).toBeVisible();
     expect(
@@ -141,9 +141,9 @@ describe('results', () => {
 
 describe('list', () => {
   async function toggleOption(name: RegExp): Promise<void> {
-    await pressButton('List options');
+    await pressRouteButton('List options');
     fireEvent.press(screen.getByRole('switch', { name }));
-    await pressButton('Close');
+    await pressRouteButton('Close');
   }
 
   it('hides finished units with the pending-only filter', async () => {
@@ -166,7 +166,7 @@ describe('list', () => {
 
   it('finds units by number', async () => {
     await renderRouteRun();
-    await pressButton('Find a unit');
+    await pressRouteButton('Find a unit');
 
     fireEvent.changeText(screen.getByLabelText('Unit number'), '02');
     await advanceTime(500);
@@ -196,11 +196,11 @@ describe('list', () => {
 
   it('keeps the screen on until the porter leaves the route', async () => {
     const { keepAwake } = (await renderRouteRun()).dependencies;
-    await pressButton('Photo 101');
+    await pressRouteButton('Photo 101');
     expect(keepAwake.isScreenKeptOn()).toBe(true);
 
-    await pressButton('Close camera');
-    await pressButton('Back');
+    await pressRouteButton('Close camera');
+    await pressRouteButton('Back');
 
     expect(keepAwake.isScreenKeptOn()).toBe(false);
   });
@@ -209,7 +209,7 @@ describe('list', () => {
     await renderRouteRun({ preferences: { hasSeenIntroduction: false } });
 
     for (const name of ['Continue', 'Continue', 'Got it', 'Back', 'Resume']) {
-      await pressButton(name);
+      await pressRouteButton(name);
     }
 
     expect(screen.queryByText('One tap a door')).toBeNull();
@@ -220,7 +220,7 @@ describe('clock-out', () => {
   it('asks for confirmation while units are pending', async () => {
     const { server } = await renderRouteRun();
 
-    await pressButton('Clock Out');
+    await pressRouteButton('Clock Out');
 
     expect(screen.getByText('5 units are still pending')).toBeVisible();
     expect([...server.state.shifts.values()]).toMatchObject([
@@ -231,7 +231,7 @@ describe('clock-out', () => {
   it('warns outside the geofence', async () => {
     await renderRouteRun({ setUp: phone => moveFromSite(phone, 400) });
 
-    await pressButton('Clock Out');
+    await pressRouteButton('Clock Out');
 
     expect(screen.getByText("You're 400 m outside site")).toBeVisible();
   });
@@ -244,8 +244,8 @@ describe('clock-out', () => {
     expect(listUnitNumbers()).toEqual([]);
     expect(screen.queryByRole('button', { name: /^Photo/ })).toBeNull();
 
-    await pressButton('Clock Out');
-    await pressButton('Clock out anyway');
+    await pressRouteButton('Clock Out');
+    await pressRouteButton('Clock out anyway');
 
     expect([...server.state.shifts.values()]).toMatchObject([
       { status: 'closed', clockOutLat: null },
@@ -256,8 +256,8 @@ describe('clock-out', () => {
     const app = await renderRouteRun();
     act(() => goOffline(app));
     await skipUnit('101');
-    await pressButton('Clock Out');
-    await pressButton('Clock out anyway');
+    await pressRouteButton('Clock Out');
+    await pressRouteButton('Clock out anyway');
     expect(screen.getByText('2 records still to send')).toBeVisible();
 
     await act(() => goOnline(app));

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '../../../test/pressButton';
+import { pressButton, pressControl } from '../../../test/interactions';
 import {
   buildPropertySetup,
   openPropertySetup,
@@ -9,7 +9,6 @@ import {
   buildPage,
   buildPorter,
   expectRequestBody,
-  pressRole,
 } from '../../../test/scheduleSupport';
 import type { ServiceRoute } from '../../services/serviceRouteQueries';
 
@@ -94,10 +93,10 @@ describe('the route form', () => {
   it('saves different porters for one weekday', async () => {
     const saveRoute = await openRouteForm(ROUTE);
 
-    await pressRole('checkbox', 'Tuesday');
-    await pressRole('switch', 'Same porters every night');
+    await pressControl('checkbox', 'Tuesday');
+    await pressControl('switch', 'Same porters every night');
     await pressButton('Tuesday, Luis Ortega');
-    await pressRole('checkbox', 'Dana Reyes');
+    await pressControl('checkbox', 'Dana Reyes');
     await pressButton('Done (2)');
     await pressButton('Save route');
 
@@ -114,7 +113,7 @@ describe('the route form', () => {
   it('requires a service day', async () => {
     await openRouteForm(ROUTE);
 
-    await pressRole('checkbox', 'Monday');
+    await pressControl('checkbox', 'Monday');
     await pressButton('Save route');
 
     expect(
@@ -124,7 +123,7 @@ describe('the route form', () => {
 
   it('removes an edited route and returns to the list', async () => {
     await openRouteForm(ROUTE);
-    await pressRole('checkbox', 'Tuesday');
+    await pressControl('checkbox', 'Tuesday');
 
     await pressButton('Remove route');
     await pressButton('Yes, remove it');

@@ -2,15 +2,17 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { Refusal } from '../../../dev/server/routing';
 import { buildProperty, DURING_WINDOW_AT } from '../../../test/factories';
-import { pressButton } from '../../../test/pressButton';
-import { fillField } from '../../../test/propertySetup';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+} from '../../../test/interactions';
 import { renderApp } from '../../../test/renderApp';
 import {
   buildPage,
   buildPorter,
   buildScheduledService,
   expectRequestBody,
-  pressRole,
 } from '../../../test/scheduleSupport';
 import type { Role } from '../../domain';
 
@@ -67,7 +69,7 @@ async function openSchedule(
       setRoute('post', '/schedule/restore', handlers.restoreServices);
     },
   });
-  await pressRole('tab', 'Setup');
+  await pressControl('tab', 'Setup');
   await pressButton(/^Schedule/);
   return handlers;
 }
@@ -90,7 +92,7 @@ describe('a scheduled service', () => {
 
     await pressButton(/Juniper Flats/);
     await pressButton('Assign a porter');
-    await pressRole('checkbox', /Dana Reyes/);
+    await pressControl('checkbox', /Dana Reyes/);
     await pressButton('Done (1)');
 
     await expectRequestBody(setPorters, { porterIds: ['dana'] });
@@ -102,7 +104,7 @@ describe('a scheduled service', () => {
     await pressButton(/Juniper Flats/);
     await pressButton(/Luis Ortega/);
     await pressButton('Replace with another porter');
-    await pressRole('radio', /Dana Reyes/);
+    await pressControl('radio', /Dana Reyes/);
 
     await expectRequestBody(setPorters, { porterIds: ['sam', 'dana'] });
   });
@@ -140,11 +142,11 @@ describe('a cancellation', () => {
   it('uses the date and region that the week shows', async () => {
     const { cancelServices } = await openSchedule();
     await pressButton('All properties');
-    await pressRole('radio', /^North/);
-    await pressRole('checkbox', /^Saturday/);
+    await pressControl('radio', /^North/);
+    await pressControl('checkbox', /^Saturday/);
 
     await pressButton('Cancel a night');
-    await pressRole('radio', 'Holiday');
+    await pressControl('radio', 'Holiday');
     await pressButton('Cancel 3 routes');
 
     await expectRequestBody(cancelServices, {

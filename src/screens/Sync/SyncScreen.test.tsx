@@ -1,10 +1,11 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import type { Fault } from '../../../dev/server/faults';
 import {
   buildAssignment,
   buildAssignmentWithOpenShift,
 } from '../../../test/factories';
+import { pressButton } from '../../../test/interactions';
 import { advanceTime, renderApp } from '../../../test/renderApp';
 import { createPorterActions } from '../../../test/testPorter';
 
@@ -14,12 +15,6 @@ const REFUSAL: Fault = {
   code: 'not_found',
   message: 'record 7 does not exist',
 };
-
-async function pressButton(name: string): Promise<void> {
-  const buttons = await screen.findAllByRole('button', { name });
-  await userEvent.press(buttons.at(-1)!);
-  await advanceTime(300);
-}
 
 async function openSyncScreen(assignment = buildAssignmentWithOpenShift()) {
   const app = await renderApp({
@@ -101,7 +96,7 @@ describe('refused records', () => {
 
   it.each([
     ['Keep it', 1],
-    ['Discard', 0],
+    ['Discard record', 0],
   ])(
     'asks before discarding, and "%s" leaves %i',
     async (answer, expectedCount) => {

@@ -49,7 +49,7 @@ export function DiscardSheet({
       visible={item !== null}
       title={t('discard.title')}
       message={t('discard.message')}
-      confirmLabel={t('discard.action')}
+      confirmLabel={t('discard.confirm')}
       cancelLabel={t('discard.keep')}
       onConfirm={confirmDiscard}
       onClose={onClose}
