@@ -1,24 +1,19 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useReportSharing } from '../hooks/useReportSharing';
 import { useFormatters } from '../i18n';
-import {
-  useShareReportPdf,
-  type NightlyReport,
-} from '../services/reportQueries';
+import type { Schemas } from '../types/api';
 import { Button } from './Button';
-import { useToast } from './overlays/ToastProvider';
 
-/** Downloads the PDF and opens the share sheet, which can view, print, save and send it. */
 export function ReportPdfButton({
   report,
 }: {
-  report: NightlyReport;
+  report: Schemas['NightlyReport'];
 }): ReactElement {
   const { t } = useTranslation('reports');
   const { formatServiceDate } = useFormatters();
-  const { showErrorToast } = useToast();
-  const sharePdf = useShareReportPdf();
+  const { shareReport, isSharing } = useReportSharing(report);
   return (
     <Button
       size="small"
@@ -29,8 +24,8 @@ export function ReportPdfButton({
         property: report.propertyName,
         date: formatServiceDate(report.serviceDate, 'medium'),
       })}
-      loading={sharePdf.isPending}
-      onPress={() => sharePdf.mutate(report, { onError: showErrorToast })}
+      loading={isSharing}
+      onPress={shareReport}
     />
   );
 }

@@ -7,14 +7,13 @@ import {
 
 import type { DateRange } from '../domain';
 import type { RequestBody, Schemas } from '../types/api';
+import type { CancellationScope, PropertyScope } from '../types/schedule';
 import { readData } from './apiClient';
 import { CURSOR_PAGINATION, type PagedQueryResult } from './pagination';
 import { useApi } from './ServicesProvider';
 import { useApiMutation } from './useApiMutation';
 
 export type CancellationPreview = Schemas['CancellationPreview'];
-export type CancellationScope = RequestBody<'post', '/schedule/restore'>;
-export type PropertyScope = Pick<CancellationScope, 'region' | 'propertyId'>;
 export type ScheduleDay = Schemas['ScheduleDay'];
 export type ScheduledService = Schemas['ScheduledService'];
 export type ScheduledServiceDetail = Schemas['ScheduledServiceDetail'];

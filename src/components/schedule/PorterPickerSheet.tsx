@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { MAX_SERVICE_PORTER_COUNT } from '../../domain';
 import { useUnloadedMessage } from '../../hooks/useUnloadedMessage';
-import { useActiveUsers } from '../../services/userQueries';
+import type { Schemas } from '../../types/api';
 import type { ModalControlProps } from '../overlays/ModalLayer';
 import { useToast } from '../overlays/ToastProvider';
 import { MultiOptionPickerSheet } from '../pickers/OptionPickerSheet';
+import type { QueryState } from '../states/QueryBoundary';
 
 interface PorterPickerSheetProps extends ModalControlProps {
+  portersQuery: QueryState<Schemas['User'][]>;
   title: string;
   subtitle?: string;
   values: readonly string[];
@@ -17,15 +19,15 @@ interface PorterPickerSheetProps extends ModalControlProps {
 }
 
 export function PorterPickerSheet({
+  portersQuery,
   describePorter,
   onChange,
   ...sheetProps
 }: PorterPickerSheetProps): ReactElement {
   const { t } = useTranslation(['schedule', 'common']);
   const { showToast } = useToast();
-  const query = useActiveUsers('porter');
-  const unloadedMessage = useUnloadedMessage(query);
-  const options = (query.data ?? []).map(({ id, displayName }) => ({
+  const unloadedMessage = useUnloadedMessage(portersQuery);
+  const options = (portersQuery.data ?? []).map(({ id, displayName }) => ({
     value: id,
     label: displayName,
     description: describePorter?.(id),

@@ -2,16 +2,18 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useUnloadedMessage } from '../../hooks/useUnloadedMessage';
-import { useAllProperties } from '../../services/propertyQueries';
-import type { PropertyScope } from '../../services/scheduleQueries';
+import type { Property } from '../../types/api';
+import type { PropertyScope } from '../../types/schedule';
 import type { PickerOption } from '../pickers/OptionList';
 import { OptionPickerSheet } from '../pickers/OptionPickerSheet';
+import type { QueryState } from '../states/QueryBoundary';
 
 type ScopeOption = Omit<PickerOption<string>, 'value'> & {
   scope: PropertyScope;
 };
 
 interface PropertyScopePickerProps {
+  propertiesQuery: QueryState<Property[]>;
   value: PropertyScope;
   onChange: (scope: PropertyScope) => void;
   /** Renders the control that shows `label` and opens the picker. */
@@ -24,15 +26,15 @@ function getScopeKey({ region = '', propertyId = '' }: PropertyScope): string {
 
 /** Picks all properties, one region or one property. */
 export function PropertyScopePicker({
+  propertiesQuery,
   value,
   onChange,
   children,
 }: PropertyScopePickerProps): ReactElement {
   const { t } = useTranslation('schedule');
   const [isVisible, setIsVisible] = useState(false);
-  const query = useAllProperties();
-  const unloadedMessage = useUnloadedMessage(query);
-  const properties = query.data ?? [];
+  const unloadedMessage = useUnloadedMessage(propertiesQuery);
+  const properties = propertiesQuery.data ?? [];
   const regions = [
     ...new Set(properties.flatMap(property => property.region ?? [])),
   ].sort();

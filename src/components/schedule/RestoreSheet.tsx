@@ -1,14 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useRestoreAction } from '../../hooks/useRestoreAction';
 import { useFormatters } from '../../i18n';
-import {
-  useRestoreServices,
-  type CancellationScope,
-} from '../../services/scheduleQueries';
+import type { CancellationScope } from '../../types/schedule';
 import { ConfirmSheet } from '../overlays/ConfirmSheet';
 import type { ModalControlProps } from '../overlays/ModalLayer';
-import { useToast } from '../overlays/ToastProvider';
 
 interface RestoreSheetProps extends ModalControlProps {
   scope: CancellationScope;
@@ -23,23 +20,7 @@ export function RestoreSheet({
 }: RestoreSheetProps): ReactElement {
   const { t } = useTranslation('schedule');
   const { formatServiceDate } = useFormatters();
-  const { showToast, showErrorToast } = useToast();
-  const { mutate, isPending } = useRestoreServices();
-
-  function restoreServices(): void {
-    mutate(scope, {
-      onSuccess(result) {
-        onClose();
-        if (result.serviceCount > 0) {
-          showToast(t('restore.done'));
-        } else {
-          showToast(t('restore.nothing'), 'error');
-        }
-      },
-      onError: showErrorToast,
-    });
-  }
-
+  const { restoreServices, isRestoring } = useRestoreAction(scope, onClose);
   return (
     <ConfirmSheet
       visible={visible}
@@ -50,7 +31,7 @@ export function RestoreSheet({
       message={t('restore.message', { count: serviceCount })}
       confirmLabel={t('restore.confirm')}
       cancelLabel={t('restore.keep')}
-      loading={isPending}
+      loading={isRestoring}
       onConfirm={restoreServices}
     />
   );

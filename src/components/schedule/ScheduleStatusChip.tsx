@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ScheduledService } from '../../services/scheduleQueries';
+import type { Schemas } from '../../types/api';
 import { Chip } from '../Chip';
 import { ServiceStatusChip } from '../ServiceStatusChip';
 
 export function ScheduleStatusChip({
   status,
-}: Pick<ScheduledService, 'status'>): ReactElement {
+}: Pick<Schemas['ScheduledService'], 'status'>): ReactElement {
   const { t } = useTranslation('schedule');
   return status === 'ended' ? (
     <Chip icon="flag" color="textMuted" label={t('service.ended')} />

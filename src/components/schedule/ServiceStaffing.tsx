@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { formatShortName } from '../../domain';
-import type { ScheduledService } from '../../services/scheduleQueries';
+import type { Schemas } from '../../types/api';
 import { IconLabel } from '../IconLabel';
 import { Row } from '../layout/Row';
 import { ScheduleStatusChip } from './ScheduleStatusChip';
@@ -12,7 +12,7 @@ import { ScheduleStatusChip } from './ScheduleStatusChip';
 export function ServiceStaffing({
   service: { porters, cancelReason, status },
 }: {
-  service: ScheduledService;
+  service: Schemas['ScheduledService'];
 }): ReactElement {
   const { t } = useTranslation('schedule');
   const porterNames = porters

@@ -20,8 +20,8 @@ import { useValidatedForm } from '../../hooks/useValidatedForm';
 import {
   useCancellationPreview,
   useCancelServices,
-  type CancellationScope,
 } from '../../services/scheduleQueries';
+import type { CancellationScope } from '../../types/schedule';
 import type { RootScreenProps } from '../../types/navigation';
 import { CancellationImpact } from './components/CancellationImpact';
 import { ScopeFields } from './components/ScopeFields';

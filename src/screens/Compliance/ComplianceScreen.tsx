@@ -52,6 +52,7 @@ export function ComplianceScreen({
       headerContent={
         <ChipRow>
           <PropertyFilterChip
+            properties={properties}
             value={propertyId}
             onChange={id => navigation.setParams({ propertyId: id })}
           />

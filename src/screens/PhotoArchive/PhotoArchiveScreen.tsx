@@ -6,12 +6,12 @@ import {
   DateFilterChip,
   EmptyState,
   FilterChip,
-  OptionPickerSheet,
   QueryBoundary,
   Screen,
   ScrollBody,
   SearchField,
 } from '../../components';
+import { PropertyPickerSheet } from '../../components/pickers/PropertyPickerSheet';
 import { MAX_NAME_LENGTH } from '../../domain';
 import { useCompanyDate } from '../../hooks/useCompanyDate';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
@@ -109,20 +109,13 @@ export function PhotoArchiveScreen({
       }
     >
       {renderBody()}
-      <OptionPickerSheet
+      <PropertyPickerSheet
         visible={isPickerOpen}
         onClose={() => setIsPickerOpen(false)}
-        title={t('property')}
-        options={[
-          { value: null, label: t('allProperties') },
-          ...properties.map(({ id, name, address }) => ({
-            value: id,
-            label: name,
-            description: address,
-          })),
-        ]}
-        value={propertyId ?? null}
-        onChange={id => setSelectedPropertyId(id ?? undefined)}
+        properties={properties}
+        value={propertyId}
+        onChange={setSelectedPropertyId}
+        onClear={() => setSelectedPropertyId(undefined)}
       />
     </Screen>
   );

@@ -12,9 +12,9 @@ import { useFormatters } from '../../i18n';
 import {
   useScheduleDays,
   useScheduledServices,
-  type PropertyScope,
   type ScheduledService,
 } from '../../services/scheduleQueries';
+import type { PropertyScope } from '../../types/schedule';
 import type { RootScreenProps } from '../../types/navigation';
 import { RestoreBanner } from './components/RestoreBanner';
 import { ScheduleHeading } from './components/ScheduleHeading';

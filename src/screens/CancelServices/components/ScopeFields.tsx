@@ -6,7 +6,8 @@ import { PropertyScopePicker } from '../../../components/schedule/PropertyScopeP
 import { addServiceDays, SCHEDULE_HORIZON_DAYS } from '../../../domain';
 import { useCompanyDate } from '../../../hooks/useCompanyDate';
 import { useFormatters } from '../../../i18n';
-import type { CancellationScope } from '../../../services/scheduleQueries';
+import { useAllProperties } from '../../../services/propertyQueries';
+import type { CancellationScope } from '../../../types/schedule';
 
 interface ScopeFieldsProps {
   scope: CancellationScope;
@@ -18,6 +19,7 @@ export function ScopeFields({
   onChange,
 }: ScopeFieldsProps): ReactElement {
   const { t } = useTranslation('schedule');
+  const propertiesQuery = useAllProperties();
   const { formatServiceDate } = useFormatters();
   const [isDatePickerVisible, setIsDatePickerVisible] = useState(false);
   const today = useCompanyDate();
@@ -31,6 +33,7 @@ export function ScopeFields({
         onPress={() => setIsDatePickerVisible(true)}
       />
       <PropertyScopePicker
+        propertiesQuery={propertiesQuery}
         value={scope}
         onChange={propertyScope => onChange({ ...propertyScope, serviceDate })}
       >

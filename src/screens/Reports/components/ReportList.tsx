@@ -75,6 +75,7 @@ export function ReportList({
       headerContent={
         <ChipRow>
           <PropertyFilterChip
+            properties={properties}
             value={filter.propertyId}
             onChange={propertyId => onFilterChange({ propertyId })}
             onClear={() => onFilterChange({ propertyId: undefined })}

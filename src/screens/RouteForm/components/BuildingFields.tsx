@@ -9,8 +9,8 @@ import {
   MultiOptionPickerSheet,
   SelectField,
 } from '../../../components';
-import { applyOrder } from '../../SortOrder/sortItems';
-import { SortList } from '../../SortOrder/components/SortList';
+import { applyOrder } from '../../../components/sorting/sortItems';
+import { SortList } from '../../../components/sorting/SortList';
 import { useBuildingSummary } from '../../../hooks/useBuildingSummary';
 import { useFormatters } from '../../../i18n';
 import type { Building } from '../../../services/unitSetupQueries';

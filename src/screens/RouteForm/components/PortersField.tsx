@@ -34,6 +34,7 @@ export function PortersField({
         onPress={() => setIsPickerVisible(true)}
       />
       <PorterPickerSheet
+        portersQuery={query}
         visible={isPickerVisible}
         onClose={() => setIsPickerVisible(false)}
         title={label}

@@ -3,10 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../../components';
 import { RestoreSheet } from '../../../components/schedule/RestoreSheet';
-import {
-  useCancellationPreview,
-  type CancellationScope,
-} from '../../../services/scheduleQueries';
+import { useCancellationPreview } from '../../../services/scheduleQueries';
+import type { CancellationScope } from '../../../types/schedule';
 
 export function RestoreBanner({
   scope,

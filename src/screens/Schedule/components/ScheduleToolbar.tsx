@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, ChoiceChip, Row } from '../../../components';
 import { PropertyScopePicker } from '../../../components/schedule/PropertyScopePicker';
-import type { PropertyScope } from '../../../services/scheduleQueries';
+import { useAllProperties } from '../../../services/propertyQueries';
+import type { PropertyScope } from '../../../types/schedule';
 import { styles } from '../styles';
 
 interface ScheduleToolbarProps {
@@ -18,10 +19,15 @@ export function ScheduleToolbar({
   onCancel,
 }: ScheduleToolbarProps): ReactElement {
   const { t } = useTranslation('schedule');
+  const propertiesQuery = useAllProperties();
   const isFiltered = Boolean(scope.region ?? scope.propertyId);
   return (
     <Row>
-      <PropertyScopePicker value={scope} onChange={onScopeChange}>
+      <PropertyScopePicker
+        propertiesQuery={propertiesQuery}
+        value={scope}
+        onChange={onScopeChange}
+      >
         {(label, openPicker) => (
           <ChoiceChip
             role="button"

@@ -5,6 +5,7 @@ import { Button } from '../../../components';
 import { PorterPickerSheet } from '../../../components/schedule/PorterPickerSheet';
 import { RestoreSheet } from '../../../components/schedule/RestoreSheet';
 import type { ScheduledServiceDetail } from '../../../services/scheduleQueries';
+import { useActiveUsers } from '../../../services/userQueries';
 import { useServicePorters } from '../hooks/useServicePorters';
 
 export function ServiceFooter({
@@ -18,6 +19,7 @@ export function ServiceFooter({
   );
   const { assignedIds, isSaving, savePorters, describeWorkload } =
     useServicePorters(service);
+  const portersQuery = useActiveUsers('porter');
   const closeSheet = () => setOpenSheet(null);
   return (
     <>
@@ -36,6 +38,7 @@ export function ServiceFooter({
         />
       )}
       <PorterPickerSheet
+        portersQuery={portersQuery}
         visible={openSheet === 'porters'}
         onClose={closeSheet}
         title={t('porters')}

@@ -11,8 +11,11 @@ import {
   useToast,
 } from '../../../components';
 import type { QueryState } from '../../../components/states/QueryBoundary';
-import { applyOrder, type SortItem } from '../sortItems';
-import { SortList } from './SortList';
+import {
+  applyOrder,
+  type SortItem,
+} from '../../../components/sorting/sortItems';
+import { SortList } from '../../../components/sorting/SortList';
 
 interface SortOrderEditorProps {
   title: string;

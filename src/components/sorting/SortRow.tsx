@@ -2,8 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { IconButton, ListRow, Text, useTheme } from '../../../components';
-import { styles } from '../styles';
+import { IconButton } from '../IconButton';
+import { ListRow } from '../ListRow';
+import { Text } from '../Text';
+import { useTheme } from '../ThemeProvider';
+import { styles } from './styles';
 
 interface SortRowProps {
   title: string;

@@ -1,10 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ItemList, Row, Text } from '../../../components';
-import { sortNaturally } from '../../../domain';
-import { moveItem, type SortItem } from '../sortItems';
-import { styles } from '../styles';
+import { sortNaturally } from '../../domain';
+import { Button } from '../Button';
+import { Row } from '../layout/Row';
+import { ItemList } from '../layout/ItemList';
+import { Text } from '../Text';
+import { moveItem, type SortItem } from './sortItems';
+import { styles } from './styles';
 import { SortRow } from './SortRow';
 
 interface SortListProps {
