@@ -6,6 +6,8 @@ export default defineConfig(
   { ignores: ['dist/', '.data/'] },
   javascript.configs.recommended,
   { rules: { 'max-lines': ['error', { max: 300, skipBlankLines: true }] } },
+  // TypeScript checks the names in JavaScript files too (checkJs).
+  { rules: { 'no-undef': 'off' } },
   { files: ['**/*.{ts,tsx}'], extends: [typescript.configs.strict] },
   {
     files: ['src/**/*.{ts,tsx}'],

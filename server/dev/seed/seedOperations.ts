@@ -88,17 +88,15 @@ async function seedCorrection(
   pickup: Pickup,
 ): Promise<void> {
   const capturedAt = subMinutes(pickup.capturedAt, 4);
-  await context.transaction
-    .insert(pickups)
-    .values({
-      ...pickup,
-      id: randomUUID(),
-      status: 'no_bin',
-      reason: 'nothing_at_door',
-      photoKey: null,
-      capturedAt,
-      receivedAt: capturedAt,
-    });
+  await context.transaction.insert(pickups).values({
+    ...pickup,
+    id: randomUUID(),
+    status: 'no_bin',
+    reason: 'nothing_at_door',
+    photoKey: null,
+    capturedAt,
+    receivedAt: capturedAt,
+  });
   await updatePickup(context, pickup, { revision: pickup.revision + 1 });
 }
 

@@ -65,17 +65,15 @@ export async function seedProperty(
     .returning();
   const buildingOrder = buildingRows.map(building => building.id);
   const unitNumbers = listUnitNumbers(definition);
-  await transaction
-    .insert(units)
-    .values(
-      buildingOrder.flatMap(buildingId =>
-        unitNumbers.map((number, sortOrder) => ({
-          buildingId,
-          number,
-          sortOrder,
-        })),
-      ),
-    );
+  await transaction.insert(units).values(
+    buildingOrder.flatMap(buildingId =>
+      unitNumbers.map((number, sortOrder) => ({
+        buildingId,
+        number,
+        sortOrder,
+      })),
+    ),
+  );
 
   const route = {
     propertyId,

@@ -31,17 +31,15 @@ export function postRegistration(
   fields: Record<string, string> = {},
   language = 'en',
 ): Promise<TestResponse> {
-  return server.client
-    .withHeaders({ Origin: server.url })
-    .post(
-      `/r/${qrToken}?lang=${language}`,
-      new URLSearchParams({
-        unitNumber: '204',
-        phone: '(214) 555-0142',
-        consent: 'on',
-        ...fields,
-      }),
-    );
+  return server.client.withHeaders({ Origin: server.url }).post(
+    `/r/${qrToken}?lang=${language}`,
+    new URLSearchParams({
+      unitNumber: '204',
+      phone: '(214) 555-0142',
+      consent: 'on',
+      ...fields,
+    }),
+  );
 }
 
 export function postInboundSms(

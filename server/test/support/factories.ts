@@ -166,15 +166,13 @@ export async function createServiceRoute(
       .returning(),
   );
   for (const porterId of porterIds) {
-    await database
-      .insert(defaultPorters)
-      .values(
-        route.serviceDays.map(weekday => ({
-          serviceRouteId: route.id,
-          weekday,
-          porterId,
-        })),
-      );
+    await database.insert(defaultPorters).values(
+      route.serviceDays.map(weekday => ({
+        serviceRouteId: route.id,
+        weekday,
+        porterId,
+      })),
+    );
   }
   await database.transaction(transaction =>
     extendRouteSchedule(transaction, route.id, clock.now()),

@@ -12,7 +12,8 @@ function findQuietStartDate(instant: Date, timezone: string): TZDate | null {
   if (localTime.getHours() >= QUIET_START_HOUR) {
     return localTime;
   }
-  return localTime.getHours() < QUIET_END_HOUR ? addDays(localTime, -1) : null;
+  const previousDay = addDays(localTime, -1);
+  return localTime.getHours() < QUIET_END_HOUR ? previousDay : null;
 }
 
 function getInstantAtHour(localDate: TZDate, hour: number): Date {
