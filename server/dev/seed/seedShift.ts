@@ -9,6 +9,7 @@ import { PRESET_REASONS } from '../../src/domain/pickups.ts';
 import type { Shift } from '../../src/features/shifts/schemas.ts';
 import type { ServiceReference } from '../../src/features/snapshots/queries.ts';
 import {
+  listBuildingDates,
   recountBuildings,
   recountShifts,
 } from '../../src/features/summaries/queries.ts';
@@ -126,6 +127,9 @@ export async function seedShift(
     ...(status === 'closed' && clockOut),
   });
   await seedPickups(transaction, shiftId, plan);
-  await recountBuildings(transaction, service, plan.buildingIds);
+  await recountBuildings(
+    transaction,
+    listBuildingDates(service, plan.buildingIds),
+  );
   await recountShifts(transaction, [shiftId]);
 }

@@ -1,7 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { mkdir, open, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { createBatcher } from '../batching.ts';
 import type { MediaStore } from './mediaStore.ts';
+
+function isMissingPathError(error: unknown): boolean {
+  return error instanceof Error && 'code' in error && error.code === 'ENOENT';
+}
 
 /** Makes a rename inside `directory` durable. Windows cannot fsync a directory. */
 async function syncDirectory(directory: string): Promise<void> {
@@ -16,31 +21,45 @@ async function syncDirectory(directory: string): Promise<void> {
   }
 }
 
+/** Writes and fsyncs a file, creating its directory when that is missing. */
+async function writeSyncedFile(
+  filePath: string,
+  content: Uint8Array,
+): Promise<void> {
+  try {
+    await writeFile(filePath, content, { flush: true });
+  } catch (error) {
+    if (!isMissingPathError(error)) {
+      throw error;
+    }
+    await mkdir(path.dirname(filePath), { recursive: true });
+    await writeFile(filePath, content, { flush: true });
+  }
+}
+
 export function createDiskMediaStore(rootDirectory: string): MediaStore {
+  const syncDirectoryBatch = createBatcher((directories: string[]) =>
+    Promise.all([...new Set(directories)].map(syncDirectory)),
+  );
   return {
     async put(storageKey, content) {
       const filePath = path.join(rootDirectory, storageKey);
       const temporaryPath = `${filePath}.${randomUUID()}.tmp`;
-      await mkdir(path.dirname(filePath), { recursive: true });
       try {
-        await writeFile(temporaryPath, content, { flush: true });
+        await writeSyncedFile(temporaryPath, content);
         await rename(temporaryPath, filePath);
       } catch (error) {
         await rm(temporaryPath, { force: true });
         throw error;
       }
-      await syncDirectory(path.dirname(filePath));
+      await syncDirectoryBatch(path.dirname(filePath));
     },
 
     async get(storageKey) {
       try {
         return await readFile(path.join(rootDirectory, storageKey));
       } catch (error) {
-        if (
-          error instanceof Error &&
-          'code' in error &&
-          error.code === 'ENOENT'
-        ) {
+        if (isMissingPathError(error)) {
           return null;
         }
         throw error;

@@ -47,16 +47,23 @@ export function isAnyPlaceholderId(
   return sql`${column} = any((select ${sql.placeholder(placeholderName)}::uuid[])::uuid[])`;
 }
 
-/** Selects the rows that `bindRows` encodes, so that one prepared insert takes any number of them. */
-export function selectBoundRows(table: Table): SQL {
-  const columnDefinitions = Object.entries(getTableColumns(table)).map(
-    ([key, column]) =>
-      sql`${sql.identifier(key)} ${sql.raw(column.getSQLType())}`,
+/** The rows that `bindRows` encodes, as the table `input`. `columnTypes` maps each key to its SQL type. */
+export function fromBoundRows(columnTypes: Record<string, string>): SQL {
+  const columnDefinitions = Object.entries(columnTypes).map(
+    ([key, type]) => sql`${sql.identifier(key)} ${sql.raw(type)}`,
   );
-  return sql`select * from json_to_recordset(${sql.placeholder('rowsJson')}) as (${sql.join(columnDefinitions, sql`, `)})`;
+  return sql`json_to_recordset(${sql.placeholder('rowsJson')}) as input(${sql.join(columnDefinitions, sql`, `)})`;
 }
 
-/** Returns the placeholder values for `selectBoundRows`. An omitted column is null, not its default. */
+/** Selects the bound rows with the columns of `table`, so that one prepared insert takes any number of them. */
+export function selectBoundRows(table: Table): SQL {
+  const columnTypes = Object.entries(getTableColumns(table)).map(
+    ([key, column]) => [key, column.getSQLType()] as const,
+  );
+  return sql`select * from ${fromBoundRows(Object.fromEntries(columnTypes))}`;
+}
+
+/** Returns the placeholder values for `fromBoundRows`. An omitted column is null, not its default. */
 export function bindRows(rows: object[]): { rowsJson: string } {
   return { rowsJson: JSON.stringify(rows) };
 }

@@ -1,6 +1,9 @@
 import { sql } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
-import { recountBuildings } from '../../src/features/summaries/queries.ts';
+import {
+  listBuildingDates,
+  recountBuildings,
+} from '../../src/features/summaries/queries.ts';
 import { createServiceRoute, type TestUser } from '../support/factories.ts';
 import { reportIssue } from '../support/issues.ts';
 import { extractPdfPages } from '../support/pdf.ts';
@@ -153,8 +156,10 @@ describe('the nightly PDF', () => {
     );
     await recountBuildings(
       server.database,
-      { propertyId: property.id, serviceDate: SERVICE_DATE },
-      property.buildings.map(building => building.id),
+      listBuildingDates(
+        { propertyId: property.id, serviceDate: SERVICE_DATE },
+        property.buildings.map(building => building.id),
+      ),
     );
 
     await runSchedulerAt(server, REPORT_TIME);

@@ -1,5 +1,6 @@
-import { addMinutes } from 'date-fns';
-import { jwtVerify, SignJWT } from 'jose';
+import { addMinutes, getUnixTime } from 'date-fns';
+import { createSigner, createVerifier } from 'fast-jwt';
+import { z } from 'zod';
 import type { Config } from '../../config.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../errors.ts';
@@ -8,44 +9,50 @@ import { memoizeByObject } from '../../memoizeByObject.ts';
 const ACCESS_TOKEN_LIFETIME_MINUTES = 15;
 const ALGORITHM = 'HS256';
 
-// Given the secret's bytes, jose would import the key for every request.
-const getSigningKey = memoizeByObject(({ signingSecret }: Config) =>
-  crypto.subtle.importKey(
-    'raw',
-    Buffer.from(signingSecret),
-    { name: 'HMAC', hash: 'SHA-256' },
-    false,
-    ['sign', 'verify'],
-  ),
+const claimsSchema = z.object({ sessionId: z.string(), exp: z.number() });
+type Claims = z.infer<typeof claimsSchema>;
+
+const getVerifier = memoizeByObject(({ signingSecret }: Config) =>
+  createVerifier({
+    key: signingSecret,
+    algorithms: [ALGORITHM],
+    // The library reads the system clock, so `verifyAccessToken` checks `exp`.
+    ignoreExpiration: true,
+  }),
 );
 
-export async function signAccessToken(
+function readVerifiedClaims(
+  config: Config,
+  accessToken: string,
+): Claims | null {
+  try {
+    return claimsSchema.parse(getVerifier(config)(accessToken));
+  } catch {
+    return null;
+  }
+}
+
+export function signAccessToken(
   { config, clock }: Dependencies,
   sessionId: string,
-): Promise<string> {
-  return new SignJWT({ sessionId })
-    .setProtectedHeader({ alg: ALGORITHM })
-    .setExpirationTime(addMinutes(clock.now(), ACCESS_TOKEN_LIFETIME_MINUTES))
-    .sign(await getSigningKey(config));
+): string {
+  const signClaims = createSigner({
+    key: config.signingSecret,
+    algorithm: ALGORITHM,
+    noTimestamp: true,
+  });
+  const expiresAt = addMinutes(clock.now(), ACCESS_TOKEN_LIFETIME_MINUTES);
+  return signClaims({ sessionId, exp: getUnixTime(expiresAt) });
 }
 
 /** Returns the session id in `accessToken`. */
-export async function verifyAccessToken(
+export function verifyAccessToken(
   { config, clock }: Dependencies,
   accessToken: string,
-): Promise<string> {
-  try {
-    const { payload } = await jwtVerify<{ sessionId: string }>(
-      accessToken,
-      await getSigningKey(config),
-      {
-        algorithms: [ALGORITHM],
-        currentDate: clock.now(),
-        requiredClaims: ['sessionId'],
-      },
-    );
-    return payload.sessionId;
-  } catch {
+): string {
+  const claims = readVerifiedClaims(config, accessToken);
+  if (!claims || claims.exp <= getUnixTime(clock.now())) {
     throw new ApiError('invalid_token', 'accessToken is invalid or expired');
   }
+  return claims.sessionId;
 }

@@ -1,6 +1,10 @@
-import { and, eq, gt, inArray, lte, ne, sql } from 'drizzle-orm';
+import { and, eq, inArray, lte, ne, sql } from 'drizzle-orm';
+import { defineBatchedCall } from '../../batching.ts';
 import type { Executor } from '../../database/connection.ts';
-import { definePreparedQuery } from '../../database/preparedQueries.ts';
+import {
+  definePreparedQuery,
+  isAnyPlaceholderId,
+} from '../../database/preparedQueries.ts';
 import {
   invitationTokens,
   passwordResetTokens,
@@ -33,24 +37,27 @@ export async function selectUser(
   );
 }
 
-const prepareSessionActor = definePreparedQuery('session_actor', executor =>
+const prepareSessions = definePreparedQuery('sessions', executor =>
   executor
     .select({
-      userId: users.id,
-      companyId: users.companyId,
-      sessionId: sessions.id,
-      role: users.role,
-      porterRoleEndedAt: users.porterRoleEndedAt,
-      deactivatedAt: users.deactivatedAt,
+      expiresAt: sessions.expiresAt,
+      actor: {
+        userId: users.id,
+        companyId: users.companyId,
+        sessionId: sessions.id,
+        role: users.role,
+        porterRoleEndedAt: users.porterRoleEndedAt,
+        deactivatedAt: users.deactivatedAt,
+      },
     })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(
-      and(
-        eq(sessions.id, sql.placeholder('sessionId')),
-        gt(sessions.expiresAt, sql.placeholder('now')),
-      ),
-    ),
+    .where(isAnyPlaceholderId(sessions.id, 'sessionIds')),
+);
+
+const selectSessionBatch = defineBatchedCall(
+  (executor: Executor, sessionIds: string[]) =>
+    prepareSessions(executor).execute({ sessionIds }),
 );
 
 export async function findSessionActor(
@@ -58,11 +65,10 @@ export async function findSessionActor(
   sessionId: string,
   now: Date,
 ): Promise<Actor | undefined> {
-  const [actor] = await prepareSessionActor(executor).execute({
-    sessionId,
-    now,
-  });
-  return actor;
+  const rows = await selectSessionBatch(executor, sessionId);
+  return rows.find(
+    row => row.actor.sessionId === sessionId && row.expiresAt > now,
+  )?.actor;
 }
 
 /** Returns the id of the new session. */

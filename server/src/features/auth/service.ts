@@ -46,7 +46,7 @@ export async function authenticateAccessToken(
   dependencies: Dependencies,
   accessToken: string,
 ): Promise<Actor> {
-  const sessionId = await verifyAccessToken(dependencies, accessToken);
+  const sessionId = verifyAccessToken(dependencies, accessToken);
   return getSessionActor(
     dependencies.database,
     sessionId,
@@ -105,7 +105,7 @@ export async function createSession(
       tokenHash: hashToken(refreshToken),
     });
     return {
-      accessToken: await signAccessToken(dependencies, sessionId),
+      accessToken: signAccessToken(dependencies, sessionId),
       refreshToken,
     };
   });
@@ -157,7 +157,7 @@ export async function refreshSession(
       predecessorHash: tokenHash,
     });
     return {
-      accessToken: await signAccessToken(dependencies, sessionId),
+      accessToken: signAccessToken(dependencies, sessionId),
       refreshToken: successorToken,
     };
   });

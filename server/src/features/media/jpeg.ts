@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+import { sumField } from '../../collections.ts';
 import { MAX_PHOTO_MEGAPIXELS } from '../../domain/limits.ts';
 import { ApiError } from '../../errors.ts';
 
@@ -37,10 +38,9 @@ function stripMetadata(jpeg: Buffer): Buffer {
   if (imageEnd === -1) {
     rejectUndecodablePhoto();
   }
-  return Buffer.concat([
-    ...segments,
-    jpeg.subarray(offset, imageEnd + MARKER_LENGTH),
-  ]);
+  segments.push(jpeg.subarray(offset, imageEnd + MARKER_LENGTH));
+  const isUnchanged = sumField(segments, 'length') === jpeg.length;
+  return isUnchanged ? jpeg : Buffer.concat(segments);
 }
 
 /** Validates an uploaded JPEG and returns it upright and without metadata. */

@@ -1,14 +1,17 @@
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { defineBatchedCall } from '../../batching.ts';
 import type { Executor } from '../../database/connection.ts';
 import {
   bindRows,
   definePreparedQuery,
-  isAnyPlaceholderId,
   selectBoundRows,
 } from '../../database/preparedQueries.ts';
 import { photos } from '../../database/schema/photos.ts';
+import { isAnyId } from '../../database/sqlHelpers.ts';
 
-const prepareUpsertPhoto = definePreparedQuery('upsert_photo', executor =>
+type PhotoRow = typeof photos.$inferSelect;
+
+const prepareUpsertPhotos = definePreparedQuery('upsert_photos', executor =>
   executor
     .insert(photos)
     .select(selectBoundRows(photos))
@@ -20,16 +23,29 @@ const prepareUpsertPhoto = definePreparedQuery('upsert_photo', executor =>
       },
       setWhere: sql`(${photos.uploaderId}, ${photos.sha256}) = (excluded.uploader_id, excluded.sha256)`,
     })
-    .returning({ storageKey: photos.storageKey }),
+    .returning({
+      photoKey: photos.photoKey,
+      uploaderId: photos.uploaderId,
+      sha256: photos.sha256,
+      storageKey: photos.storageKey,
+    }),
+);
+
+const upsertPhotoBatch = defineBatchedCall(
+  (executor: Executor, rows: PhotoRow[]) =>
+    prepareUpsertPhotos(executor).execute(bindRows(rows)),
 );
 
 /** Returns the photo's `storageKey`, or null when `photoKey` exists with another uploader or content. */
 export async function upsertPhoto(
   executor: Executor,
-  photo: typeof photos.$inferSelect,
+  photo: PhotoRow,
 ): Promise<string | null> {
-  const [stored] = await prepareUpsertPhoto(executor).execute(
-    bindRows([photo]),
+  const stored = (await upsertPhotoBatch(executor, photo)).find(
+    row =>
+      row.photoKey === photo.photoKey &&
+      row.uploaderId === photo.uploaderId &&
+      row.sha256 === photo.sha256,
   );
   return stored?.storageKey ?? null;
 }
@@ -45,30 +61,28 @@ export async function findStorageKey(
   return photo?.storageKey;
 }
 
-const prepareOwnPhotoKeys = definePreparedQuery('own_photo_keys', executor =>
-  executor
-    .select({ photoKey: photos.photoKey })
-    .from(photos)
-    .where(
-      and(
-        isAnyPlaceholderId(photos.photoKey, 'photoKeys'),
-        eq(photos.uploaderId, sql.placeholder('uploaderId')),
-        gt(photos.uploadedAt, sql.placeholder('uploadedAfter')),
-      ),
-    ),
-);
+/** A record can refer to an upload for this long. After that, the client uploads the photo again. */
+export const UPLOAD_LIFETIME_DAYS = 14;
 
-/** Returns those of `photoKeys` that `uploaderId` uploaded after `uploadedAfter`. */
+/** Matches the `photos` that `uploaderId` uploaded within the upload lifetime. */
+export function isOwnUpload(uploaderId: SQL | string, now: SQL | Date): SQL {
+  return sql`(
+    photos.uploader_id = ${uploaderId}
+    and photos.uploaded_at > ${now}::timestamptz - make_interval(days => ${UPLOAD_LIFETIME_DAYS})
+  )`;
+}
+
 export async function selectOwnPhotoKeys(
   executor: Executor,
   uploaderId: string,
   photoKeys: string[],
-  uploadedAfter: Date,
+  now: Date,
 ): Promise<string[]> {
-  const rows = await prepareOwnPhotoKeys(executor).execute({
-    uploaderId,
-    photoKeys,
-    uploadedAfter,
-  });
+  const rows = await executor
+    .select({ photoKey: photos.photoKey })
+    .from(photos)
+    .where(
+      and(isAnyId(photos.photoKey, photoKeys), isOwnUpload(uploaderId, now)),
+    );
   return rows.map(row => row.photoKey);
 }

@@ -1,5 +1,4 @@
-import { createHash, randomUUID } from 'node:crypto';
-import { subDays } from 'date-fns';
+import { randomUUID } from 'node:crypto';
 import type { Executor } from '../../database/connection.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../errors.ts';
@@ -10,11 +9,24 @@ import { createThumbnail, sanitizeJpeg } from './jpeg.ts';
 import * as queries from './queries.ts';
 import type { PhotoSize, PhotoUploadFields } from './schemas.ts';
 
-/** A record can refer to an upload for this long. After that, the client uploads the photo again. */
-export const UPLOAD_LIFETIME_DAYS = 14;
-
 export function getThumbnailKey(storageKey: string): string {
   return `thumbnails/${storageKey}`;
+}
+
+/** Unlike `createHash`, Web Crypto hashes outside the event loop. */
+async function calculateSha256(content: Buffer): Promise<string> {
+  return Buffer.from(await crypto.subtle.digest('SHA-256', content)).toString(
+    'hex',
+  );
+}
+
+/**
+ * Returns a new key such as `photos/2027-01-08T03/<uuid>.jpg`. Each upload gets its own object,
+ * so neither a reused id nor a pending deletion can affect it.
+ */
+function createStorageKey(uploadedAt: Date): string {
+  const [utcHour] = uploadedAt.toISOString().split(':');
+  return `photos/${utcHour}/${randomUUID()}.jpg`;
 }
 
 /** Stores a photo durably and returns its `photoKey`. Idempotent by `fields.id`. */
@@ -24,7 +36,7 @@ export async function storePhoto(
   { content, fields }: FileUpload<PhotoUploadFields>,
   { appVersion, deviceModel }: DeviceInfo,
 ): Promise<string> {
-  const sha256 = createHash('sha256').update(content).digest('hex');
+  const sha256 = await calculateSha256(content);
   if (fields.sha256 && fields.sha256 !== sha256) {
     throw new ApiError(
       'checksum_mismatch',
@@ -32,15 +44,15 @@ export async function storePhoto(
     );
   }
   const photoKey = fields.id ?? randomUUID();
-  // Each upload gets its own object, so neither a reused id nor a pending deletion can affect it.
-  const storageKey = `photos/${actor.userId}/${randomUUID()}.jpg`;
+  const uploadedAt = clock.now();
+  const storageKey = createStorageKey(uploadedAt);
   await mediaStore.put(storageKey, await sanitizeJpeg(content));
   const storedKey = await queries.upsertPhoto(database, {
     photoKey,
     uploaderId: actor.userId,
     storageKey,
     sha256,
-    uploadedAt: clock.now(),
+    uploadedAt,
     appVersion,
     deviceModel,
     isReferenceConfirmed: false,
@@ -92,6 +104,16 @@ export async function isPhotoExpired(
   return (await queries.findStorageKey(database, photoKey)) === null;
 }
 
+export function createUnknownPhotoError(
+  actor: Actor,
+  photoKey: string,
+): ApiError {
+  return new ApiError(
+    'photo_not_found',
+    `photoKey ${photoKey} is not a recent upload of user ${actor.userId}`,
+  );
+}
+
 /** Throws `photo_not_found` unless `actor` uploaded each of `photoKeys` within the upload lifetime. */
 export async function assertOwnPhotos(
   executor: Executor,
@@ -103,13 +125,10 @@ export async function assertOwnPhotos(
     executor,
     actor.userId,
     photoKeys,
-    subDays(now, UPLOAD_LIFETIME_DAYS),
+    now,
   );
   const unknownKey = photoKeys.find(photoKey => !ownKeys.includes(photoKey));
   if (unknownKey) {
-    throw new ApiError(
-      'photo_not_found',
-      `photoKey ${unknownKey} is not a recent upload of user ${actor.userId}`,
-    );
+    throw createUnknownPhotoError(actor, unknownKey);
   }
 }

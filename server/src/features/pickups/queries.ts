@@ -1,14 +1,16 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
+import { defineBatchedCall } from '../../batching.ts';
 import type { Executor } from '../../database/connection.ts';
 import {
   bindRows,
   definePreparedQuery,
-  isAnyPlaceholderId,
+  fromBoundRows,
   selectBoundRows,
 } from '../../database/preparedQueries.ts';
 import { pickups, unitResults } from '../../database/schema/pickups.ts';
 import { properties } from '../../database/schema/properties.ts';
 import { shifts } from '../../database/schema/shifts.ts';
+import { isOwnUpload } from '../media/queries.ts';
 import { geofenceColumns, type PropertyGeofence } from '../shifts/queries.ts';
 import type { Pickup, PickupInput } from './schemas.ts';
 
@@ -21,56 +23,81 @@ export interface PickupContext {
   property: PropertyGeofence;
   /** Null when the unit is not part of the shift's property. */
   buildingId: string | null;
+  isOwnPhoto: boolean;
   /** True when a pickup of another unit of the company has a photo with identical content. */
   isDuplicatePhoto: boolean;
   /** False for almost every unit, whose transaction then skips the return visit statements. */
   hasReturnVisits: boolean;
 }
 
-const preparePickupContext = definePreparedQuery('pickup_context', executor => {
-  const unitId = sql.placeholder('unitId');
-  return executor
+interface ContextKey extends Pick<
+  PickupInput,
+  'shiftId' | 'unitId' | 'photoKey'
+> {
+  porterId: string;
+  now: Date;
+}
+
+const preparePickupContexts = definePreparedQuery('pickup_contexts', executor =>
+  executor
     .select({
+      keyIndex: sql<number>`input."keyIndex"`,
       serviceDate: shifts.serviceDate,
       property: geofenceColumns,
       buildingId: sql<string | null>`(
         select buildings.id
         from units
         join buildings on buildings.id = units.building_id
-        where units.id = ${unitId} and buildings.property_id = properties.id
+        where units.id = input."unitId" and buildings.property_id = properties.id
+      )`,
+      isOwnPhoto: sql<boolean>`exists (
+        select from photos
+        where photo_key = input."photoKey" and ${isOwnUpload(sql`shifts.porter_id`, sql`input.now`)}
       )`,
       isDuplicatePhoto: sql<boolean>`exists (
         select from photos
         join photos as copies on copies.sha256 = photos.sha256
         join users on users.id = copies.uploader_id and users.company_id = properties.company_id
-        join pickups on pickups.photo_key = copies.photo_key and pickups.unit_id <> ${unitId}
-        where photos.photo_key = ${sql.placeholder('photoKey')}
+        join pickups on pickups.photo_key = copies.photo_key and pickups.unit_id <> input."unitId"
+        where photos.photo_key = input."photoKey"
       )`,
-      hasReturnVisits: sql<boolean>`exists (select from return_visits where unit_id = ${unitId})`,
+      hasReturnVisits: sql<boolean>`exists (select from return_visits where unit_id = input."unitId")`,
     })
-    .from(shifts)
-    .innerJoin(properties, eq(properties.id, shifts.propertyId))
-    .where(
-      and(
-        eq(shifts.id, sql.placeholder('shiftId')),
-        eq(shifts.porterId, sql.placeholder('porterId')),
-      ),
+    .from(
+      fromBoundRows({
+        keyIndex: 'integer',
+        porterId: 'uuid',
+        shiftId: 'uuid',
+        unitId: 'uuid',
+        photoKey: 'uuid',
+        now: 'timestamptz',
+      }),
+    )
+    .innerJoin(
+      shifts,
+      sql`(shifts.id, shifts.porter_id) = (input."shiftId", input."porterId")`,
+    )
+    .innerJoin(properties, eq(properties.id, shifts.propertyId)),
+);
+
+const selectContextBatch = defineBatchedCall(
+  async (executor: Executor, keys: ContextKey[]) => {
+    const contexts = await preparePickupContexts(executor).execute(
+      bindRows(keys.map((key, keyIndex) => ({ ...key, keyIndex }))),
     );
-});
+    return new Map(contexts.map(context => [keys[context.keyIndex], context]));
+  },
+);
 
 /** Loads what validating the pickup needs. Returns undefined unless the shift belongs to `porterId`. */
 export async function findPickupContext(
   executor: Executor,
   porterId: string,
   { shiftId, unitId, photoKey }: PickupInput,
+  now: Date,
 ): Promise<PickupContext | undefined> {
-  const [context] = await preparePickupContext(executor).execute({
-    porterId,
-    shiftId,
-    unitId,
-    photoKey,
-  });
-  return context;
+  const key = { porterId, shiftId, unitId, photoKey, now };
+  return (await selectContextBatch(executor, key)).get(key);
 }
 
 const prepareUpsertPickups = definePreparedQuery('upsert_pickups', executor =>
@@ -84,21 +111,22 @@ const prepareUpsertPickups = definePreparedQuery('upsert_pickups', executor =>
       },
       setWhere: sql`(${pickups.shiftId}, ${pickups.unitId}) = (excluded.shift_id, excluded.unit_id)`,
     })
-    .returning({ id: pickups.id }),
+    .returning({
+      id: pickups.id,
+      shiftId: pickups.shiftId,
+      unitId: pickups.unitId,
+    }),
 );
 
 /**
- * Inserts pickups with distinct ids; a replay only lowers `capturedAt`. Returns their ids,
- * except those that exist with another shift or unit.
+ * Inserts pickups with distinct ids; a replay only lowers `capturedAt`. Returns their keys,
+ * except those whose id exists with another shift or unit.
  */
-export async function upsertPickups(
+export function upsertPickups(
   executor: Executor,
   newPickups: NewPickup[],
-): Promise<string[]> {
-  const rows = await prepareUpsertPickups(executor).execute(
-    bindRows(newPickups),
-  );
-  return rows.map(row => row.id);
+): Promise<Pick<Pickup, 'id' | 'shiftId' | 'unitId'>[]> {
+  return prepareUpsertPickups(executor).execute(bindRows(newPickups));
 }
 
 const prepareUnitPickups = definePreparedQuery('unit_pickups', executor =>
@@ -106,19 +134,16 @@ const prepareUnitPickups = definePreparedQuery('unit_pickups', executor =>
     .select()
     .from(pickups)
     .where(
-      and(
-        isAnyPlaceholderId(pickups.unitId, 'unitIds'),
-        eq(pickups.serviceDate, sql.placeholder('serviceDate')),
-      ),
+      sql`(unit_id, service_date) in (select * from ${fromBoundRows({ unitId: 'uuid', serviceDate: 'date' })})`,
     ),
 );
 
+/** Returns every pickup of the given units and dates. */
 export function selectUnitPickups(
   executor: Executor,
-  unitIds: string[],
-  serviceDate: string,
+  unitDates: Pick<Pickup, 'unitId' | 'serviceDate'>[],
 ): Promise<Pickup[]> {
-  return prepareUnitPickups(executor).execute({ unitIds, serviceDate });
+  return prepareUnitPickups(executor).execute(bindRows(unitDates));
 }
 
 const prepareUpsertUnitResults = definePreparedQuery(

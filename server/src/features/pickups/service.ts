@@ -4,7 +4,7 @@ import { isExceptionStatus } from '../../domain/pickups.ts';
 import { ApiError, requireFound } from '../../errors.ts';
 import { convertToServerTime, type DeviceInfo } from '../../http/deviceInfo.ts';
 import { assertRecordedWhileActive, type Actor } from '../auth/actor.ts';
-import { assertOwnPhotos } from '../media/service.ts';
+import { createUnknownPhotoError } from '../media/service.ts';
 import { publishReturnVisitChange } from '../returnVisits/service.ts';
 import { findPickupContext } from './queries.ts';
 import type { Pickup, PickupInput } from './schemas.ts';
@@ -45,7 +45,7 @@ export async function recordPickup(
   assertHasEvidence(input);
   assertRecordedWhileActive(actor, activityAt);
   const context = requireFound(
-    await findPickupContext(database, actor.userId, input),
+    await findPickupContext(database, actor.userId, input, receivedAt),
     `shift ${input.shiftId}`,
   );
   const { serviceDate, property, isDuplicatePhoto, hasReturnVisits } = context;
@@ -53,8 +53,8 @@ export async function recordPickup(
     context.buildingId,
     `unit ${input.unitId} of property ${property.id}`,
   );
-  if (input.photoKey) {
-    await assertOwnPhotos(database, actor, [input.photoKey], receivedAt);
+  if (input.photoKey && !context.isOwnPhoto) {
+    throw createUnknownPhotoError(actor, input.photoKey);
   }
   const anomalyCodes = detectAnomalies({
     property,
@@ -75,9 +75,12 @@ export async function recordPickup(
       receivedAt,
       anomalyCodes,
     },
-    propertyId: property.id,
-    serviceDate,
-    buildingId,
+    unitDate: {
+      propertyId: property.id,
+      buildingId,
+      unitId: input.unitId,
+      serviceDate,
+    },
     hasReturnVisits,
     activityAt,
     device,

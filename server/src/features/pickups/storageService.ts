@@ -1,27 +1,34 @@
 import { compareDesc } from 'date-fns';
+import { groupByKey } from '../../collections.ts';
+import { defineBatchedCall } from '../../batching.ts';
 import type { Database, Executor } from '../../database/connection.ts';
-import { createGroupCommit } from '../../database/groupCommit.ts';
 import { runPreparedTransaction } from '../../database/preparedQueries.ts';
 import { getSingleRow, isUniqueViolation } from '../../database/sqlHelpers.ts';
 import { selectUnitResult } from '../../domain/pickups.ts';
 import { ApiError } from '../../errors.ts';
 import { convertToServerTime, type DeviceInfo } from '../../http/deviceInfo.ts';
-import { memoizeByObject } from '../../memoizeByObject.ts';
 import { updateReturnVisits } from '../returnVisits/closingService.ts';
-import { updateShiftActivity } from '../shifts/queries.ts';
+import {
+  updateShiftActivities,
+  type ShiftActivity,
+} from '../shifts/queries.ts';
 import {
   lockSummaries,
   recountBuildings,
   recountShifts,
-  type PropertyDate,
+  type BuildingDate,
 } from '../summaries/queries.ts';
 import * as queries from './queries.ts';
 import type { Pickup } from './schemas.ts';
 
+interface UnitDate extends BuildingDate {
+  unitId: string;
+}
+
 /** A validated pickup. */
-export interface PickupWrite extends PropertyDate {
+interface PickupWrite {
   pickup: queries.NewPickup;
-  buildingId: string;
+  unitDate: UnitDate;
   hasReturnVisits: boolean;
   /** `pickup.capturedAt`, corrected for the device's clock skew. */
   activityAt: Date;
@@ -32,7 +39,7 @@ async function insertPickups(
   transaction: Executor,
   pickups: queries.NewPickup[],
 ): Promise<void> {
-  const storedIds = await queries
+  const storedKeys = await queries
     .upsertPickups(transaction, pickups)
     .catch((error: unknown) => {
       throw isUniqueViolation(error, 'pickups_photo_key_unique')
@@ -42,7 +49,13 @@ async function insertPickups(
           )
         : error;
     });
-  const conflict = pickups.find(pickup => !storedIds.includes(pickup.id));
+  const conflict = pickups.find(
+    ({ id, shiftId, unitId }) =>
+      !storedKeys.some(
+        key =>
+          key.id === id && key.shiftId === shiftId && key.unitId === unitId,
+      ),
+  );
   if (conflict) {
     throw new ApiError(
       'id_conflict',
@@ -53,17 +66,17 @@ async function insertPickups(
 
 /** Derives the unit's result from all of its pickups, so arrival order has no effect. */
 function buildUnitResult(
-  { pickup: { unitId }, propertyId, serviceDate, buildingId }: PickupWrite,
+  unitDate: UnitDate,
   storedPickups: Pickup[],
 ): queries.UnitResult {
   const result = selectUnitResult(
-    storedPickups.filter(pickup => pickup.unitId === unitId),
+    storedPickups.filter(
+      ({ unitId, serviceDate }) =>
+        unitId === unitDate.unitId && serviceDate === unitDate.serviceDate,
+    ),
   );
   return {
-    unitId,
-    serviceDate,
-    propertyId,
-    buildingId,
+    ...unitDate,
     isScheduled: false,
     status: result?.status ?? 'pending',
     pickupId: result?.id ?? null,
@@ -77,12 +90,11 @@ function getStoredPickup(write: PickupWrite, storedPickups: Pickup[]): Pickup {
   return getSingleRow(storedPickups.filter(({ id }) => id === write.pickup.id));
 }
 
-function updateLatestActivity(
-  transaction: Executor,
-  writes: PickupWrite[],
+function getLatestActivity(
+  shiftWrites: PickupWrite[],
   storedPickups: Pickup[],
-): Promise<void> {
-  const latestWrites = writes.toSorted((first, second) =>
+): ShiftActivity {
+  const latestWrites = shiftWrites.toSorted((first, second) =>
     compareDesc(first.activityAt, second.activityAt),
   );
   const [location] = latestWrites.flatMap(write => {
@@ -92,48 +104,45 @@ function updateLatestActivity(
       : { recordedAt: write.activityAt, lat, lng };
   });
   const { pickup, activityAt } = getSingleRow(latestWrites);
-  return updateShiftActivity(transaction, pickup.shiftId, {
-    activityAt,
-    location,
-  });
+  return { shiftId: pickup.shiftId, activityAt, location };
 }
 
-/** Stores pickups of one shift and updates its figures. Returns every pickup of their units on that date. */
-async function storeShiftPickups(
+/** Stores the pickups and updates their figures. Returns every pickup of their units and dates. */
+async function storePickups(
   transaction: Executor,
   writes: PickupWrite[],
 ): Promise<Pickup[]> {
-  const propertyDate: PropertyDate = getSingleRow(writes);
-  const writesByUnitId = new Map(
-    writes.map(write => [write.pickup.unitId, write]),
-  );
+  const unitDates = [
+    ...new Map(
+      writes.map(({ unitDate }) => [
+        `${unitDate.unitId}/${unitDate.serviceDate}`,
+        unitDate,
+      ]),
+    ).values(),
+  ];
+  const writesByShiftId = groupByKey(writes, write => write.pickup.shiftId);
 
-  await lockSummaries(transaction, propertyDate);
+  await lockSummaries(transaction, unitDates);
   await insertPickups(
     transaction,
     writes.map(write => write.pickup),
   );
-  const storedPickups = await queries.selectUnitPickups(
-    transaction,
-    [...writesByUnitId.keys()],
-    propertyDate.serviceDate,
-  );
+  const storedPickups = await queries.selectUnitPickups(transaction, unitDates);
   await queries.upsertUnitResults(
     transaction,
-    [...writesByUnitId.values()].map(write =>
-      buildUnitResult(write, storedPickups),
-    ),
+    unitDates.map(unitDate => buildUnitResult(unitDate, storedPickups)),
   );
-  await recountBuildings(
-    transaction,
-    propertyDate,
-    writes.map(write => write.buildingId),
-  );
+  await recountBuildings(transaction, unitDates);
   await recountShifts(
     transaction,
     storedPickups.map(pickup => pickup.shiftId),
   );
-  await updateLatestActivity(transaction, writes, storedPickups);
+  await updateShiftActivities(
+    transaction,
+    [...writesByShiftId.values()].map(shiftWrites =>
+      getLatestActivity(shiftWrites, storedPickups),
+    ),
+  );
   for (const write of writes.filter(({ hasReturnVisits }) => hasReturnVisits)) {
     const pickup = getStoredPickup(write, storedPickups);
     await updateReturnVisits(
@@ -149,19 +158,17 @@ async function storeShiftPickups(
   return storedPickups;
 }
 
-const getGroupCommit = memoizeByObject((database: Database) =>
-  createGroupCommit((writes: PickupWrite[]) =>
+const storePickupBatch = defineBatchedCall(
+  (database: Database, writes: PickupWrite[]) =>
     runPreparedTransaction(database, transaction =>
-      storeShiftPickups(transaction, writes),
+      storePickups(transaction, writes),
     ),
-  ),
 );
 
-/** Resolves after the commit. Concurrent pickups of one shift, such as a phone's backlog, share a transaction. */
+/** Resolves after the commit. Concurrent pickups share a transaction. */
 export async function storePickup(
   database: Database,
   write: PickupWrite,
 ): Promise<Pickup> {
-  const commitWrite = getGroupCommit(database);
-  return getStoredPickup(write, await commitWrite(write.pickup.shiftId, write));
+  return getStoredPickup(write, await storePickupBatch(database, write));
 }

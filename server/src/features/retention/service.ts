@@ -3,7 +3,8 @@ import type { Executor } from '../../database/connection.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { enqueueJob } from '../../jobs/enqueueJob.ts';
 import type { Actor } from '../auth/actor.ts';
-import { getThumbnailKey, UPLOAD_LIFETIME_DAYS } from '../media/service.ts';
+import { UPLOAD_LIFETIME_DAYS } from '../media/queries.ts';
+import { getThumbnailKey } from '../media/service.ts';
 import * as queries from './queries.ts';
 import { deletePhotoFilesJob, type PhotoRetention } from './schemas.ts';
 

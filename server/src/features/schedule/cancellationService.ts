@@ -48,9 +48,7 @@ async function storeCancellation(
   services: ServiceReference[],
   cancellation: queries.Cancellation,
 ): Promise<void> {
-  for (const service of services) {
-    await lockSummaries(transaction, service);
-  }
+  await lockSummaries(transaction, services);
   const serviceIds = services.map(service => service.id);
   const rows = await queries.updateCancellations(
     transaction,

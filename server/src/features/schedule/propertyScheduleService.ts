@@ -17,9 +17,10 @@ export async function lockCurrentSummaries(
   now: Date,
 ): Promise<void> {
   const localDate = getLocalDate(now, timezone);
-  for (const serviceDate of [addServiceDays(localDate, -1), localDate]) {
-    await lockSummaries(transaction, { propertyId, serviceDate });
-  }
+  await lockSummaries(transaction, [
+    { propertyId, serviceDate: addServiceDays(localDate, -1) },
+    { propertyId, serviceDate: localDate },
+  ]);
 }
 
 /**

@@ -1,6 +1,10 @@
 import { and, desc, eq, inArray, lte, ne, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/connection.ts';
-import { definePreparedQuery } from '../../database/preparedQueries.ts';
+import {
+  bindRows,
+  definePreparedQuery,
+  fromBoundRows,
+} from '../../database/preparedQueries.ts';
 import { properties } from '../../database/schema/properties.ts';
 import {
   assignments,
@@ -140,36 +144,50 @@ export async function closeShift(
     .where(and(eq(shifts.id, shiftId), ne(shifts.status, 'closed')));
 }
 
-const prepareUpdateActivity = definePreparedQuery(
-  'update_shift_activity',
+export interface ShiftActivity {
+  shiftId: string;
+  activityAt?: Date;
+  location?: HeartbeatInput;
+}
+
+const prepareUpdateActivities = definePreparedQuery(
+  'update_shift_activities',
   executor => {
-    const locationAt = sql.placeholder('locationAt');
-    const isLaterLocation = sql`${locationAt} > ${shifts.lastLocationAt}`;
+    const isLaterLocation = sql`input."recordedAt" > ${shifts.lastLocationAt}`;
     return executor
       .update(shifts)
       .set({
-        lastActivityAt: sql`greatest(${shifts.lastActivityAt}, ${sql.placeholder('activityAt')})`,
-        lastLocationAt: sql`greatest(${shifts.lastLocationAt}, ${locationAt})`,
-        lastLat: sql`case when ${isLaterLocation} then ${sql.placeholder('lat')} else ${shifts.lastLat} end`,
-        lastLng: sql`case when ${isLaterLocation} then ${sql.placeholder('lng')} else ${shifts.lastLng} end`,
+        lastActivityAt: sql`greatest(${shifts.lastActivityAt}, input."activityAt")`,
+        lastLocationAt: sql`greatest(${shifts.lastLocationAt}, input."recordedAt")`,
+        lastLat: sql`case when ${isLaterLocation} then input.lat else ${shifts.lastLat} end`,
+        lastLng: sql`case when ${isLaterLocation} then input.lng else ${shifts.lastLng} end`,
       })
-      .where(eq(shifts.id, sql.placeholder('shiftId')));
+      .from(
+        fromBoundRows({
+          shiftId: 'uuid',
+          activityAt: 'timestamptz',
+          recordedAt: 'timestamptz',
+          lat: 'float8',
+          lng: 'float8',
+        }),
+      )
+      .where(sql`${shifts.id} = input."shiftId"`);
   },
 );
 
-/** Stores each of `activityAt` and `location`, unless the shift has a later one. */
-export async function updateShiftActivity(
+/** Stores each `activityAt` and `location` of distinct shifts, unless the shift has a later one. */
+export async function updateShiftActivities(
   executor: Executor,
-  shiftId: string,
-  { activityAt, location }: { activityAt?: Date; location?: HeartbeatInput },
+  activities: ShiftActivity[],
 ): Promise<void> {
-  await prepareUpdateActivity(executor).execute({
-    shiftId,
-    activityAt,
-    locationAt: location?.recordedAt,
-    lat: location?.lat,
-    lng: location?.lng,
-  });
+  await prepareUpdateActivities(executor).execute(
+    bindRows(
+      activities.map(({ location, ...activity }) => ({
+        ...activity,
+        ...location,
+      })),
+    ),
+  );
 }
 
 export function autoCloseOverdueShifts(

@@ -135,9 +135,9 @@ export async function recordHeartbeat(
     device,
     clock.now(),
   );
-  await queries.updateShiftActivity(database, shiftId, {
-    location: { ...location, recordedAt },
-  });
+  await queries.updateShiftActivities(database, [
+    { shiftId, location: { ...location, recordedAt } },
+  ]);
   eventBus.publish({ topic: 'progress', propertyId: property.id });
 }
 

@@ -1,6 +1,7 @@
 import type { Executor } from '../../database/connection.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import {
+  listBuildingDates,
   lockSummaries,
   recountBuildings,
   updateCancelledBuildings,
@@ -12,13 +13,13 @@ export async function snapshotService(
   transaction: Executor,
   service: queries.ServiceReference,
 ): Promise<void> {
-  await lockSummaries(transaction, service);
+  await lockSummaries(transaction, [service]);
   const buildingIds = await queries.snapshotBuildings(transaction, service.id);
   if (!buildingIds) {
     return;
   }
   await queries.snapshotUnits(transaction, service, buildingIds);
-  await recountBuildings(transaction, service, buildingIds);
+  await recountBuildings(transaction, listBuildingDates(service, buildingIds));
   await updateCancelledBuildings(transaction, service);
 }
 

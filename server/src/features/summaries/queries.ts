@@ -1,7 +1,9 @@
-import { and, sql, type SQL } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { Executor } from '../../database/connection.ts';
 import {
+  bindRows,
   definePreparedQuery,
+  fromBoundRows,
   isAnyPlaceholderId,
 } from '../../database/preparedQueries.ts';
 import { buildingSummaries } from '../../database/schema/pickups.ts';
@@ -14,27 +16,41 @@ export interface PropertyDate {
   serviceDate: string;
 }
 
-const propertyIdPlaceholder = sql.placeholder('propertyId');
-const serviceDatePlaceholder = sql.placeholder('serviceDate');
-const isPropertyDate = sql`(property_id, service_date) = (${propertyIdPlaceholder}, ${serviceDatePlaceholder})`;
+export interface BuildingDate extends PropertyDate {
+  buildingId: string;
+}
 
-const prepareLock = definePreparedQuery('lock_summaries', executor =>
+export function listBuildingDates(
+  { propertyId, serviceDate }: PropertyDate,
+  buildingIds: string[],
+): BuildingDate[] {
+  return buildingIds.map(buildingId => ({
+    propertyId,
+    serviceDate,
+    buildingId,
+  }));
+}
+
+const boundPropertyDates = sql`(select distinct * from ${fromBoundRows({ propertyId: 'uuid', serviceDate: 'date' })})`;
+
+// Every transaction locks in the same order, which prevents deadlocks.
+const prepareLocks = definePreparedQuery('lock_summaries', executor =>
   executor
-    .select({})
-    .from(
-      sql`pg_advisory_xact_lock(hashtext(${propertyIdPlaceholder}), hashtext(${serviceDatePlaceholder}))`,
-    ),
+    .select({
+      lock: sql`pg_advisory_xact_lock(hashtext("propertyId"::text), hashtext("serviceDate"::text))`,
+    })
+    .from(sql`(${boundPropertyDates} order by 1, 2) as sorted_input`),
 );
 
 /**
- * Serializes the transactions that change the unit results of one property and date,
+ * Serializes the transactions that change the unit results of a property and date,
  * so that each recount sees all earlier ones. Released when the transaction ends.
  */
 export async function lockSummaries(
   transaction: Executor,
-  { propertyId, serviceDate }: PropertyDate,
+  propertyDates: PropertyDate[],
 ): Promise<void> {
-  await prepareLock(transaction).execute({ propertyId, serviceDate });
+  await prepareLocks(transaction).execute(bindRows(propertyDates));
 }
 
 const prepareRecountServices = definePreparedQuery(
@@ -66,11 +82,12 @@ const prepareRecountServices = definePreparedQuery(
             isReportRequested: sql`false`.as('is_report_requested'),
           })
           .from(
-            sql`(
+            sql`${boundPropertyDates} as input, lateral (
           select *, row_number() over (partition by building_id order by window_end_at desc, id) = 1 as is_last_service
           from scheduled_services
           join building_summaries using (property_id, service_date)
-          where ${isPropertyDate} and cancelled_at is null and building_id = any(snapshot_building_ids)
+          where (property_id, service_date) = (input."propertyId", input."serviceDate")
+            and cancelled_at is null and building_id = any(snapshot_building_ids)
         ) as service_buildings`,
           )
           .groupBy(sql`id, property_id, service_date, window_end_at`),
@@ -90,12 +107,7 @@ const prepareRecountServices = definePreparedQuery(
       }),
 );
 
-function countBuildingResults(condition: SQL): SQL {
-  return sql`(
-    select count(*) from unit_results
-    where ${isPropertyDate} and building_id = building_summaries.building_id and is_scheduled and ${condition}
-  )`;
-}
+const isBoundBuilding = sql`(property_id, service_date, building_id) = (building."propertyId", building."serviceDate", building."buildingId")`;
 
 const prepareRecountBuildings = definePreparedQuery(
   'recount_buildings',
@@ -103,35 +115,35 @@ const prepareRecountBuildings = definePreparedQuery(
     executor
       .update(buildingSummaries)
       .set({
-        unitCount: countBuildingResults(sql`true`),
-        collectedCount: countBuildingResults(sql`status = 'collected'`),
-        noBinCount: countBuildingResults(sql`status = 'no_bin'`),
-        skippedCount: countBuildingResults(sql`status = 'skipped'`),
-        photoCount: countBuildingResults(sql`has_photo`),
+        unitCount: sql`counts.unit_count`,
+        collectedCount: sql`counts.collected_count`,
+        noBinCount: sql`counts.no_bin_count`,
+        skippedCount: sql`counts.skipped_count`,
+        photoCount: sql`counts.photo_count`,
       })
-      .where(
-        and(
-          isPropertyDate,
-          isAnyPlaceholderId(buildingSummaries.buildingId, 'buildingIds'),
-        ),
-      ),
+      .from(
+        sql`(select distinct * from ${fromBoundRows({ propertyId: 'uuid', serviceDate: 'date', buildingId: 'uuid' })}) as building, lateral (
+          select
+            count(*) as unit_count,
+            count(*) filter (where status = 'collected') as collected_count,
+            count(*) filter (where status = 'no_bin') as no_bin_count,
+            count(*) filter (where status = 'skipped') as skipped_count,
+            count(*) filter (where has_photo) as photo_count
+          from unit_results
+          where ${isBoundBuilding} and is_scheduled
+        ) as counts`,
+      )
+      .where(isBoundBuilding),
 );
 
-/** Recounts the summaries of `buildingIds`, then those of the date's services. */
+/** Recounts the summaries of the buildings, then those of their services. */
 export async function recountBuildings(
   transaction: Executor,
-  { propertyId, serviceDate }: PropertyDate,
-  buildingIds: string[],
+  buildingDates: BuildingDate[],
 ): Promise<void> {
-  await prepareRecountBuildings(transaction).execute({
-    propertyId,
-    serviceDate,
-    buildingIds,
-  });
-  await prepareRecountServices(transaction).execute({
-    propertyId,
-    serviceDate,
-  });
+  const boundRows = bindRows(buildingDates);
+  await prepareRecountBuildings(transaction).execute(boundRows);
+  await prepareRecountServices(transaction).execute(boundRows);
 }
 
 const prepareRecountShifts = definePreparedQuery('recount_shifts', executor =>
@@ -173,8 +185,7 @@ export async function updateCancelledBuildings(
   await transaction.execute(
     sql`delete from service_summaries where property_id = ${propertyId} and service_date = ${serviceDate}`,
   );
-  await prepareRecountServices(transaction).execute({
-    propertyId,
-    serviceDate,
-  });
+  await prepareRecountServices(transaction).execute(
+    bindRows([{ propertyId, serviceDate }]),
+  );
 }
