@@ -2,6 +2,7 @@ import { subMinutes } from 'date-fns';
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { shifts } from '../../src/database/schema/shifts.ts';
+import { getProgress } from '../support/progress.ts';
 import { createOpenShift } from '../support/scenarios.ts';
 import type { TestClient, TestResponse } from '../support/testClient.ts';
 import { startTestServer } from '../support/testServer.ts';
@@ -83,5 +84,39 @@ describe('concurrent pickups of one shift', () => {
         lastLat: 32.1,
       },
     ]);
+  });
+});
+
+describe('concurrent pickups of two companies', () => {
+  it('counts each pickup for its own property', async () => {
+    const first = await createOpenShift(server);
+    const second = await createOpenShift(server);
+
+    await Promise.all([
+      first.shift.postPickup('101', { status: 'no_bin' }),
+      second.shift.postPickup('101', { status: 'skipped' }),
+      second.shift.postPickup('102', { status: 'skipped' }),
+    ]);
+
+    expect([await getProgress(first), await getProgress(second)]).toMatchObject(
+      [
+        { noBinCount: 1, skippedCount: 0 },
+        { noBinCount: 0, skippedCount: 2 },
+      ],
+    );
+  });
+
+  it("refuses a copy of the owner's pickup from the other company's porter", async () => {
+    const owner = await createOpenShift(server);
+    const other = await createOpenShift(server);
+    const pickup = await owner.shift.buildPickup('101');
+
+    const responses = await Promise.all(
+      [owner, other].map(({ porter }) =>
+        porter.client.post('/pickups', pickup),
+      ),
+    );
+
+    expect(responses.map(({ status }) => status)).toEqual([200, 404]);
   });
 });
