@@ -1,4 +1,3 @@
-import { sql } from 'drizzle-orm';
 import {
   boolean,
   doublePrecision,
@@ -65,6 +64,8 @@ export const buildings = pgTable(
     label: text().notNull(),
     sortOrder: integer().notNull(),
     active: boolean().notNull().default(true),
+    /** Triggers on `units` maintain it; see the migration `count_active_units`. */
+    activeUnitCount: integer().notNull().default(0),
   },
   table => [unique('buildings_label_unique').on(table.propertyId, table.label)],
 );
@@ -86,8 +87,5 @@ export const units = pgTable(
       'gin',
       tokenizeUnitNumber(table.number),
     ),
-    index('units_active_index')
-      .on(table.buildingId)
-      .where(sql`active`),
   ],
 );

@@ -74,7 +74,7 @@ function selectCounts(propertyDates: readonly PropertyDate[]): SQL {
       union all
       select
         buildings.id,
-        coalesce(unit_count, (select count(*)::int from units where units.building_id = buildings.id and units.active)),
+        coalesce(unit_count, active_unit_count),
         coalesce(collected_count, 0),
         coalesce(no_bin_count, 0),
         coalesce(skipped_count, 0)

@@ -20,11 +20,7 @@ const isActiveBuilding = sql`buildings.property_id = properties.id and buildings
 
 const setupCounts = {
   buildingCount: sql<number>`(select count(*)::int from buildings where ${isActiveBuilding})`,
-  unitCount: sql<number>`(
-    select count(*)::int from buildings
-    join units on units.building_id = buildings.id and units.active
-    where ${isActiveBuilding}
-  )`,
+  unitCount: sql<number>`(select coalesce(sum(active_unit_count), 0)::int from buildings where ${isActiveBuilding})`,
   routeCount: sql<number>`(
     select count(*)::int from service_routes
     where service_routes.property_id = properties.id and service_routes.archived_at is null

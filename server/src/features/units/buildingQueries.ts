@@ -11,7 +11,7 @@ const buildingColumns = {
   id: buildings.id,
   label: buildings.label,
   active: buildings.active,
-  unitCount: sql<number>`(select count(*)::int from units where building_id = buildings.id and units.active)`,
+  unitCount: buildings.activeUnitCount,
   isRouted: isRoutedBuilding,
 };
 
