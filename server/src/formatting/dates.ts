@@ -1,27 +1,40 @@
 // English dates and times for emails, the portal and PDFs.
-import { TZDate, tzName } from '@date-fns/tz';
-import { format } from 'date-fns';
 
-const DATE_PATTERNS = {
+const FORMAT_OPTIONS = {
   /** Jan 7 */
-  short: 'MMM d',
+  short: { month: 'short', day: 'numeric' },
   /** Thu, Jan 7 */
-  medium: 'EEE, MMM d',
+  medium: { weekday: 'short', month: 'short', day: 'numeric' },
   /** Thursday, Jan 7 */
-  long: 'EEEE, MMM d',
+  long: { weekday: 'long', month: 'short', day: 'numeric' },
   /** Jan 7, 2027 */
-  withYear: 'MMM d, yyyy',
+  withYear: { dateStyle: 'medium' },
   /** Thursday, January 7, 2027 */
-  full: 'EEEE, MMMM d, yyyy',
-};
-type DateStyle = keyof typeof DATE_PATTERNS;
+  full: { dateStyle: 'full' },
+  time: { timeStyle: 'short' },
+  zone: { timeZoneName: 'short' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+type FormatName = keyof typeof FORMAT_OPTIONS;
+type DateStyle = Exclude<FormatName, 'time' | 'zone'>;
+
+// Constructing a formatter costs far more than using it.
+const formatters = new Map<string, Intl.DateTimeFormat>();
+
+function getFormatter(name: FormatName, timeZone: string): Intl.DateTimeFormat {
+  const key = `${name} ${timeZone}`;
+  const formatter =
+    formatters.get(key) ??
+    new Intl.DateTimeFormat('en-US', { ...FORMAT_OPTIONS[name], timeZone });
+  formatters.set(key, formatter);
+  return formatter;
+}
 
 export function formatDate(
   instant: Date,
   timezone: string,
   style: DateStyle = 'short',
 ): string {
-  return format(new TZDate(instant, timezone), DATE_PATTERNS[style]);
+  return getFormatter(style, timezone).format(instant);
 }
 
 /** Formats a `YYYY-MM-DD` date. */
@@ -34,12 +47,14 @@ export function formatServiceDate(
 
 /** Returns "8:42 PM". */
 export function formatTime(instant: Date, timezone: string): string {
-  return format(new TZDate(instant, timezone), 'h:mm a');
+  // Some ICU versions put a narrow no-break space before "PM".
+  return getFormatter('time', timezone).format(instant).replace('\u202f', ' ');
 }
 
 /** Returns "CST". */
 export function formatZoneName(instant: Date, timezone: string): string {
-  return tzName(timezone, instant, 'short');
+  const parts = getFormatter('zone', timezone).formatToParts(instant);
+  return parts.find(part => part.type === 'timeZoneName')?.value ?? timezone;
 }
 
 /** Returns "Jan 7, 8:42 PM". */

@@ -166,6 +166,7 @@ export function selectIssueCounts(
   executor: Executor,
   actor: Actor,
   now: Date,
+  propertyId?: string,
 ): Promise<PropertyIssueCounts[]> {
   return executor
     .select({
@@ -174,7 +175,13 @@ export function selectIssueCounts(
       unresolvedCount: sql<number>`count(*)::int`,
     })
     .from(issues)
-    .where(and(isReadableIssue(actor, now), isUnresolvedIssue))
+    .where(
+      and(
+        isReadableIssue(actor, now),
+        isUnresolvedIssue,
+        propertyId ? eq(issues.propertyId, propertyId) : undefined,
+      ),
+    )
     .groupBy(issues.propertyId);
 }
 

@@ -130,8 +130,9 @@ export function listServiceDateIssues(
 export function listPropertyIssueCounts(
   { database, clock }: Dependencies,
   actor: Actor,
+  propertyId?: string,
 ): Promise<queries.PropertyIssueCounts[]> {
-  return queries.selectIssueCounts(database, actor, clock.now());
+  return queries.selectIssueCounts(database, actor, clock.now(), propertyId);
 }
 
 export async function getIssueCounts(

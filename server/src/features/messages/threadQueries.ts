@@ -104,6 +104,7 @@ export function selectUnreadCounts(
   executor: Executor,
   userId: string,
   now: Date,
+  propertyId?: string,
 ): Promise<ThreadUnreadCount[]> {
   return executor
     .select({
@@ -112,7 +113,12 @@ export function selectUnreadCounts(
     })
     .from(properties)
     .leftJoin(threadReadPositions, isOwnReadPosition(userId))
-    .where(isAccessibleProperty(properties.id, userId, now));
+    .where(
+      and(
+        isAccessibleProperty(properties.id, userId, now),
+        propertyId ? eq(properties.id, propertyId) : undefined,
+      ),
+    );
 }
 
 export function selectReaders(

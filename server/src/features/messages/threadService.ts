@@ -71,8 +71,14 @@ export async function getThread(
 export function listThreadUnreadCounts(
   { database, clock }: Dependencies,
   actor: Actor,
+  propertyId?: string,
 ): Promise<queries.ThreadUnreadCount[]> {
-  return queries.selectUnreadCounts(database, actor.userId, clock.now());
+  return queries.selectUnreadCounts(
+    database,
+    actor.userId,
+    clock.now(),
+    propertyId,
+  );
 }
 
 export async function countUnreadMessages(

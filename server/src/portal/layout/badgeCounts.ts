@@ -10,10 +10,11 @@ export type BadgeCounts = Partial<Record<Section, number>>;
 export async function loadBadgeCounts(
   dependencies: Dependencies,
   actor: Actor,
+  onlyPropertyId?: string,
 ): Promise<Record<string, BadgeCounts>> {
   const [issueCounts, messageCounts] = await Promise.all([
-    listPropertyIssueCounts(dependencies, actor),
-    listThreadUnreadCounts(dependencies, actor),
+    listPropertyIssueCounts(dependencies, actor, onlyPropertyId),
+    listThreadUnreadCounts(dependencies, actor, onlyPropertyId),
   ]);
   const countsByProperty: Record<string, BadgeCounts> = {};
   for (const { propertyId, unacknowledgedCount } of issueCounts) {

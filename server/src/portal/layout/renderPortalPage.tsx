@@ -42,7 +42,7 @@ export async function renderPortalPage(
   const [user, properties, badgeCounts] = await Promise.all([
     getCurrentUser(dependencies, actor.userId),
     listProperties(dependencies, actor, { limit: SWITCHER_PROPERTY_COUNT }),
-    property ? loadBadgeCounts(dependencies, actor) : undefined,
+    property ? loadBadgeCounts(dependencies, actor, property.id) : undefined,
   ]);
   const documentTitle =
     property && property.name !== title ? `${title} · ${property.name}` : title;
