@@ -4,6 +4,7 @@ import type { Dependencies } from './dependencies.ts';
 import { ApiError } from './errors.ts';
 import type { StreamRegistry } from './features/events/streamRegistry.ts';
 import { limitBodySize } from './http/bodyLimit.ts';
+import { disableCachingByDefault } from './http/cacheControl.ts';
 import type { AppEnvironment } from './http/environment.ts';
 import { handleError } from './http/errorHandler.ts';
 import { logRequest } from './http/requestLogging.ts';
@@ -21,7 +22,7 @@ export function createApp(
   });
   app.use(logRequest);
   app.route('/', pageRoutes);
-  app.use(limitBodySize);
+  app.use(disableCachingByDefault, limitBodySize);
   app.route('/', apiRoutes);
   app.notFound(context =>
     handleError(

@@ -17,6 +17,12 @@ describe('request handling', () => {
     });
   });
 
+  it('forbids caching of an API response', async () => {
+    const response = await server.client.fetch('/health');
+
+    expect(response.headers.get('Cache-Control')).toBe('no-store');
+  });
+
   it('answers an unknown path with a coded error', async () => {
     expect(await server.client.get('/unknown')).toMatchObject({
       status: 404,
