@@ -75,6 +75,10 @@ export function createFakeFileSystem(
     },
     hasFile: async relativePath =>
       documentFiles.get(relativePath) !== undefined,
+    listFiles: async relativeDirectory =>
+      [...documentFiles.keys()].filter(relativePath =>
+        relativePath.startsWith(`${relativeDirectory}/`),
+      ),
     calculateSha256: async relativePath =>
       bytesToHex(sha256(readFile(resolveUri(relativePath)))),
     async deleteFile(relativePath) {

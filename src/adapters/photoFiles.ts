@@ -11,6 +11,8 @@ export interface PhotoFiles {
   /** Returns the current URI of the file, for `Image` and for uploads. */
   resolveUri(relativePath: string): string;
   hasFile(relativePath: string): Promise<boolean>;
+  /** Returns the relative path of each file, or none when the directory is missing. */
+  listFiles(relativeDirectory: string): Promise<string[]>;
   /** Returns the digest as lowercase hexadecimal. */
   calculateSha256(relativePath: string): Promise<string>;
   /** Resolves also when the file is missing. */

@@ -2,6 +2,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { z } from 'zod';
 
 import { useDependencies } from '../adapters/DependenciesProvider';
+import { getDraftKey } from './draftKeys';
 import { ignoreError } from './ignoreError';
 import { parseJson } from './parseJson';
 import { useUserServices } from './ServicesProvider';
@@ -11,10 +12,6 @@ export interface DraftType<Draft> {
   name: string;
   schema: z.ZodType<Draft>;
   hasContent(draft: Draft): boolean;
-}
-
-function getStorageKey(name: string, userId: string): string {
-  return `${name}:v1:${userId}`;
 }
 
 /** Returns the user's draft, or null. */
@@ -27,7 +24,7 @@ export function useStoredDraft<Draft>(
   return useQuery({
     queryKey: ['draft', name],
     queryFn: async () =>
-      parseJson(await storage.getItem(getStorageKey(name, userId)), schema),
+      parseJson(await storage.getItem(getDraftKey(name, userId)), schema),
     select,
     networkMode: 'always',
     staleTime: 'static',
@@ -47,7 +44,7 @@ export function useSaveDraft<Draft>({
     // Parsing drops the other fields of the caller's objects, such as a property's gate code.
     const storedDraft = draft && hasContent(draft) ? schema.parse(draft) : null;
     queryClient.setQueryData(['draft', name], storedDraft);
-    const key = getStorageKey(name, userId);
+    const key = getDraftKey(name, userId);
     const write = storedDraft
       ? storage.setItem(key, JSON.stringify(storedDraft))
       : storage.removeItem(key);

@@ -35,6 +35,23 @@ async function queueTwentyPickups() {
   return { porter, pickupIds };
 }
 
+/** Returns a porter whose pickup was refused with a Retry-After of 60 seconds. */
+async function queueRateLimitedPickup(): Promise<TestPorter> {
+  const porter = await startTestPorter();
+  porter.server.injectFault(
+    {
+      type: 'refuse',
+      status: 429,
+      code: 'rate_limited',
+      retryAfterSeconds: 60,
+    },
+    { path: '/pickups', count: 1 },
+  );
+  await porter.recordPickup('101', NO_BIN);
+  await jest.advanceTimersByTimeAsync(0);
+  return porter;
+}
+
 /** Returns a porter with a working network and a pickup that is minutes from its next retry. */
 async function queuePickupInLongBackoff(): Promise<TestPorter> {
   const porter = await startTestPorter();
@@ -110,18 +127,7 @@ describe('backoff', () => {
   });
 
   it('waits for Retry-After, despite a new record and a reconnect', async () => {
-    const porter = await startTestPorter();
-    porter.server.injectFault(
-      {
-        type: 'refuse',
-        status: 429,
-        code: 'rate_limited',
-        retryAfterSeconds: 60,
-      },
-      { path: '/pickups', count: 1 },
-    );
-    await porter.recordPickup('101', NO_BIN);
-    await jest.advanceTimersByTimeAsync(0);
+    const porter = await queueRateLimitedPickup();
 
     await porter.recordPickup('102', NO_BIN);
     goOffline(porter);
@@ -131,6 +137,15 @@ describe('backoff', () => {
 
     await jest.advanceTimersByTimeAsync(1_000);
     expect(porter.server.state.pickups.size).toBe(2);
+  });
+
+  it('sends in the background task once Retry-After has passed with timers suspended', async () => {
+    const porter = await queueRateLimitedPickup();
+
+    porter.dependencies.clock.advanceTime(60_000);
+    await runBackgroundTasks(porter.dependencies);
+
+    expect(porter.server.state.pickups.size).toBe(1);
   });
 
   it('retries on time after the device clock is set back', async () => {

@@ -1,6 +1,8 @@
 import type { AppDependencies } from '../adapters/appDependencies';
 import type { ApiClient } from '../services/apiClient';
+import { ignoreError } from '../services/ignoreError';
 import { createBackoff, type QueuePause } from './backoff';
+import { deleteOrphanedPhotos } from './deleteOrphanedPhotos';
 import { discardItem } from './discardItem';
 import { loadItems } from './loadItems';
 import { createPhotoStore, type PhotoStore } from './photoStore';
@@ -56,11 +58,12 @@ export async function startSyncEngine({
 }: SyncEngineOptions): Promise<SyncEngine> {
   const { appState, clock, connectivity, photoFiles, storage } = dependencies;
   const queueStorage = createQueueStorage(storage, userId);
-  const { items, unreadableCount } = await loadItems(
-    dependencies,
-    queueStorage,
+  const storedQueue = await loadItems(dependencies, queueStorage);
+  // A file that remains costs only disk space.
+  await deleteOrphanedPhotos(dependencies, userId, storedQueue).catch(
+    ignoreError,
   );
-  const queue = createQueue(queueStorage, items);
+  const queue = createQueue(queueStorage, storedQueue.items);
   const photoStore = createPhotoStore(dependencies, userId, queue);
   const backoff = createBackoff({
     clock,
@@ -96,7 +99,7 @@ export async function startSyncEngine({
     listener.onChanged(changedItems, {
       unsentCount: queue.unsentItems.size,
       failedCount: queue.getFailedCount(),
-      unreadableCount,
+      unreadableCount: storedQueue.unreadableCount,
       isSending: worker.isDraining(),
       pause: backoff.getPause(),
     });
@@ -108,7 +111,12 @@ export async function startSyncEngine({
   }
 
   function drain(): Promise<void> {
-    return backoff.getPause()?.isServerRequested ? worker.drain() : sendNow();
+    const pause = backoff.getPause();
+    // Android suspends the timer of a pause in the background, so the pause can outlast `retryAtMs`.
+    const isRetryAfterInForce =
+      pause?.isServerRequested &&
+      pause.retryAtMs > clock.getCurrentTime().getTime();
+    return isRetryAfterInForce ? worker.drain() : sendNow();
   }
 
   const subscriptions = [

@@ -4,6 +4,7 @@ import {
   hash,
   mkdir,
   moveFile,
+  readdir,
   unlink,
 } from '@dr.pogodin/react-native-fs';
 import type { PhotoFiles } from '../photoFiles';
@@ -21,6 +22,11 @@ export const photoFiles: PhotoFiles = {
     }),
   resolveUri: relativePath => `file://${resolvePath(relativePath)}`,
   hasFile: relativePath => exists(resolvePath(relativePath)),
+  async listFiles(relativeDirectory) {
+    const path = resolvePath(relativeDirectory);
+    const fileNames = (await exists(path)) ? await readdir(path) : [];
+    return fileNames.map(fileName => `${relativeDirectory}/${fileName}`);
+  },
   calculateSha256: relativePath => hash(resolvePath(relativePath), 'sha256'),
   async deleteFile(relativePath) {
     const path = resolvePath(relativePath);
