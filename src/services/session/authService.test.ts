@@ -18,6 +18,14 @@ const getAuthState = (phone: TestPhone) => phone.services.store.getState().auth;
 const countRequests = (phone: TestPhone, path: string) =>
   phone.server.requests.filter(request => request.path === path).length;
 
+it('opens one session for two concurrent sign-ins', async () => {
+  const phone = await startTestPhone({ isSignedIn: false });
+
+  await Promise.all([signIn(phone, phone.user), signIn(phone, phone.user)]);
+
+  expect(countRequests(phone, '/auth/login')).toBe(1);
+});
+
 describe('token refresh', () => {
   it('runs once for concurrent requests with an expired token', async () => {
     const phone = await startTestPhone();

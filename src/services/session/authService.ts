@@ -36,6 +36,7 @@ export function createAuthService(
 ): AuthService {
   const sessionStorage = createSessionStorage(dependencies);
   let active: { session: Session; services: UserServices } | null = null;
+  let pendingSignIn: Promise<void> | null = null;
 
   async function openSession(
     session: Session,
@@ -58,6 +59,18 @@ export function createAuthService(
     });
     active = { session, services };
     store.dispatch(sessionUpdated(session));
+  }
+
+  async function createSession(credentials: Credentials): Promise<void> {
+    const { accessToken, refreshToken, user } = await readData(
+      publicApi.POST('/auth/login', { body: credentials }),
+    );
+    const id = dependencies.idGenerator.generateId();
+    const session = { id, user, isDeactivated: false };
+    await sessionStorage.saveRefreshToken(id, refreshToken);
+    await sessionStorage.saveCurrentSession(session);
+    await openSession(session, accessToken);
+    void sendPendingLogouts();
   }
 
   function updateSession(changes: Partial<Session>): void {
@@ -118,16 +131,12 @@ export function createAuthService(
       }
       void sendPendingLogouts();
     },
-    async signIn(credentials) {
-      const { accessToken, refreshToken, user } = await readData(
-        publicApi.POST('/auth/login', { body: credentials }),
-      );
-      const id = dependencies.idGenerator.generateId();
-      const session = { id, user, isDeactivated: false };
-      await sessionStorage.saveRefreshToken(id, refreshToken);
-      await sessionStorage.saveCurrentSession(session);
-      await openSession(session, accessToken);
-      void sendPendingLogouts();
+    signIn(credentials) {
+      // A second session would start a second worker on the user's queue.
+      pendingSignIn ??= createSession(credentials).finally(() => {
+        pendingSignIn = null;
+      });
+      return pendingSignIn;
     },
     signOut: () => closeSession('requested'),
     updateUser(user) {
