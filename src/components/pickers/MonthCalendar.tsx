@@ -111,12 +111,16 @@ export function MonthCalendar({
   );
   const monthId = toDateId(month);
   const nextMonth = addMonths(month, 1);
-  const { weeksList, weekDaysList } = useCalendar({
+  const { calendarRowMonth, weeksList, weekDaysList } = useCalendar({
     calendarMonthId: monthId,
     calendarMinDateId: minDate,
     calendarMaxDateId: maxDate,
     calendarActiveDateRanges: [{ startId: startDate, endId: endDate }],
     calendarFirstDayOfWeek: 'sunday',
+    // The defaults construct 50 Intl.DateTimeFormat objects per render, which is slow with the phone's polyfill.
+    getCalendarDayFormat: date => String(date.getDate()),
+    getCalendarWeekDayFormat: date => formatWeekday(date.getDay()),
+    getCalendarMonthFormat: date => formatServiceDate(toDateId(date), 'month'),
   });
 
   return (
@@ -134,7 +138,7 @@ export function MonthCalendar({
           aria-live="polite"
           maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
         >
-          {formatServiceDate(monthId, 'month')}
+          {calendarRowMonth}
         </Text>
         <IconButton
           variant="plain"
@@ -145,16 +149,16 @@ export function MonthCalendar({
         />
       </Row>
       <Row gap={0} aria-hidden>
-        {weekDaysList.map((_, dayIndex) => (
+        {weekDaysList.map(weekdayLabel => (
           <Text
-            key={dayIndex}
+            key={weekdayLabel}
             variant="footnote"
             color="textMuted"
             align="center"
             maxFontSizeMultiplier={MAX_FONT_SCALE.large}
             style={styles.cell}
           >
-            {formatWeekday(dayIndex)}
+            {weekdayLabel}
           </Text>
         ))}
       </Row>
