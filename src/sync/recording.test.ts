@@ -40,6 +40,36 @@ describe('recording', () => {
     });
   });
 
+  it('reports a device clock that is three hours ahead at upload', async () => {
+    const porter = await startTestPorter();
+    goOffline(porter);
+    await porter.recordPickup('101');
+    const deviceTime = '2027-01-08T05:42:00.000Z';
+    porter.dependencies.clock.setTime(deviceTime);
+
+    await goOnline(porter);
+
+    const request = porter.server.requests.find(
+      ({ path }) => path === '/pickups',
+    );
+    expect(request?.headers.get('x-device-time')).toBe(deviceTime);
+  });
+
+  it('sends the app version and device model with a photo', async () => {
+    const porter = await startTestPorter();
+
+    await porter.recordPickup('101');
+    await porter.getEngine().drain();
+
+    const request = porter.server.requests.find(
+      ({ path }) => path === '/media',
+    );
+    expect(Object.fromEntries(request?.headers ?? [])).toMatchObject({
+      'x-app-version': '1.0.0 (1)',
+      'x-device-model': 'Simulated phone',
+    });
+  });
+
   it('counts records, not requests', async () => {
     const porter = await startTestPorter();
     goOffline(porter);

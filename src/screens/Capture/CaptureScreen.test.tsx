@@ -213,6 +213,18 @@ describe('each photo lands once on the unit that was on screen', () => {
 });
 
 describe('failures', () => {
+  it('saves the photo without a position when the GPS times out', async () => {
+    const app = await renderCapture();
+    app.dependencies.location.setState({ errorCode: 'timeout' });
+    app.dependencies.clock.advanceTime(60_000);
+
+    await takePhoto('101');
+
+    expect(listStoredPickups(app)).toMatchObject([
+      { photographedUnit: '101', lat: null },
+    ]);
+  });
+
   it('leaves the unit pending and says why when the capture fails', async () => {
     const app = await renderCapture();
     app.dependencies.camera.failNextCapture(new Error('session interrupted'));
