@@ -3,6 +3,7 @@ import type {
   TDocumentDefinitions,
 } from 'pdfmake/interfaces.js';
 import { Piscina } from 'piscina';
+import { replaceMissingGlyphs } from './missingGlyphs.ts';
 import { PAGE_MARGIN, PDF_COLORS } from './theme.ts';
 
 const WORKER_IDLE_TIMEOUT_MS = 60_000;
@@ -43,10 +44,11 @@ export async function renderPdf(
         color: PDF_COLORS.text,
       },
       ...definition,
+      content: replaceMissingGlyphs(definition.content),
     },
     footer: footerText
       ? {
-          columns: [{ text: footerText }],
+          columns: [replaceMissingGlyphs({ text: footerText })],
           margin: [PAGE_MARGIN, 14, PAGE_MARGIN, 0],
           fontSize: 7.5,
           color: PDF_COLORS.muted,

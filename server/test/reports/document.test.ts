@@ -146,6 +146,30 @@ describe('the nightly PDF', () => {
     expect(await generateReportText(manager)).toContain(name);
   });
 
+  it.each([
+    ['🐕‍🦺', '□'],
+    ['门口有狗。', '□□□□□'],
+    ['كلب at door', '□□□ at door'],
+  ])(
+    'marks the characters of the note %s that the font lacks',
+    async (reason, expectedText) => {
+      const { manager, shift } = await createOpenShift(server);
+      await shift.postPickup('102', { status: 'skipped', reason });
+
+      expect(await generateReportText(manager)).toContain(
+        `Building 1 ${expectedText} (full text in the portal): 102`,
+      );
+    },
+  );
+
+  it('marks the characters of a name that the font lacks', async () => {
+    const { manager } = await createScenario(server, {
+      property: { name: '莲花 Gardens' },
+    });
+
+    expect(await generateReportText(manager)).toContain('□□ Gardens');
+  });
+
   it('lists 200 units without a bin on the first page', async () => {
     const unitNumbers = listUnitNumbers(200);
     const { manager, property } = await createOpenShift(server, {

@@ -5,6 +5,7 @@ import type {
   TableCell,
 } from 'pdfmake/interfaces.js';
 import type { PickupStatus } from '../../../domain/pickups.ts';
+import { hasMissingGlyph } from '../../../pdf/missingGlyphs.ts';
 import { PDF_COLORS } from '../../../pdf/theme.ts';
 import type { ReportContent } from '../contentService.ts';
 
@@ -28,11 +29,12 @@ export function buildMutedText(text: string): ContentText {
   return { text, color: PDF_COLORS.muted };
 }
 
-/** Returns a user's note as one paragraph without emoji, for which the font has no glyphs. */
+/** Returns a user's note as one paragraph. Names the portal when the font cannot show all of it. */
 export function formatNote(note: string): string {
-  return note
-    .replace(/(\s|\p{Emoji_Presentation}|\p{Emoji}\ufe0f|\u200d)+/gu, ' ')
-    .trim();
+  const paragraph = note.replace(/\s+/g, ' ');
+  return hasMissingGlyph(paragraph)
+    ? `${paragraph} (full text in the portal)`
+    : paragraph;
 }
 
 /** Returns a titled table, or nothing without `rows`. The title is a header row, so it repeats after a page break. */
