@@ -5,21 +5,47 @@ import { DARK_BACKGROUND_COLOR } from '../domain/branding.ts';
 import { getCompany, readCompanyLogo } from '../features/company/service.ts';
 import { PAGE_WIDTH, PDF_COLORS } from './theme.ts';
 
-const LOGO_SIZE = 36;
-/** 300 dpi. pdfmake decodes a transparent PNG in JavaScript, which is slow for a large one. */
-const LOGO_SIZE_PX = 150;
+const MARK_SIZE = 36;
+const LOGO_PADDING = 4;
+const MAX_LOGO_WIDTH = 112;
+const MAX_LOGO_HEIGHT = MARK_SIZE - 2 * LOGO_PADDING;
+/** About 300 dpi. pdfmake decodes a transparent PNG in JavaScript, which is slow for a large one. */
+const PIXELS_PER_POINT = 4;
 const BAND_HEIGHT = 8;
 const ACCENT_BAND_WIDTH = 120;
+
+interface PdfLogo {
+  dataUrl: string;
+  /** In points. */
+  width: number;
+  height: number;
+}
 
 export interface PdfBranding {
   name: string;
   primaryColor: string;
   accentColor: string;
-  logoDataUrl: string | null;
+  logo: PdfLogo | null;
 }
 
 export function encodeDataUrl(contentType: string, content: Buffer): string {
   return `data:${contentType};base64,${content.toString('base64')}`;
+}
+
+async function resizeLogo(content: Buffer): Promise<PdfLogo> {
+  const { data, info } = await sharp(content)
+    .resize(
+      MAX_LOGO_WIDTH * PIXELS_PER_POINT,
+      MAX_LOGO_HEIGHT * PIXELS_PER_POINT,
+      { fit: 'inside' },
+    )
+    .png()
+    .toBuffer({ resolveWithObject: true });
+  return {
+    dataUrl: encodeDataUrl('image/png', data),
+    width: info.width / PIXELS_PER_POINT,
+    height: info.height / PIXELS_PER_POINT,
+  };
 }
 
 export async function loadPdfBranding(
@@ -31,26 +57,49 @@ export async function loadPdfBranding(
     companyId,
   );
   const logo = await readCompanyLogo(dependencies, companyId);
-  const squareLogo =
-    logo &&
-    (await sharp(logo)
-      .resize(LOGO_SIZE_PX, LOGO_SIZE_PX, {
-        fit: 'contain',
-        background: 'transparent',
-      })
-      .png()
-      .toBuffer());
-  const logoDataUrl = squareLogo && encodeDataUrl('image/png', squareLogo);
-  return { name, primaryColor, accentColor, logoDataUrl };
+  return {
+    name,
+    primaryColor,
+    accentColor,
+    logo: logo && (await resizeLogo(logo)),
+  };
 }
 
-/** Without a logo, the mark is a crescent on the primary color. */
-function buildLogo({ logoDataUrl, primaryColor }: PdfBranding): Column {
-  if (logoDataUrl) {
-    return { image: logoDataUrl, width: LOGO_SIZE };
-  }
+/** Admins choose a logo against the app's dark background, so it may be invisible on white paper. */
+function buildLogoTile({ dataUrl, width, height }: PdfLogo): Column {
+  const tileWidth = Math.max(MARK_SIZE, width + 2 * LOGO_PADDING);
   return {
-    width: LOGO_SIZE,
+    width: tileWidth,
+    stack: [
+      {
+        canvas: [
+          {
+            type: 'rect',
+            x: 0,
+            y: 0,
+            w: tileWidth,
+            h: MARK_SIZE,
+            r: 9,
+            color: DARK_BACKGROUND_COLOR,
+          },
+        ],
+      },
+      {
+        image: dataUrl,
+        width,
+        relativePosition: {
+          x: (tileWidth - width) / 2,
+          y: -(MARK_SIZE + height) / 2,
+        },
+      },
+    ],
+  };
+}
+
+/** Returns a crescent on the primary color, for a company without a logo. */
+function buildDefaultMark({ primaryColor }: PdfBranding): Column {
+  return {
+    width: MARK_SIZE,
     canvas: [
       { type: 'ellipse', x: 18, y: 18, r1: 18, color: primaryColor },
       { type: 'ellipse', x: 18, y: 18, r1: 9, color: DARK_BACKGROUND_COLOR },
@@ -67,7 +116,7 @@ export function buildBrandHeader(
   return {
     columnGap: 10,
     columns: [
-      buildLogo(branding),
+      branding.logo ? buildLogoTile(branding.logo) : buildDefaultMark(branding),
       { text: branding.name, fontSize: 14, bold: true, marginTop: 9.5 },
       {
         text: caption,
