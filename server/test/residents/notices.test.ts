@@ -123,6 +123,22 @@ describe('reminder', () => {
 
     expect(await collectTextsAt('19:00')).toEqual([REMINDER_TEXT]);
   });
+
+  it('is sent when one of two cancelled routes is restored', async () => {
+    const { property, route } = await createSubscriber(server);
+    const secondRoute = await createServiceRoute(server, property, {
+      buildingOrder: route.buildingOrder.slice(0, 1),
+    });
+    await setCancelled(route, true);
+    await setCancelled(secondRoute, true);
+    await collectTextsAt('18:00');
+
+    await setCancelled(secondRoute, false);
+
+    expect(await collectTextsAt('19:00')).toEqual([
+      expect.stringContaining('8:00 PM. No pickup for building 2.'),
+    ]);
+  });
 });
 
 describe('cancellation', () => {
@@ -160,6 +176,23 @@ describe('cancellation', () => {
     ]);
     expect(await collectTextsAt('18:00')).toEqual([
       expect.stringContaining('8:00 PM. No pickup for building 2.'),
+    ]);
+  });
+
+  it('does not put "building" before the name of a building', async () => {
+    const { property, route } = await createSubscriber(server, {
+      property: {
+        unitNumbersByBuilding: { 'Building A': ['1'], 'Building B': ['1'] },
+      },
+    });
+    await createServiceRoute(server, property, {
+      buildingOrder: route.buildingOrder.slice(0, 1),
+    });
+
+    await setCancelled(route, true);
+
+    expect(await collectTextsAt('12:01')).toEqual([
+      expect.stringContaining('Alder Creek (Building B) is canceled'),
     ]);
   });
 

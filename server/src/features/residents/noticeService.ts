@@ -41,12 +41,14 @@ function planNotice(status: ServiceDateStatus, now: Date): NoticePlan | null {
     isReminderQueued: isReminderDue,
   };
 
-  if (hasChanged && cancellationKey !== null) {
-    return { kind: 'cancellation', state };
-  }
-  // After a restore, the reminder is what tells residents that the service takes place.
-  if (isReminderDue && (hasChanged || !noticeState?.isReminderQueued)) {
+  // A reminder also names the cancelled buildings. After a restore, it is what tells residents
+  // that the service takes place.
+  const isRestored = hasChanged && cancellationKey === null;
+  if (isReminderDue && (isRestored || !noticeState?.isReminderQueued)) {
     return { kind: 'reminder', state };
+  }
+  if (hasChanged && !isRestored) {
+    return { kind: 'cancellation', state };
   }
   return hasChanged ? { kind: null, state } : null;
 }

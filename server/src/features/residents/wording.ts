@@ -2,14 +2,23 @@ import { TZDate } from '@date-fns/tz';
 import { format } from 'date-fns';
 import { es as spanishLocale } from 'date-fns/locale/es';
 import type { Language } from '../../domain/languages.ts';
+import { isBuildingCode } from '../../domain/names.ts';
 import { formatServiceDate } from '../../formatting/dates.ts';
+
+/** Returns "buildings 1, 2" for codes, and names such as "North House" without the noun. */
+function formatBuildingList(noun: string, labels: string[]): string {
+  const list = labels.join(', ');
+  return labels.every(isBuildingCode)
+    ? `${noun}${labels.length > 1 ? 's' : ''} ${list}`
+    : list;
+}
 
 const english = {
   formatConsent: (companyName: string): string =>
     `I agree to receive automated text messages about trash service from ${companyName} at this number. Message frequency varies, usually one per service night. Message and data rates may apply. Reply STOP to opt out or HELP for help. Consent is not a condition of service.`,
   formatDate: (serviceDate: string): string => formatServiceDate(serviceDate),
   formatBuildings: (labels: string[]): string =>
-    `${labels.length === 1 ? 'building' : 'buildings'} ${labels.join(', ')}`,
+    formatBuildingList('building', labels),
   formatConfirmation: (propertyName: string): string =>
     `You're signed up for trash service texts at ${propertyName}. Usually 1 msg per service night. Msg & data rates may apply. Reply HELP for help.`,
   formatReminder: (propertyName: string, date: string, time: string): string =>
@@ -29,8 +38,7 @@ const spanish: SmsWording = {
     format(new TZDate(new Date(serviceDate), 'UTC'), "EEEE d 'de' MMMM", {
       locale: spanishLocale,
     }),
-  formatBuildings: labels =>
-    `${labels.length === 1 ? 'edificio' : 'edificios'} ${labels.join(', ')}`,
+  formatBuildings: labels => formatBuildingList('edificio', labels),
   formatConfirmation: propertyName =>
     `Te registraste para recibir avisos del servicio de basura de ${propertyName}. Normalmente 1 mensaje por noche de servicio. Pueden aplicarse tarifas de mensajes y datos. Responde HELP para obtener ayuda.`,
   formatReminder: (propertyName, date, time) =>
