@@ -2,6 +2,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import { formatNumber } from '../../domain/numberFormat.ts';
 import { sendBrandedMail } from '../../emails/brandedMail.tsx';
 import type { MailContent } from '../../emails/mailContent.ts';
+import { readMailPhotos } from '../../emails/mailPhotos.ts';
 import { formatServiceDate } from '../../formatting/dates.ts';
 import {
   formatIssueTitle,
@@ -9,7 +10,6 @@ import {
 } from '../../formatting/labels.ts';
 import type { IssueRow } from '../issues/queries.ts';
 import { listServiceDateIssues } from '../issues/service.ts';
-import { readPhoto } from '../media/service.ts';
 import { getServiceDateUrl } from './contentService.ts';
 import type { PendingDelivery } from './deliveryQueries.ts';
 import type { ReportRow } from './queries.ts';
@@ -47,22 +47,12 @@ function formatIssueLine(issue: IssueRow): string {
   return `Reported: ${formatIssueTitle(issue)}${location}`;
 }
 
-/** Returns one photo of each issue. The PDF has them all, so an unreadable one is omitted. */
-async function readIssuePhotos(
-  dependencies: Dependencies,
-  issues: IssueRow[],
-): Promise<MailContent['photos']> {
-  const photos = [];
-  for (const issue of issues) {
-    const [photoKey] = issue.photoKeys;
-    const content =
-      photoKey &&
-      (await readPhoto(dependencies, photoKey, 'thumbnail').catch(() => null));
-    if (content) {
-      photos.push({ content, caption: formatIssueTitle(issue) });
-    }
-  }
-  return photos;
+function listFirstPhotos(issues: IssueRow[]) {
+  return issues.flatMap(issue =>
+    issue.photoKeys
+      .slice(0, 1)
+      .map(photoKey => ({ photoKey, caption: formatIssueTitle(issue) })),
+  );
 }
 
 export async function sendReportMail(
@@ -80,7 +70,7 @@ export async function sendReportMail(
     subject: formatSubject(report),
     messageId: `<report.${delivery.id}@${hostname}>`,
     heading: formatHeadline(report),
-    subheading: `${propertyName} · ${formatServiceDate(serviceDate, 'full')}`,
+    subheading: `${propertyName} · ${formatServiceDate(serviceDate, 'long')}`,
     warning:
       report.revision > 1
         ? 'Correction: records that arrived late changed the totals. This report replaces the earlier one.'
@@ -89,7 +79,7 @@ export async function sendReportMail(
       `${formatCompletionBasis(report)} The full report is attached.`,
       ...shownIssues.map(formatIssueLine),
     ],
-    photos: await readIssuePhotos(dependencies, shownIssues),
+    photos: await readMailPhotos(dependencies, listFirstPhotos(shownIssues)),
     details: listDetails(report),
     button: {
       label: 'See this night in the portal',

@@ -1,7 +1,7 @@
 // English wording that the PDF, the email and the portal share.
 import {
   calculateCompletionPct,
-  countDoneUnits,
+  countPendingUnits,
   type UnitCounts,
 } from '../../domain/completion.ts';
 import { formatNumber, formatPercent } from '../../domain/numberFormat.ts';
@@ -15,15 +15,11 @@ export interface ReportTotals extends UnitCounts {
 
 export type ReportStatus = 'done' | 'incomplete' | 'not_serviced';
 
-const REPORT_STATUS_LABELS: Record<ReportStatus, string> = {
+export const REPORT_STATUS_LABELS: Record<ReportStatus, string> = {
   done: 'Serviced',
   incomplete: 'Partly serviced',
   not_serviced: 'Not serviced',
 };
-
-export function countPendingUnits(counts: UnitCounts): number {
-  return counts.unitCount - countDoneUnits(counts);
-}
 
 export function getReportStatus(totals: ReportTotals): ReportStatus {
   if (!totals.isServiced) {

@@ -1,4 +1,5 @@
 import type { Content } from 'pdfmake/interfaces.js';
+import { countPendingUnits } from '../../../domain/completion.ts';
 import { isUnacknowledged } from '../../../domain/issues.ts';
 import {
   formatIssueTitle,
@@ -7,7 +8,6 @@ import {
 import { formatCount } from '../../../formatting/quantities.ts';
 import { PDF_COLORS } from '../../../pdf/theme.ts';
 import type { ReportContent } from '../contentService.ts';
-import { countPendingUnits } from '../wording.ts';
 import { buildMutedText, buildSection } from './elements.ts';
 
 /** Keeps the section on the first page. */

@@ -1,4 +1,5 @@
 import type { Column, Content, TableCell } from 'pdfmake/interfaces.js';
+import { groupByKey } from '../../../collections.ts';
 import { formatTime } from '../../../formatting/dates.ts';
 import {
   formatBuildingLabel,
@@ -21,19 +22,6 @@ const THUMBNAIL_WIDTH = 56;
 const CAPTION_WIDTH = 108;
 const PHOTOS_PER_ROW = 3;
 
-function groupUnits(
-  units: UncollectedUnit[],
-  getKey: (unit: UncollectedUnit) => string,
-): [string, UncollectedUnit[]][] {
-  const groups = new Map<string, UncollectedUnit[]>();
-  for (const unit of units) {
-    const group = groups.get(getKey(unit)) ?? [];
-    group.push(unit);
-    groups.set(getKey(unit), group);
-  }
-  return [...groups];
-}
-
 function formatReason({ reason }: UncollectedUnit): string {
   return formatNote(formatPickupReason(reason ?? ''));
 }
@@ -41,7 +29,7 @@ function formatReason({ reason }: UncollectedUnit): string {
 /** Returns "Nothing at door: 101, 104 · Unit vacant: 106". */
 function buildUnitList(units: UncollectedUnit[]): Content {
   return {
-    text: groupUnits(units, formatReason).flatMap(
+    text: [...groupByKey(units, formatReason)].flatMap(
       ([reason, reasonUnits], index) => [
         buildMutedText(`${index > 0 ? '  ·  ' : ''}${reason && `${reason}: `}`),
         reasonUnits.map(unit => unit.number).join(', '),
@@ -51,7 +39,7 @@ function buildUnitList(units: UncollectedUnit[]): Content {
 }
 
 function buildListRows(units: UncollectedUnit[]): TableCell[][] {
-  return groupUnits(units, unit => unit.buildingLabel).map(
+  return [...groupByKey(units, unit => unit.buildingLabel)].map(
     ([buildingLabel, buildingUnits]) => [
       { text: formatBuildingLabel(buildingLabel), bold: true },
       buildUnitList(buildingUnits),
