@@ -55,6 +55,24 @@ describe('the issue list', () => {
     expect(text).not.toContain('Mattress');
   });
 
+  it("shows only that unit's issues when opened from a unit's page", async () => {
+    const scenario = await createScenario(server, {
+      property: { unitNumbersByBuilding: { '1': ['101'], '10': ['1010'] } },
+    });
+    const { property, manager } = scenario;
+    const unitId = property.getUnitId('101');
+    await reportIssue(server, scenario, { unitId });
+    await reportIssue(server, scenario, { unitId: property.getUnitId('1010') });
+    const portal = await signInToPortal(server, manager);
+    const unitPage = await portal.get(`/portal/units/${unitId}`);
+    const [viewAllPath] = unitPage.body.match(/[^"]+\/issues\?[^"]+/);
+
+    const text = await getPageText(portal, viewAllPath);
+
+    expect(text).toContain('Unit 101 · 8:30 PM');
+    expect(text).not.toContain('Unit 1010');
+  });
+
   it('acknowledges the selected issues only', async () => {
     const scenario = await createReportedIssue();
     const selectedIds = [

@@ -1,5 +1,6 @@
 import { describe, expect, it, vi } from 'vitest';
 import { getPageText, signInToPortal } from '../support/portal.ts';
+import { getLatestReportId, REPORT_TIME } from '../support/reports.ts';
 import { createOpenShift, createScenario } from '../support/scenarios.ts';
 import {
   runQueuedJobs,
@@ -9,15 +10,12 @@ import {
 
 const server = await startTestServer();
 
-/** 7:00 AM in Chicago on the day after the service. */
-const REPORT_SEND_TIME = '2027-01-09T13:00:00Z';
-
 async function createFinishedService() {
   const scenario = await createOpenShift(server);
   await scenario.shift.postPickup('101');
   await scenario.shift.postPickup('102', { status: 'no_bin' });
   await scenario.shift.clockOut();
-  server.clock.setTime(REPORT_SEND_TIME);
+  server.clock.setTime(REPORT_TIME);
   return {
     ...scenario,
     listPath: `/portal/properties/${scenario.property.id}/reports`,
@@ -27,8 +25,7 @@ async function createFinishedService() {
 async function createReport() {
   const scenario = await createFinishedService();
   await runScheduler(server);
-  const reportId: string = (await scenario.admin.client.get('/reports')).body
-    .items[0].id;
+  const reportId = await getLatestReportId(scenario.admin);
   return {
     ...scenario,
     reportId,
@@ -57,7 +54,7 @@ describe('a manager', () => {
     );
 
     expect(text).toContain(
-      'Fri, Jan 8, 2027 50% complete · No issues PDF 1 collected · 1 no bin out · 0 skipped · 1 not visited',
+      'Fri, Jan 8, 2027 Partly serviced · 50% complete · No issues PDF 1 collected · 1 no bin out · 0 skipped · 1 not visited',
     );
     expect(text).not.toContain('Resend');
   });

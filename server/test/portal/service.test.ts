@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { createProperty } from '../support/factories.ts';
+import { reportIssue } from '../support/issues.ts';
 import { getPageText, signInToPortal } from '../support/portal.ts';
 import { createOpenShift, createScenario } from '../support/scenarios.ts';
 import { startTestServer } from '../support/testServer.ts';
@@ -63,6 +64,19 @@ describe('the overview', () => {
     },
   );
 
+  it("lists only a night's own issues when its report links to it", async () => {
+    const scenario = await createServiceInProgress();
+    const { portal, propertyPath } = scenario;
+    await reportIssue(server, scenario, { category: 'leaking' });
+
+    expect(
+      await getPageText(portal, `${propertyPath}?date=2027-01-08`),
+    ).toContain('Leaking bag');
+    expect(
+      await getPageText(portal, `${propertyPath}?date=2027-01-07`),
+    ).not.toContain('Leaking bag');
+  });
+
   it('says when the window ended without a clock-in', async () => {
     const { manager, property } = await createScenario(server);
     const portal = await signInToPortal(server, manager);
@@ -91,6 +105,29 @@ describe('the photo archive', () => {
     expect(
       await getPageText(portal, `${propertyPath}/photos?filter=exceptions`),
     ).toContain('No bin out Unit 102 Building 1 · 8:30 PM Nothing at door');
+  });
+});
+
+describe('the compliance page', () => {
+  it('shows the completion of a finished night beside its counts', async () => {
+    const { portal, propertyPath } = await createServiceInProgress();
+
+    server.clock.advanceTime({ hours: 3 });
+
+    expect(await getPageText(portal, `${propertyPath}/compliance`)).toContain(
+      'Completion 50% 1 collected · 1 no bin out · 0 skipped · 1 not visited',
+    );
+  });
+
+  it('explains a reversed range beside its field', async () => {
+    const { portal, propertyPath } = await createServiceInProgress();
+
+    expect(
+      await getPageText(
+        portal,
+        `${propertyPath}/compliance?startDate=2027-01-08&endDate=2027-01-01`,
+      ),
+    ).toContain('To Pick a date on or after the first one.');
   });
 });
 

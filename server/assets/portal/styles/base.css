@@ -115,9 +115,25 @@ textarea {
 .small {
   font-size: 0.875rem;
 }
-.phrase {
-  display: inline-block;
+.phrases {
+  display: flex;
+  flex-wrap: wrap;
+  column-gap: 0.85em;
+  overflow: hidden;
+}
+.phrases > span {
+  position: relative;
   max-width: 100%;
+}
+/* At the start of a line, the separator is outside its container and therefore clipped. */
+.phrase-separator {
+  position: absolute;
+  right: 100%;
+  width: 0.85em;
+  text-align: center;
+}
+.nowrap {
+  white-space: nowrap;
 }
 .user-text {
   overflow-wrap: anywhere;

@@ -311,6 +311,9 @@ progress::-moz-progress-bar {
   .filter-disclosure {
     margin-top: -20px;
   }
+  .filter-disclosure:not(:has([open])) + .card {
+    margin-top: -20px;
+  }
   .filter-disclosure > .button,
   .filter-disclosure summary {
     position: absolute;
@@ -359,6 +362,11 @@ progress::-moz-progress-bar {
   }
   .filters [type='date'] {
     padding-inline: 10px 4px;
+  }
+  .detail-list {
+    grid-template-columns: repeat(auto-fill, minmax(136px, 1fr));
+    gap: 12px 8px;
+    font-size: 0.9375rem;
   }
   .selection-form .button {
     padding-inline: 12px;

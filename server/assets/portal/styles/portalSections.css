@@ -49,6 +49,7 @@ a.card:is(:hover, :active) {
   gap: 8px;
 }
 .service-counts > div {
+  position: relative;
   display: flex;
   flex-direction: column-reverse;
   justify-content: start;

@@ -4,6 +4,7 @@ import type { Role } from '../../domain/roles.ts';
 import type { Company } from '../../features/company/schemas.ts';
 import { Notice } from '../components/Notice.tsx';
 import { PublicPage } from '../components/PublicPage.tsx';
+import { SIGN_IN_PATH } from '../paths.ts';
 import { ACCOUNT_TEXT } from './accountText.ts';
 
 /** The account that an invitation or reset link belongs to, and the visitor's language. */
@@ -30,8 +31,8 @@ export const AccountReadyPage: FC<AccountPageProps & { title: string }> = ({
       <Notice tone="success">
         <span class="user-text">{formatInstruction(account.email)}</span>
       </Notice>
-      {isManager && (
-        <a class="button primary" href="/portal/sign-in">
+      {account.role !== 'porter' && (
+        <a class={isManager ? 'button primary' : 'button'} href={SIGN_IN_PATH}>
           {text.signIn}
         </a>
       )}

@@ -28,7 +28,7 @@ export const archiveQuerySchema = unitResultQuerySchema
       .enum(['photos', 'exceptions', 'pending', 'all'])
       .default('photos'),
   });
-type ArchiveQuery = z.infer<typeof archiveQuerySchema>;
+export type ArchiveQuery = z.infer<typeof archiveQuerySchema>;
 
 const FILTER_LABELS: Record<ArchiveQuery['filter'], string> = {
   photos: 'With a photo',

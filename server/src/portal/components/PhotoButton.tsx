@@ -2,6 +2,7 @@ import type { FC, PropsWithChildren } from 'hono/jsx';
 import { close, downloadOutline, expandOutline } from 'ionicons/icons';
 import type { Photo } from '../../features/media/schemas.ts';
 import { Icon } from './Icon.tsx';
+import { Phrases } from './Phrases.tsx';
 
 interface PhotoButtonProps {
   photo: Photo;
@@ -41,7 +42,9 @@ export const PhotoButton: FC<PropsWithChildren<PhotoButtonProps>> = ({
         <img src={photo.url} alt={`Photo: ${title}`} loading="lazy" />
         <div class="stack">
           <div class="photo-viewer-heading">
-            <strong>{title}</strong>
+            <strong>
+              <Phrases text={title} />
+            </strong>
             <button
               type="button"
               class="button"

@@ -74,7 +74,7 @@ export const PickupPhoto: FC<PickupPhotoProps> = ({
     <PhotoButton
       photo={pickup.photo}
       idPrefix={idPrefix}
-      title={`${formatUnitLocation(unit)}, ${formatServiceDate(pickup.serviceDate, 'withYear')}`}
+      title={`${formatUnitLocation(unit)} · ${formatServiceDate(pickup.serviceDate, 'withYear')}`}
     >
       <div>
         <Chip {...chip} />

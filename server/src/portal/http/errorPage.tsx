@@ -1,5 +1,7 @@
 import type { Context } from 'hono';
-import { ERROR_STATUSES } from '../../errors.ts';
+import { MAX_EXPORTED_ISSUE_COUNT } from '../../domain/issues.ts';
+import { ERROR_STATUSES, type ErrorCode } from '../../errors.ts';
+import { formatCount } from '../../formatting/quantities.ts';
 import type { AppEnvironment } from '../../http/environment.ts';
 import { convertToApiError, setErrorHeaders } from '../../http/errorHandler.ts';
 import { PublicPage } from '../components/PublicPage.tsx';
@@ -20,6 +22,12 @@ const INVALID_REQUEST_TEXT: ErrorText = {
 const SERVER_ERROR_TEXT: ErrorText = {
   title: 'Something went wrong',
   description: 'The problem is on our side. Reload the page in a moment.',
+};
+const TEXT_BY_CODE: Partial<Record<ErrorCode, ErrorText>> = {
+  export_too_large: {
+    title: 'That is too much to export',
+    description: `One file holds up to ${formatCount(MAX_EXPORTED_ISSUE_COUNT, 'issue')}. Go back and choose fewer dates.`,
+  },
 };
 const TEXT_BY_STATUS: Record<number, ErrorText> = {
   403: {
@@ -54,8 +62,12 @@ export function renderErrorPage(
     // The reload replaces a page that its user may no longer read.
     context.header('HX-Refresh', 'true');
   }
+  const text =
+    TEXT_BY_CODE[apiError.code] ??
+    TEXT_BY_STATUS[status] ??
+    INVALID_REQUEST_TEXT;
   return context.html(
-    <PublicPage {...(TEXT_BY_STATUS[status] ?? INVALID_REQUEST_TEXT)}>
+    <PublicPage {...text}>
       {context.req.path.startsWith('/portal') && (
         <a class="button primary" href="/portal">
           Back to the portal

@@ -67,12 +67,16 @@ export const IssueFilters: FC<{ path: string; filter: IssueFilter }> = ({
               type="date"
               value={fields.endDate}
             />
-            <TextField
-              name="unitNumber"
-              label="Unit"
-              value={fields.unitNumber}
-              maxlength={MAX_NAME_LENGTH}
-            />
+            {fields.unitId ? (
+              <input type="hidden" name="unitId" value={fields.unitId} />
+            ) : (
+              <TextField
+                name="unitNumber"
+                label="Unit"
+                value={fields.unitNumber}
+                maxlength={MAX_NAME_LENGTH}
+              />
+            )}
             <button class="button">Apply</button>
             {activeCount > 0 && (
               <a class="text-link" href={appendQuery(path, { status })}>

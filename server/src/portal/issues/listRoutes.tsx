@@ -1,7 +1,9 @@
 import { Hono } from 'hono';
+import { getUnit } from '../../features/archive/service.ts';
 import { listIssueCsvRows } from '../../features/issues/exportService.ts';
 import { issueFilterSchema } from '../../features/issues/schemas.ts';
 import { listIssues } from '../../features/issues/service.ts';
+import { formatUnitLocation } from '../../formatting/labels.ts';
 import { createCsvResponse } from '../../http/csvResponse.ts';
 import type { AppEnvironment } from '../../http/environment.ts';
 import { pageQuerySchema } from '../../http/pagination.ts';
@@ -13,7 +15,7 @@ import { getIssueViewer } from './IssueRows.tsx';
 
 const PAGE_SIZE = 50;
 
-const filterSchema = issueFilterSchema.omit({ propertyId: true, unitId: true });
+const filterSchema = issueFilterSchema.omit({ propertyId: true });
 const listQuerySchema = filterSchema.extend({
   cursor: pageQuerySchema.shape.cursor,
 });
@@ -29,10 +31,15 @@ issueListRoutes.get('/portal/properties/:id/issues', async context => {
     propertyId: property.id,
     limit: PAGE_SIZE,
   });
+  const unit =
+    query.unitId && (await getUnit(dependencies, actor, query.unitId));
   return renderPortalPage(context, {
     property,
     section: 'issues',
     title: 'Issues',
+    subtitle: unit
+      ? `${property.name} · ${formatUnitLocation(unit)}`
+      : property.name,
     content: (
       <IssueList
         path={getPropertyPath(property.id, 'issues')}

@@ -69,7 +69,7 @@ const MessageBubble: FC<{
       <p class="muted small">
         <strong>{isOwn ? 'You' : message.senderName}</strong>
         {!isOwn && ` · ${ROLE_LABELS[message.senderRole]}`} ·{' '}
-        <Phrases text={formatTime(message.createdAt, timezone)} />
+        <span class="nowrap">{formatTime(message.createdAt, timezone)}</span>
       </p>
       {message.body && <p class="user-text">{message.body}</p>}
       {message.photos.length > 0 && (

@@ -1,16 +1,20 @@
 import type { FC } from 'hono/jsx';
 import { countDoneUnits, countPendingUnits } from '../../domain/completion.ts';
 import { formatNumber, formatPercent } from '../../domain/numberFormat.ts';
+import type { ServiceStatus } from '../../domain/serviceStatus.ts';
 import type { PropertyOverview } from '../../features/dashboard/schemas.ts';
 import {
   formatBuildingLabel,
   PICKUP_STATUS_LABELS,
 } from '../../formatting/labels.ts';
+import type { ArchiveQuery } from '../archive/PhotoArchive.tsx';
 import { Chip, type ChipProps } from '../components/Chip.tsx';
 import { Phrases } from '../components/Phrases.tsx';
 import { SERVICE_STATUS_CHIPS } from '../components/statusChips.ts';
 import { getPropertyPath } from '../paths.ts';
 import { formatHeadline, formatShiftLine } from './serviceText.ts';
+
+const ENDED_STATUSES: ServiceStatus[] = ['done', 'incomplete', 'not_serviced'];
 
 const CompletionRing: FC<{ completionPct: number | null }> = ({
   completionPct,
@@ -36,16 +40,63 @@ const CompletionRing: FC<{ completionPct: number | null }> = ({
   </div>
 );
 
-const Count: FC<{ label: string; count: number; tone?: ChipProps['tone'] }> = ({
-  label,
-  count,
-  tone,
-}) => (
-  <div class={tone && `tone-${tone}`}>
-    <dt class="muted">{label}</dt>
-    <dd class="figure">{formatNumber(count)}</dd>
-  </div>
-);
+interface CountProps {
+  label: string;
+  count: number;
+  /** The page that lists the counted units. */
+  url: string;
+  tone?: ChipProps['tone'];
+}
+
+const Count: FC<CountProps> = ({ label, count, url, tone }) => {
+  const figure = formatNumber(count);
+  return (
+    <div class={tone && `tone-${tone}`}>
+      <dt class="muted">{label}</dt>
+      <dd class="figure">
+        {count > 0 ? (
+          <a class="row-link" href={url} aria-label={`${label}: ${figure}`}>
+            {figure}
+          </a>
+        ) : (
+          figure
+        )}
+      </dd>
+    </div>
+  );
+};
+
+const ServiceCounts: FC<{ overview: PropertyOverview }> = ({ overview }) => {
+  const { property, serviceDate, status } = overview;
+  const getArchivePath = (filter: ArchiveQuery['filter']) =>
+    getPropertyPath(property.id, 'photos', { date: serviceDate, filter });
+  return (
+    <dl class="service-counts">
+      <Count
+        label={PICKUP_STATUS_LABELS.collected}
+        count={overview.collectedCount}
+        url={getArchivePath('photos')}
+        tone="success"
+      />
+      <Count
+        label={PICKUP_STATUS_LABELS.no_bin}
+        count={overview.noBinCount}
+        url={getArchivePath('exceptions')}
+      />
+      <Count
+        label={PICKUP_STATUS_LABELS.skipped}
+        count={overview.skippedCount}
+        url={getArchivePath('exceptions')}
+        tone="skipped"
+      />
+      <Count
+        label={ENDED_STATUSES.includes(status) ? 'Not visited' : 'To go'}
+        count={countPendingUnits(overview)}
+        url={getArchivePath('pending')}
+      />
+    </dl>
+  );
+};
 
 const BuildingTiles: FC<{ overview: PropertyOverview }> = ({
   overview: { property, serviceDate, buildings },
@@ -85,8 +136,6 @@ export const ServiceCard: FC<{ overview: PropertyOverview; now: Date }> = ({
   now,
 }) => {
   const hasUnits = overview.unitCount > 0;
-  const hasEnded =
-    overview.status === 'incomplete' || overview.status === 'not_serviced';
   return (
     <section class="card stack" aria-label="Service status">
       <div class="service-summary">
@@ -107,28 +156,7 @@ export const ServiceCard: FC<{ overview: PropertyOverview; now: Date }> = ({
             ))}
           </div>
         </div>
-        {hasUnits && (
-          <dl class="service-counts">
-            <Count
-              label={PICKUP_STATUS_LABELS.collected}
-              count={overview.collectedCount}
-              tone="success"
-            />
-            <Count
-              label={PICKUP_STATUS_LABELS.no_bin}
-              count={overview.noBinCount}
-            />
-            <Count
-              label={PICKUP_STATUS_LABELS.skipped}
-              count={overview.skippedCount}
-              tone="skipped"
-            />
-            <Count
-              label={hasEnded ? 'Not visited' : 'To go'}
-              count={countPendingUnits(overview)}
-            />
-          </dl>
-        )}
+        {hasUnits && <ServiceCounts overview={overview} />}
       </div>
       {hasUnits && <BuildingTiles overview={overview} />}
     </section>

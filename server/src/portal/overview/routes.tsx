@@ -22,6 +22,7 @@ import { ServiceCard } from './ServiceCard.tsx';
 import { formatSchedule } from './serviceText.ts';
 
 const RECENT_ISSUE_COUNT = 4;
+const SERVICE_DATE_ISSUE_COUNT = 20;
 const RECENT_REPORT_COUNT = 3;
 const OPEN_RETURN_VISIT_COUNT = 20;
 
@@ -37,11 +38,14 @@ overviewRoutes.get('/portal/properties/:id', async context => {
     propertyId,
     date,
   );
+  // A report links here with its date, and its reader wants the issues that it lists.
+  const issueFilter = { startDate: date, endDate: date };
   const [issues, { completion, series }, reports, returnVisits] =
     await Promise.all([
       listIssues(dependencies, actor, {
+        ...issueFilter,
         propertyId,
-        limit: RECENT_ISSUE_COUNT,
+        limit: date ? SERVICE_DATE_ISSUE_COUNT : RECENT_ISSUE_COUNT,
       }),
       getComplianceSummary(dependencies, actor, propertyId, {}),
       listReports(dependencies, actor, {
@@ -65,10 +69,10 @@ overviewRoutes.get('/portal/properties/:id', async context => {
       <>
         <OtherDateLink overview={overview} lastFinished={series.at(-1)} />
         <ServiceCard overview={overview} now={dependencies.clock.now()} />
-        <div class="columns stretch">
+        <div class={date ? 'columns' : 'columns stretch'}>
           <SectionCard
-            title="Recent issues"
-            viewAllUrl={getPropertyPath(propertyId, 'issues')}
+            title={date ? 'Issues of this night' : 'Recent issues'}
+            viewAllUrl={getPropertyPath(propertyId, 'issues', issueFilter)}
           >
             {issues.items.length > 0 ? (
               <IssueRows
@@ -83,9 +87,11 @@ overviewRoutes.get('/portal/properties/:id', async context => {
             <SectionCard
               title="Completion, last 4 weeks"
               aside={
-                <strong class="section-figure">
-                  {formatPercent(completion.completionPct)}
-                </strong>
+                series.length > 0 && (
+                  <strong class="section-figure">
+                    {formatPercent(completion.completionPct)}
+                  </strong>
+                )
               }
             >
               <CompletionChart series={series} />

@@ -16,6 +16,9 @@ import { SERVICE_STATUS_CHIPS } from '../components/statusChips.ts';
 import type { BadgeCounts } from '../layout/badgeCounts.ts';
 import { appendQuery, getPropertyPath, PROPERTY_LIST_PATH } from '../paths.ts';
 
+/** A shorter list needs no second search field beside the unit lookup. */
+const MIN_SEARCHABLE_COUNT = 6;
+
 const NewItemCounts: FC<BadgeCounts> = ({ issues, messages }) => {
   const phrases = [
     issues && formatCount(issues, 'new issue'),
@@ -99,12 +102,14 @@ export const PropertyList: FC<PropertyListProps> = ({
   role,
 }) => (
   <>
-    <SearchForm
-      action={PROPERTY_LIST_PATH}
-      name="search"
-      label="Search by name or address"
-      value={query.search}
-    />
+    {(query.search || totals.propertyCount >= MIN_SEARCHABLE_COUNT) && (
+      <SearchForm
+        action={PROPERTY_LIST_PATH}
+        name="search"
+        label="Search by name or address"
+        value={query.search}
+      />
+    )}
     {items.length === 0 ? (
       <div class="card">
         <EmptyPropertyList searchText={query.search} role={role} />

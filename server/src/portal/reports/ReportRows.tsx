@@ -2,6 +2,11 @@ import type { FC } from 'hono/jsx';
 import { documentText, downloadOutline } from 'ionicons/icons';
 import { formatPercent } from '../../domain/numberFormat.ts';
 import type { Report } from '../../features/reports/schemas.ts';
+import {
+  getReportStatus,
+  REPORT_STATUS_LABELS,
+  type ReportStatus,
+} from '../../features/reports/wording.ts';
 import { formatServiceDate } from '../../formatting/dates.ts';
 import { formatCount } from '../../formatting/quantities.ts';
 import { formatCompletionCounts } from '../components/completionText.ts';
@@ -11,15 +16,23 @@ import { Phrases } from '../components/Phrases.tsx';
 import { getPropertyPath, getReportPdfPath } from '../paths.ts';
 import { DeliveryList } from './adminControls.tsx';
 
-function formatSummary({
-  isServiced,
-  completionPct,
-  issueCount,
-}: Report): string {
-  const result = isServiced
-    ? `${formatPercent(completionPct)} complete`
-    : 'Not serviced';
-  return `${result} · ${issueCount > 0 ? formatCount(issueCount, 'issue') : 'No issues'}`;
+const SUMMARY_CLASSES: Record<ReportStatus, string> = {
+  done: 'muted',
+  incomplete: 'tone-warning toned',
+  not_serviced: 'tone-danger toned',
+};
+
+/** Returns "98.9% complete · No issues", after the status when units were not visited. */
+function formatSummary(report: Report): string {
+  const { isServiced, completionPct, issueCount } = report;
+  const status = getReportStatus(report);
+  return [
+    status !== 'done' && REPORT_STATUS_LABELS[status],
+    isServiced && `${formatPercent(completionPct)} complete`,
+    issueCount > 0 ? formatCount(issueCount, 'issue') : 'No issues',
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 const EarlierRevisions: FC<{ report: Report }> = ({ report }) => (
@@ -55,7 +68,7 @@ const ReportRow: FC<{ report: Report; isDetailed?: boolean }> = ({
           >
             {date}
           </a>
-          <p class={report.isServiced ? 'muted' : 'tone-danger toned'}>
+          <p class={SUMMARY_CLASSES[getReportStatus(report)]}>
             <Phrases text={formatSummary(report)} />
           </p>
         </div>

@@ -9,22 +9,13 @@ interface SignInPageProps {
   next?: string;
   email?: string;
   error?: string;
-  isPasswordChanged?: boolean;
 }
 
-export const SignInPage: FC<SignInPageProps> = ({
-  next,
-  email,
-  error,
-  isPasswordChanged,
-}) => (
+export const SignInPage: FC<SignInPageProps> = ({ next, email, error }) => (
   <PublicPage
     title="Manager Portal"
     description="Sign in to see service, issues and reports for your properties."
   >
-    {isPasswordChanged && (
-      <Notice tone="success">Your password is saved. Sign in with it.</Notice>
-    )}
     {error && <Notice tone="danger">{error}</Notice>}
     <form class="stack" method="post" action={SIGN_IN_PATH}>
       <input type="hidden" name="next" value={next} />

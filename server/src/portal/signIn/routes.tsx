@@ -32,12 +32,7 @@ const ERROR_MESSAGES: Partial<Record<ErrorCode, string>> = {
 export const signInRoutes = new Hono<AppEnvironment>();
 
 signInRoutes.get(SIGN_IN_PATH, context =>
-  context.html(
-    <SignInPage
-      next={context.req.query('next')}
-      isPasswordChanged={Boolean(context.req.query('passwordChanged'))}
-    />,
-  ),
+  context.html(<SignInPage next={context.req.query('next')} />),
 );
 
 signInRoutes.post(SIGN_IN_PATH, async context => {

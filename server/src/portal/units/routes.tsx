@@ -1,5 +1,5 @@
 import { Hono } from 'hono';
-import { chatbubblesOutline } from 'ionicons/icons';
+import { arrowDown, chatbubblesOutline } from 'ionicons/icons';
 import { MAX_NOTE_LENGTH } from '../../domain/limits.ts';
 import { ApiError } from '../../errors.ts';
 import { unitHistoryQuerySchema } from '../../features/archive/schemas.ts';
@@ -75,6 +75,14 @@ async function renderUnitPage(
     topics: ['progress', 'returnVisits'],
     content: (
       <div class="columns">
+        {canRequestVisit && (
+          <p class="narrow-only">
+            <a class="text-link" href="#missed-pickup-form">
+              <Icon source={arrowDown} />
+              Report a missed pickup
+            </a>
+          </p>
+        )}
         <UnitHistory unit={unit} query={query} history={history} />
         <div class="stack">
           <ReturnVisitsCard
@@ -101,7 +109,7 @@ async function renderUnitPage(
             <SectionCard
               title="Issues at this unit"
               viewAllUrl={getPropertyPath(property.id, 'issues', {
-                unitNumber: unit.number,
+                unitId: unit.id,
               })}
             >
               <IssueRows
