@@ -26,6 +26,21 @@ export type Database = NodePgDatabase & { $client: pg.Pool };
 /** The database or an open transaction. */
 export type Executor = PgDatabase<NodePgQueryResultHKT>;
 
+/** Replaces `transaction`, which in Drizzle 0.45 never releases a connection on which `begin` fails. */
+function createDatabase(pool: pg.Pool): Database {
+  const database = drizzle(pool, DRIZZLE_CONFIG);
+  database.transaction = async (runStatements, config) => {
+    const connection = await pool.connect();
+    try {
+      const executor = drizzle(connection, DRIZZLE_CONFIG);
+      return await executor.transaction(runStatements, config);
+    } finally {
+      connection.release();
+    }
+  };
+  return database;
+}
+
 export function connectDatabase(databaseUrl: string, logger: Logger): Database {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
@@ -39,5 +54,5 @@ export function connectDatabase(databaseUrl: string, logger: Logger): Database {
     logger.warn({ error }, 'database connection failed');
   pool.on('error', logError);
   pool.on('connect', client => client.on('error', logError));
-  return drizzle(pool, DRIZZLE_CONFIG);
+  return createDatabase(pool);
 }
