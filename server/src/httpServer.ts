@@ -1,3 +1,4 @@
+import type { ServerResponse } from 'node:http';
 import { promisify } from 'node:util';
 import { serve } from '@hono/node-server';
 import { createApp } from './app.ts';
@@ -22,6 +23,12 @@ export function startHttpServer(
         resolve({
           port,
           async stop() {
+            // `close` ends only idle connections, and a proxy can keep one busy indefinitely.
+            server.prependListener(
+              'request',
+              (_request, response: ServerResponse) =>
+                response.setHeader('Connection', 'close'),
+            );
             streamRegistry.close();
             await promisify(server.close.bind(server))();
           },

@@ -1,5 +1,6 @@
 import type { Context } from 'hono';
 import { streamSSE, type SSEMessage } from 'hono/streaming';
+import { ApiError } from '../errors.ts';
 import type { Change } from '../features/events/schemas.ts';
 import type { EventStream } from '../features/events/streamRegistry.ts';
 import type { AppEnvironment } from './environment.ts';
@@ -10,6 +11,9 @@ export function streamChanges(
   buildMessages: (changes: Change[]) => SSEMessage[],
 ): Response {
   const { actor, streamRegistry } = context.var;
+  if (streamRegistry.isClosed()) {
+    throw new ApiError('service_unavailable', 'the server is shutting down');
+  }
   return streamSSE(context, async response => {
     const stream: EventStream = {
       actor,

@@ -17,6 +17,7 @@ export interface StreamRegistry {
   add(stream: EventStream): void;
   remove(stream: EventStream): void;
   close(): void;
+  isClosed(): boolean;
 }
 
 function isVisible(
@@ -46,6 +47,7 @@ export function createStreamRegistry({
   logger,
 }: Dependencies): StreamRegistry {
   const streams = new Set<EventStream>();
+  let isClosed = false;
 
   /** Clients reconnect and reload their data, which covers any missed event. */
   function closeStreams(): void {
@@ -108,9 +110,11 @@ export function createStreamRegistry({
     add: stream => streams.add(stream),
     remove: stream => streams.delete(stream),
     close() {
+      isClosed = true;
       clearInterval(pingTimer);
       unsubscribe();
       closeStreams();
     },
+    isClosed: () => isClosed,
   };
 }
