@@ -1,9 +1,10 @@
-import { TZDate } from '@date-fns/tz';
-import { addHours, format } from 'date-fns';
+import { TZDate, tzOffset } from '@date-fns/tz';
+import { addHours, format, subMinutes } from 'date-fns';
 import { isOvernightWindow } from '../../domain/schedule.ts';
 import { addServiceDays } from '../../domain/serviceDates.ts';
 
 const AUTO_CLOSE_DELAY_HOURS = 10;
+const HOURS_PER_DAY = 24;
 
 export interface ServiceWindowInput {
   timezone: string;
@@ -23,22 +24,23 @@ export function getLocalDate(instant: Date, timezone: string): string {
   return format(new TZDate(instant, timezone), 'yyyy-MM-dd');
 }
 
-/** Returns the instant of `date` (`YYYY-MM-DD`) and `time` (`HH:mm`) in `timezone`. */
+/**
+ * Returns the instant of `date` (`YYYY-MM-DD`) and `time` (`HH:mm`) in `timezone`. A repeated time
+ * is its first occurrence, and a skipped time moves forward.
+ */
 export function getZonedInstant(
   date: string,
   time: string,
   timezone: string,
 ): Date {
-  const fields = new Date(`${date}T${time}Z`);
-  const zonedDate = new TZDate(
-    fields.getUTCFullYear(),
-    fields.getUTCMonth(),
-    fields.getUTCDate(),
-    fields.getUTCHours(),
-    fields.getUTCMinutes(),
-    timezone,
+  // `new TZDate(year, ...)` can be an hour off near a clock change of the host's own time zone.
+  const wallTime = new Date(`${date}T${time}Z`);
+  const offsetBefore = tzOffset(timezone, addHours(wallTime, -HOURS_PER_DAY));
+  const offsetAfter = tzOffset(timezone, addHours(wallTime, HOURS_PER_DAY));
+  const validOffset = [offsetBefore, offsetAfter].find(
+    offset => tzOffset(timezone, subMinutes(wallTime, offset)) === offset,
   );
-  return new Date(zonedDate.getTime());
+  return subMinutes(wallTime, validOffset ?? offsetBefore);
 }
 
 export function getServiceWindow({
