@@ -26,6 +26,16 @@ describe('production build', () => {
     await expect(start).rejects.toThrow('SIGNING_SECRET');
   });
 
+  it('refuses to start with a pending migration', async () => {
+    const deployment = await createDeployment();
+    const { server } = await deployment.startProcess();
+    await server.database.execute('drop schema drizzle cascade');
+
+    const start = deployment.runScript('start');
+
+    await expect(start).rejects.toThrow('run "npm run migrate"');
+  });
+
   it('serves the invitation page that create-company prints', async () => {
     const deployment = await createDeployment();
     const { server } = await deployment.startProcess();
