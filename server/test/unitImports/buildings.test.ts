@@ -9,6 +9,26 @@ describe('building detection', () => {
       'a column that repeats the word',
       ['Building,Unit', 'Building A,101', 'bldg. a,102', 'Building B,101'],
     ],
+    [
+      'lists side by side',
+      ['Bldg,Unit,,Bldg,Unit', 'A,101,,B,101', 'A,102,,,'],
+    ],
+    [
+      'headings above lists side by side',
+      ['Building A,Building B', 'Unit,Unit', '101,101', '102,'],
+    ],
+    [
+      'a first heading that returns later',
+      [
+        'Building A,',
+        'Unit,Rent',
+        '101,900',
+        'Building B,',
+        '101,900',
+        'Building A,',
+        '102,900',
+      ],
+    ],
     ['a dash', ['Bldg-Unit', 'A-101', 'A - 102', 'B–101']],
     ['a letter', ['Unit', 'A101', 'a102', 'B101']],
     [
@@ -70,6 +90,27 @@ describe('building detection', () => {
       '12 Oak St': ['1'],
       '14 Oak St': ['1'],
     });
+  });
+
+  it('reads an address that several units share as their building', async () => {
+    const lines = [
+      'Address,Unit',
+      '12 Oak St,1',
+      '12 Oak St,2',
+      '14 Oak St,1',
+      '14 Oak St,2',
+    ];
+
+    expect(await readBuildings(lines)).toEqual({
+      '12 Oak St': ['1', '2'],
+      '14 Oak St': ['1', '2'],
+    });
+  });
+
+  it("does not read each unit's own address as a building", async () => {
+    const lines = ['Address,Unit', '12 Oak St #1,1', '12 Oak St #2,2'];
+
+    expect(await readBuildings(lines)).toEqual({ Main: ['1', '2'] });
   });
 
   it('reads a marked heading that shares its row with a row counter', async () => {

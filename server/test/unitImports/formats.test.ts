@@ -181,6 +181,18 @@ describe('refusals', () => {
     await expect(readUnitList(workbook)).rejects.toThrow('limit of 100 MB');
   });
 
+  it('refuses 199,000 units before it reaches their invalid last row', async () => {
+    const lines = [...listUnits(199_000), '"unclosed'];
+
+    await expect(readUnitList(lines)).rejects.toThrow('limit of 20000 units');
+  });
+
+  it('accepts a unit after 60,000 rows', async () => {
+    const lines = ['Unit', '101', '\n'.repeat(60_000), '102'];
+
+    expect(await readBuildings(lines)).toEqual({ Main: ['101', '102'] });
+  });
+
   it('accepts 20,000 units', async () => {
     const buildings = await readBuildings(listUnits(20_000));
 

@@ -48,6 +48,12 @@ describe('unit column', () => {
     expect(await readBuildings(lines)).toEqual({ Main: ['101', '102'] });
   });
 
+  it('is the first of two with that name in one list', async () => {
+    const lines = ['Unit,Plan,Unit,Resident', '101,A1,700,Ana'];
+
+    expect(await readBuildings(lines)).toEqual({ Main: ['101'] });
+  });
+
   it('needs no header in a file of one column', async () => {
     expect(await readBuildings(['102', '101'])).toEqual({
       Main: ['101', '102'],
@@ -91,6 +97,33 @@ describe('unit number', () => {
       });
     },
   );
+});
+
+describe('a value alone in its row', () => {
+  it.each([
+    ['A', 'B', 'C'],
+    ['101 A', '101 B', '102 A'],
+    ['8 Oak St', '10 Oak St', '12 Maple St'],
+  ])('is the vacant unit %s beside unit %s', async (first, second, third) => {
+    const lines = ['Unit,Resident', `${first},`, `${second},Ana`, `${third},`];
+
+    expect(await readBuildings(lines)).toEqual({
+      Main: [first, second, third],
+    });
+  });
+
+  it('is reported when it could be a unit of another form', async () => {
+    const { ignoredRows } = await readUnitList([
+      'Unit,Resident',
+      '101,Ana',
+      'PH,',
+    ]);
+
+    expect(ignoredRows[0]).toMatchObject({
+      rowNumber: 3,
+      reason: 'unrecognized',
+    });
+  });
 });
 
 describe('rows that hold no unit', () => {

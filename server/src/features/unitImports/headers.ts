@@ -17,6 +17,9 @@ const BUILDING_HEADER_PATTERNS = [
   new RegExp(`^${BUILDING}id$`),
   /^property(?:name)?$/,
 ];
+const ADDRESS_HEADER_PATTERN = new RegExp(
+  `^(?:${BUILDING}|property|street)?(?:address|dirección)$`,
+);
 
 export interface Header {
   /** Index in the sheet's rows. */
@@ -41,6 +44,10 @@ function findColumnIndex(names: string[], patterns: RegExp[]): number | null {
 
 export function findBuildingColumnIndex(names: string[]): number | null {
   return findColumnIndex(names, BUILDING_HEADER_PATTERNS);
+}
+
+export function findAddressColumnIndex(names: string[]): number | null {
+  return findColumnIndex(names, [ADDRESS_HEADER_PATTERN]);
 }
 
 function hasNumberedCell(cells: string[]): boolean {

@@ -7,8 +7,8 @@ import {
 import { ApiError } from '../../errors.ts';
 import type { AddedCounts, BuildingInput } from '../units/schemas.ts';
 import { detectBuildingSource, locateUnit } from './buildingSources.ts';
+import { createSheetReader } from './createSheetReader.ts';
 import { assertUnitCount } from './limits.ts';
-import { readSheets } from './readSheets.ts';
 import { scanTable, type UnitRow } from './scanTable.ts';
 import {
   MAX_LISTED_ROWS_PER_REASON,
@@ -16,7 +16,11 @@ import {
   type ImportOptions,
   type ImportPreview,
 } from './schemas.ts';
-import { findTables } from './tables.ts';
+import type { SheetReader } from './sheet.ts';
+import { findTables, type Table } from './tables.ts';
+
+/** Enough rows to exceed the unit limit with one row, and with three rows, for each unit. */
+const PREFIX_ROW_COUNTS = [25_000, 75_000];
 
 export type UnitList = Omit<ImportPreview, keyof AddedCounts>;
 
@@ -59,12 +63,20 @@ function groupUnits(
   };
 }
 
+/** Lists that stand side by side share their rows. */
+function removeRepeatedRows(rows: IgnoredRow[]): IgnoredRow[] {
+  const rowsByPosition = new Map(
+    rows.map(row => [`${row.sheetName}\t${row.rowNumber}`, row]),
+  );
+  return [...rowsByPosition.values()];
+}
+
 function summarizeIgnoredRows(
   rows: IgnoredRow[],
 ): Pick<UnitList, 'ignoredRows' | 'ignoredRowCounts'> {
   const groups = IGNORED_ROW_REASONS.map(reason => ({
     reason,
-    rows: rows.filter(row => row.reason === reason),
+    rows: removeRepeatedRows(rows.filter(row => row.reason === reason)),
   })).filter(group => group.rows.length > 0);
   return {
     ignoredRows: groups.flatMap(group =>
@@ -77,14 +89,48 @@ function summarizeIgnoredRows(
   };
 }
 
+function readUnits(
+  tables: Table[],
+  options: ImportOptions,
+): Pick<UnitList, 'buildings' | 'buildingSource' | 'ignoredRows'> {
+  const scans = tables.map(scanTable);
+  const unitRows = scans.flatMap(scan => scan.unitRows);
+  const buildingSource =
+    options.buildingSource ?? detectBuildingSource(unitRows);
+  const { buildings, duplicateRows } = groupUnits(
+    unitRows,
+    buildingSource,
+    options.defaultBuildingLabel,
+  );
+  const ignoredRows = [
+    ...scans.flatMap(scan => scan.ignoredRows),
+    ...duplicateRows,
+  ];
+  return { buildings, buildingSource, ignoredRows };
+}
+
+/** Refuses most lists past the unit limit without reading all of their rows. */
+function assertPrefixUnitCounts(
+  reader: SheetReader,
+  options: ImportOptions,
+): void {
+  for (const rowCount of PREFIX_ROW_COUNTS) {
+    if (rowCount < reader.rowCount / 2) {
+      readUnits(findTables(reader.readSheets(rowCount), options), options);
+    }
+  }
+}
+
 /** Reads the buildings and units of a CSV or XLSX file. Of an ignored row it keeps only the position. */
 export async function parseUnitList(
   content: Buffer,
   options: ImportOptions,
 ): Promise<UnitList> {
-  const sheets = (await readSheets(content)).filter(
-    sheet => sheet.rows.length > 0,
-  );
+  const reader = await createSheetReader(content);
+  assertPrefixUnitCounts(reader, options);
+  const sheets = reader
+    .readSheets(reader.rowCount)
+    .filter(sheet => sheet.rows.length > 0);
   if (sheets.length === 0) {
     throw new ApiError('unit_list_empty', 'the file has no rows');
   }
@@ -96,22 +142,11 @@ export async function parseUnitList(
       'no column has a header such as "Unit" or "Apt"; set unitColumnIndex',
     );
   }
-  const scans = tables.map(scanTable);
-  const unitRows = scans.flatMap(scan => scan.unitRows);
-  const buildingSource =
-    options.buildingSource ?? detectBuildingSource(unitRows);
-  const { buildings, duplicateRows } = groupUnits(
-    unitRows,
-    buildingSource,
-    options.defaultBuildingLabel,
-  );
+  const { buildings, buildingSource, ignoredRows } = readUnits(tables, options);
   const tableNames = new Set(tables.map(table => table.sheetName));
   return {
     buildings,
-    ...summarizeIgnoredRows([
-      ...scans.flatMap(scan => scan.ignoredRows),
-      ...duplicateRows,
-    ]),
+    ...summarizeIgnoredRows(ignoredRows),
     ignoredSheetNames: sheets
       .flatMap(sheet => sheet.name ?? [])
       .filter(name => !tableNames.has(name)),

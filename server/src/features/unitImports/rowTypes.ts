@@ -14,6 +14,8 @@ const SUMMARY_COLUMN_PATTERN =
 export type RowType =
   | { type: 'unit'; unitNumber: string }
   | { type: 'heading'; text: string }
+  /** Alone in its row, "B" or "12 Oak St" is a vacant unit or a heading. */
+  | { type: 'unit_or_heading'; unitNumber: string; text: string }
   | { type: 'summary_start' | 'total' | 'no_unit' | 'unrecognized' };
 
 function isSummaryHeader(filledCells: string[]): boolean {
@@ -33,22 +35,24 @@ function isOtherColumn(columnIndex: number, table: Table): boolean {
   );
 }
 
-/**
- * Text alone in its row is a heading, unless it reads as a unit number of this table or stands
- * under another column's header, as a second resident's name does.
- */
-function isLoneHeading(
+/** Text under another column's header, such as a second resident's name, is no heading. */
+function classifyLoneCell(
+  text: string,
   columnIndex: number,
   unitNumber: string | null,
   table: Table,
-): boolean {
+): RowType {
   if (unitNumber === null) {
-    return !isOtherColumn(columnIndex, table);
+    return isOtherColumn(columnIndex, table)
+      ? { type: 'no_unit' }
+      : { type: 'heading', text };
   }
-  return (
+  const isAmbiguous =
     !isNumberedCode(unitNumber) &&
-    table.columnNames.some((_name, index) => isOtherColumn(index, table))
-  );
+    table.columnNames.some((_name, index) => isOtherColumn(index, table));
+  return isAmbiguous
+    ? { type: 'unit_or_heading', unitNumber, text }
+    : { type: 'unit', unitNumber };
 }
 
 /** Classifies one row below the header, without regard to the rows around it. */
@@ -73,12 +77,11 @@ export function classifyRow(cells: string[], table: Table): RowType {
     return { type: 'summary_start' };
   }
   const text = unitCell || firstCell;
-  const isHeading =
-    isExplicitBuilding(text) ||
-    OUTLINE_MARKER_PATTERN.test(text) ||
-    (filledCells.length === 1 && isLoneHeading(firstIndex, unitNumber, table));
-  if (isHeading) {
+  if (isExplicitBuilding(text) || OUTLINE_MARKER_PATTERN.test(text)) {
     return { type: 'heading', text };
+  }
+  if (filledCells.length === 1) {
+    return classifyLoneCell(text, firstIndex, unitNumber, table);
   }
   if (unitNumber !== null) {
     return { type: 'unit', unitNumber };

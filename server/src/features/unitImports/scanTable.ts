@@ -4,7 +4,7 @@ import {
   parseBuildingLabel,
   parseHeading,
 } from './cellValues.ts';
-import { classifyRow } from './rowTypes.ts';
+import { classifyRow, type RowType } from './rowTypes.ts';
 import type { IgnoredRow } from './schemas.ts';
 import type { SheetRow } from './sheet.ts';
 import type { Table } from './tables.ts';
@@ -26,9 +26,32 @@ function getRowText(row: SheetRow): string {
   return row.cells.filter(Boolean).join('\t');
 }
 
-/** Returns "a-000" for "B-101". */
+/** Returns "a-0" for "B-101", and "0 aa aa" for "12 Oak St". */
 function getNumberFormat(unitNumber: string): string {
-  return unitNumber.replace(/\p{L}/gu, 'a').replace(/\d/g, '0');
+  return unitNumber
+    .replace(/\p{L}+/gu, word => (word.length === 1 ? 'a' : 'aa'))
+    .replace(/\d+/g, '0');
+}
+
+function hasSameFormat(unitNumber: string, otherNumber: string): boolean {
+  return getNumberFormat(unitNumber) === getNumberFormat(otherNumber);
+}
+
+function findFirstUnitNumber(table: Table): string | undefined {
+  for (const row of table.bodyRows) {
+    const content = classifyRow(row.cells, table);
+    if (content.type === 'unit') {
+      return content.unitNumber;
+    }
+  }
+  return undefined;
+}
+
+function resolveVacantUnit(content: RowType, nearbyNumber: string): RowType {
+  return content.type === 'unit_or_heading' &&
+    hasSameFormat(content.unitNumber, nearbyNumber)
+    ? { type: 'unit', unitNumber: content.unitNumber }
+    : content;
 }
 
 /** When each building repeats the header, the first building's heading stands above the first header. */
@@ -51,13 +74,16 @@ function applyFirstHeading(unitRows: UnitRow[], table: Table): UnitRow[] {
  */
 export function scanTable(table: Table): TableScan {
   const { sheetName, titleRows, headerRows, buildingColumnIndex } = table;
-  const titleTexts = new Set(titleRows.map(getRowText));
+  const titleTexts = new Set(
+    titleRows.map(getRowText).filter(text => !isExplicitBuilding(text)),
+  );
   const headerTexts = new Set(headerRows.map(getRowText));
   const sheetLabel = parseHeading(sheetName ?? '');
   const unitRows: UnitRow[] = [];
   const ignoredRows: IgnoredRow[] = [];
   let columnLabel: string | null = null;
   let headingLabel: string | null = null;
+  let nearbyNumber = findFirstUnitNumber(table) ?? '';
   let isInSummary = false;
 
   function ignoreRow({ rowNumber }: SheetRow, reason: IgnoredRowReason): void {
@@ -74,12 +100,14 @@ export function scanTable(table: Table): TableScan {
       ignoreRow(row, 'heading');
       continue;
     }
-    const content = classifyRow(row.cells, table);
+    const content = resolveVacantUnit(
+      classifyRow(row.cells, table),
+      nearbyNumber,
+    );
     isInSummary ||= content.type === 'summary_start';
     if (isInSummary && content.type === 'unit') {
       // The list may continue after the summary, so a value formed like the last unit is reported.
-      const lastFormat = getNumberFormat(unitRows.at(-1)?.unitNumber ?? '');
-      const isUnitFormat = getNumberFormat(content.unitNumber) === lastFormat;
+      const isUnitFormat = hasSameFormat(content.unitNumber, nearbyNumber);
       ignoreRow(row, isUnitFormat ? 'unrecognized' : 'summary');
       continue;
     }
@@ -99,6 +127,7 @@ export function scanTable(table: Table): TableScan {
     }
     if (content.type === 'unit') {
       const { unitNumber } = content;
+      nearbyNumber = unitNumber;
       unitRows.push({
         sheetName,
         rowNumber: row.rowNumber,
@@ -107,9 +136,12 @@ export function scanTable(table: Table): TableScan {
         headingLabel,
         sheetLabel,
       });
-    } else if (content.type === 'heading') {
+    } else if (
+      content.type === 'heading' ||
+      content.type === 'unit_or_heading'
+    ) {
       headingLabel = parseHeading(content.text) ?? headingLabel;
-      ignoreRow(row, 'heading');
+      ignoreRow(row, content.type === 'heading' ? 'heading' : 'unrecognized');
     } else {
       ignoreRow(row, content.type);
     }

@@ -10,6 +10,13 @@ export interface Sheet {
   rows: SheetRow[];
 }
 
+export interface SheetReader {
+  /** Of the longest sheet; for a CSV file, an upper bound. */
+  rowCount: number;
+  /** Returns the first `maxRowCount` rows of each sheet. */
+  readSheets(maxRowCount: number): Sheet[];
+}
+
 /** No list needs more, and these bound the work for each row. */
 const MAX_COLUMN_COUNT = 256;
 const MAX_CELL_LENGTH = 256;

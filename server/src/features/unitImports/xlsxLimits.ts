@@ -1,4 +1,5 @@
 import { Unzip, UnzipInflate } from 'fflate';
+import { sumField } from '../../collections.ts';
 import {
   BYTES_PER_MEGABYTE,
   MAX_UNIT_LIST_UNPACKED_BYTES,
@@ -83,8 +84,8 @@ export function assertWorkbookLimits(content: Buffer): void {
   const sizes = unpackEntries(content).map(entry =>
     measureSheet(entry.toString('latin1')),
   );
-  assertRowCount(sizes.reduce((sum, size) => sum + size.rowCount, 0));
-  if (sizes.reduce((sum, size) => sum + size.cellCount, 0) > MAX_CELL_COUNT) {
+  assertRowCount(sumField(sizes, 'rowCount'));
+  if (sumField(sizes, 'cellCount') > MAX_CELL_COUNT) {
     throw new ApiError(
       'unit_list_too_large',
       `the workbook exceeds the limit of ${MAX_CELL_COUNT} cells`,

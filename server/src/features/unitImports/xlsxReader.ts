@@ -1,6 +1,6 @@
 import readExcelFile from 'read-excel-file/node';
 import { ApiError } from '../../errors.ts';
-import { buildRows, type Sheet } from './sheet.ts';
+import { buildRows, type SheetReader } from './sheet.ts';
 import { assertWorkbookLimits } from './xlsxLimits.ts';
 
 type CellValue = Awaited<
@@ -11,14 +11,20 @@ function formatCell(value: CellValue): string {
   return value instanceof Date ? value.toISOString() : String(value ?? '');
 }
 
-export async function readXlsxSheets(content: Buffer): Promise<Sheet[]> {
+export async function createXlsxReader(content: Buffer): Promise<SheetReader> {
   try {
     assertWorkbookLimits(content);
     const sheets = await readExcelFile(content);
-    return sheets.map(({ sheet, data }) => ({
-      name: sheet,
-      rows: buildRows(data.map(record => record.map(formatCell))),
-    }));
+    return {
+      rowCount: Math.max(0, ...sheets.map(({ data }) => data.length)),
+      readSheets: maxRowCount =>
+        sheets.map(({ sheet, data }) => ({
+          name: sheet,
+          rows: buildRows(
+            data.slice(0, maxRowCount).map(record => record.map(formatCell)),
+          ),
+        })),
+    };
   } catch (error) {
     // The reader's messages can quote cell contents, so they are neither returned nor logged.
     throw error instanceof ApiError

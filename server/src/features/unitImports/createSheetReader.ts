@@ -1,7 +1,7 @@
 import { ApiError } from '../../errors.ts';
-import { readCsvSheet } from './csvReader.ts';
-import type { Sheet } from './sheet.ts';
-import { readXlsxSheets } from './xlsxReader.ts';
+import { createCsvReader } from './csvReader.ts';
+import type { SheetReader } from './sheet.ts';
+import { createXlsxReader } from './xlsxReader.ts';
 
 const ZIP_SIGNATURE = '504b0304';
 /** The container of XLS files and of password-protected XLSX files. */
@@ -9,7 +9,7 @@ const COMPOUND_FILE_SIGNATURE = 'd0cf11e0';
 const PDF_SIGNATURE = '25504446';
 
 /** Chooses the reader by content, because document pickers report unreliable names and types. */
-export async function readSheets(content: Buffer): Promise<Sheet[]> {
+export async function createSheetReader(content: Buffer): Promise<SheetReader> {
   const signature = content.toString('hex', 0, 4);
   if (signature === COMPOUND_FILE_SIGNATURE || signature === PDF_SIGNATURE) {
     throw new ApiError(
@@ -18,6 +18,6 @@ export async function readSheets(content: Buffer): Promise<Sheet[]> {
     );
   }
   return signature === ZIP_SIGNATURE
-    ? readXlsxSheets(content)
-    : [readCsvSheet(content)];
+    ? createXlsxReader(content)
+    : createCsvReader(content);
 }
