@@ -1,3 +1,4 @@
+import { sumField } from '../../collections.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { MAX_EXPORTED_ISSUE_COUNT } from '../../domain/issues.ts';
 import { ApiError, requireFound } from '../../errors.ts';
@@ -139,10 +140,9 @@ export async function getIssueCounts(
   dependencies: Dependencies,
   actor: Actor,
 ): Promise<IssueCounts> {
-  const totals = { unacknowledgedCount: 0, unresolvedCount: 0 };
-  for (const counts of await listPropertyIssueCounts(dependencies, actor)) {
-    totals.unacknowledgedCount += counts.unacknowledgedCount;
-    totals.unresolvedCount += counts.unresolvedCount;
-  }
-  return totals;
+  const counts = await listPropertyIssueCounts(dependencies, actor);
+  return {
+    unacknowledgedCount: sumField(counts, 'unacknowledgedCount'),
+    unresolvedCount: sumField(counts, 'unresolvedCount'),
+  };
 }

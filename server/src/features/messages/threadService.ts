@@ -1,3 +1,4 @@
+import { sumField } from '../../collections.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { buildPage, decodeCursor, type Page } from '../../http/pagination.ts';
 import { getAccessibleProperty } from '../access/service.ts';
@@ -86,7 +87,7 @@ export async function countUnreadMessages(
   actor: Actor,
 ): Promise<number> {
   const threads = await listThreadUnreadCounts(dependencies, actor);
-  return threads.reduce((total, thread) => total + thread.unreadCount, 0);
+  return sumField(threads, 'unreadCount');
 }
 
 /** Marks the messages through `sequence`, and the thread's notifications, as read. */

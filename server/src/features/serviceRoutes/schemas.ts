@@ -1,4 +1,5 @@
 import { z } from '@hono/zod-openapi';
+import { hasNoDuplicates } from '../../collections.ts';
 import { DAYS_PER_WEEK } from '../../domain/dateRanges.ts';
 import { idSchema, nameSchema, timeOfDaySchema } from '../../http/schemas.ts';
 import {
@@ -7,10 +8,6 @@ import {
 } from '../schedule/schemas.ts';
 
 const DUPLICATE_ERROR = 'must not contain duplicates';
-
-function hasNoDuplicates(values: unknown[]): boolean {
-  return new Set(values).size === values.length;
-}
 
 const weekdaySchema = z
   .int()

@@ -1,3 +1,4 @@
+import { groupByKey, sumField } from '../../collections.ts';
 import type { Executor } from '../../database/connection.ts';
 import { getNameKey } from '../../domain/units.ts';
 import { appendToFullRoutes } from '../schedule/propertyScheduleQueries.ts';
@@ -11,20 +12,6 @@ interface MergedBuilding {
   isNew: boolean;
   units: SortedRow[];
   addedUnitCount: number;
-}
-
-function groupByKey<Item>(
-  items: Item[],
-  getKey: (item: Item) => string,
-): Map<string, Item[]> {
-  const groups = new Map<string, Item[]>();
-  for (const item of items) {
-    const key = getKey(item);
-    const group = groups.get(key) ?? [];
-    group.push(item);
-    groups.set(key, group);
-  }
-  return groups;
 }
 
 /** Returns every building of the property as it is once `inputs` are added. */
@@ -59,10 +46,7 @@ async function planMerge(
 function sumAddedCounts(plan: MergedBuilding[]): AddedCounts {
   return {
     addedBuildingCount: plan.filter(({ isNew }) => isNew).length,
-    addedUnitCount: plan.reduce(
-      (sum, { addedUnitCount }) => sum + addedUnitCount,
-      0,
-    ),
+    addedUnitCount: sumField(plan, 'addedUnitCount'),
   };
 }
 
