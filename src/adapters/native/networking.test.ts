@@ -1,4 +1,6 @@
 import { DeviceEventEmitter, NativeModules } from 'react-native';
+import { createFakeDependencies } from '../../../dev/adapters/createFakeDependencies';
+import { createApiClient, readData } from '../../services/apiClient';
 import type { UploadRequest } from '../httpTransport';
 import { eventStream } from './eventStream';
 import { fetchText, uploadFile } from './httpRequests';
@@ -66,6 +68,48 @@ describe('fetchText', () => {
 
     expect(await (await response).json()).toEqual({ id: 'pickup-1' });
   }, 5_000);
+});
+
+describe("the API client with React Native's Request and Response", () => {
+  const CLOCK_OUT_BODY = { clockOutAt: '2027-01-08T04:00:00.000Z' };
+
+  /** Resolves once the native module has the request. */
+  async function startClockOut() {
+    const dependencies = createFakeDependencies();
+    dependencies.http.fetch = fetchText;
+    const api = createApiClient(dependencies, send => send('access-token'));
+    const response = api.POST('/shifts/{id}/clock-out', {
+      params: { path: { id: 'shift-1' } },
+      body: CLOCK_OUT_BODY,
+    });
+    await jest.advanceTimersByTimeAsync(0);
+    return { response };
+  }
+
+  beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick'] }));
+  afterEach(() => jest.useRealTimers());
+
+  it('sends the access token and the JSON body', async () => {
+    await startClockOut();
+
+    expect(networking.sendRequest.mock.lastCall[0]).toMatchObject({
+      headers: {
+        authorization: 'Bearer access-token',
+        'content-type': 'application/json',
+      },
+      data: { string: JSON.stringify(CLOCK_OUT_BODY) },
+    });
+  });
+
+  it('returns the parsed response body', async () => {
+    const { response } = await startClockOut();
+
+    emitNativeEvent('didReceiveNetworkResponse', 200, {});
+    emitNativeEvent('didReceiveNetworkData', '{"id":"shift-1"}');
+    emitNativeEvent('didCompleteNetworkResponse');
+
+    expect(await readData(response)).toEqual({ id: 'shift-1' });
+  });
 });
 
 describe('uploadFile', () => {
