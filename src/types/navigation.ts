@@ -92,7 +92,8 @@ export type RootStackParamList = {
   };
   Sync: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  UnitHistory: { unitId: string };
+  /** The history starts at `endDate` and goes back; without it, at the latest service date. */
+  UnitHistory: { unitId: string; endDate?: string };
   UnitImport: { propertyId: string };
   UnitOrder: { buildingId: string };
   UnitResults: {

@@ -20,10 +20,14 @@ export function UnitResultTile({
   result: UnitResult;
 }): ReactElement {
   const { t } = useTranslation(['common', 'dashboard']);
-  const { formatUnitLabel } = useFormatters();
+  const { formatPickupReason, formatUnitLabel } = useFormatters();
   const navigation = useNavigation();
-  const { unitId, unitNumber, outcome, pickup } = result;
+  const { unitId, unitNumber, serviceDate, outcome, pickup } = result;
   const { icon, color, labelKey } = UNIT_OUTCOME_APPEARANCE[outcome];
+  const skipReason =
+    outcome === 'skipped' && pickup?.reason
+      ? formatPickupReason(pickup.reason)
+      : null;
   const anomalyLabels = (pickup?.anomalyCodes ?? []).map(code =>
     t(`anomalies.${code}`),
   );
@@ -32,7 +36,7 @@ export function UnitResultTile({
     if (pickup) {
       navigation.navigate('PickupDetail', { pickupId: pickup.id });
     } else {
-      navigation.navigate('UnitHistory', { unitId });
+      navigation.navigate('UnitHistory', { unitId, endDate: serviceDate });
     }
   }
 
@@ -41,8 +45,11 @@ export function UnitResultTile({
       aria-label={[
         formatUnitLabel(unitNumber),
         t(labelKey),
+        skipReason,
         ...anomalyLabels,
-      ].join(', ')}
+      ]
+        .filter(Boolean)
+        .join(', ')}
       onPress={openResult}
     >
       <OutcomeThumbnail outcome={outcome} photo={pickup?.photo} />
@@ -58,6 +65,11 @@ export function UnitResultTile({
       <Text variant="footnote" color={color}>
         {t(labelKey)}
       </Text>
+      {skipReason !== null && (
+        <Text variant="footnote" color="textMuted" numberOfLines={2}>
+          {skipReason}
+        </Text>
+      )}
       {anomalyLabels.length > 0 && (
         <Text variant="footnote" color="warning">
           {anomalyLabels.join(', ')}

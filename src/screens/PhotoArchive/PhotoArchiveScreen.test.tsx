@@ -1,18 +1,18 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { pressButton } from '../../../test/interactions';
+import { pressButton, pressControl } from '../../../test/interactions';
 import {
   buildArchivePickup,
   buildArchiveUnit,
   buildDashboard,
   buildHistoryEntry,
   buildReturnVisit,
+  SERVICE_DATE,
 } from '../../../test/operationsFactories';
 import { renderApp } from '../../../test/renderApp';
 import type { ReturnVisit } from '../../services/returnVisitQueries';
 
-/** Opens the history of unit 204 from the dashboard: two taps and the unit number. */
-async function openUnitHistory(entry = buildHistoryEntry()) {
+async function openArchive(entry = buildHistoryEntry()) {
   const unit = buildArchiveUnit();
   const visits: ReturnVisit[] = [];
   const app = await renderApp({
@@ -53,8 +53,18 @@ async function openUnitHistory(entry = buildHistoryEntry()) {
     },
   });
   await pressButton('Photos');
+  return app;
+}
+
+async function selectUnit(): Promise<void> {
   fireEvent.changeText(screen.getByLabelText(/Look up a unit/), '204');
   await pressButton(/Building 2 · Unit 204/);
+}
+
+/** Opens the history of unit 204 from the dashboard: two taps and the unit number. */
+async function openUnitHistory(entry = buildHistoryEntry()) {
+  const app = await openArchive(entry);
+  await selectUnit();
   return app;
 }
 
@@ -78,6 +88,42 @@ describe('unit lookup', () => {
     expect(
       screen.getByRole('button', { name: 'Open the photo full screen' }),
     ).toBeOnTheScreen();
+  });
+
+  it("starts a unit's history at the date of the search", async () => {
+    const { server } = await openArchive();
+    server.setRoute('get', '/archive/units/{id}/history', ({ query }) => ({
+      items: [
+        buildHistoryEntry({
+          serviceDate: query.get('endDate') ?? SERVICE_DATE,
+        }),
+      ],
+      nextCursor: null,
+    }));
+    await pressButton('All nights');
+    await pressControl('radio', /January 3,/);
+
+    await selectUnit();
+
+    expect(await screen.findByText('Sunday, Jan 3')).toBeOnTheScreen();
+  });
+
+  it("shows a photo's coordinates in the full-screen viewer", async () => {
+    const location = {
+      lat: 32.78,
+      lng: -96.8,
+      accuracyM: 6,
+      distanceM: 20,
+      isOnSite: true,
+    };
+    await openUnitHistory(
+      buildHistoryEntry({ pickup: buildArchivePickup({ location }) }),
+    );
+    await pressButton(/Tuesday, Jan 5/);
+
+    await pressButton('Open the photo full screen');
+
+    expect(await screen.findByText('32.78000, -96.80000')).toBeOnTheScreen();
   });
 
   it('shows the distance of a photo that was not taken on site', async () => {

@@ -9,7 +9,10 @@ import {
   SkeletonList,
 } from '../../components';
 import { useFormatters } from '../../i18n';
-import { useArchiveUnit } from '../../services/archiveQueries';
+import {
+  useArchiveUnit,
+  type ArchiveUnit,
+} from '../../services/archiveQueries';
 import type { RootScreenProps } from '../../types/navigation';
 import { HistoryList } from './components/HistoryList';
 import { IssueList } from './components/IssueList';
@@ -17,11 +20,7 @@ import { ReturnVisitList } from './components/ReturnVisitList';
 import { ReturnVisitRequest } from './components/ReturnVisitRequest';
 
 const SECTION_NAMES = ['pickups', 'issues', 'returnVisits'] as const;
-const SECTIONS = {
-  pickups: HistoryList,
-  issues: IssueList,
-  returnVisits: ReturnVisitList,
-};
+type SectionName = (typeof SECTION_NAMES)[number];
 
 export function UnitHistoryScreen({
   navigation,
@@ -29,11 +28,26 @@ export function UnitHistoryScreen({
 }: RootScreenProps<'UnitHistory'>): ReactElement {
   const { t } = useTranslation('archive');
   const { formatBuildingLabel, formatUnitLabel } = useFormatters();
-  const [sectionName, setSectionName] =
-    useState<keyof typeof SECTIONS>('pickups');
+  const [sectionName, setSectionName] = useState<SectionName>('pickups');
   const query = useArchiveUnit(route.params.unitId);
   const unit = query.data;
-  const Section = SECTIONS[sectionName];
+
+  function renderSection(loadedUnit: ArchiveUnit): ReactElement {
+    switch (sectionName) {
+      case 'pickups':
+        return (
+          <HistoryList
+            unit={loadedUnit}
+            endDate={route.params.endDate}
+            onEndDateChange={endDate => navigation.setParams({ endDate })}
+          />
+        );
+      case 'issues':
+        return <IssueList unit={loadedUnit} />;
+      case 'returnVisits':
+        return <ReturnVisitList unit={loadedUnit} />;
+    }
+  }
 
   return (
     <Screen
@@ -83,7 +97,7 @@ export function UnitHistoryScreen({
         hideStaleNotice
         skeleton={<SkeletonList shape="row" />}
       >
-        {loadedUnit => <Section unit={loadedUnit} />}
+        {renderSection}
       </QueryBoundary>
     </Screen>
   );

@@ -16,14 +16,21 @@ import {
   type UnitSearchQuery,
 } from '../../../services/archiveQueries';
 
-function UnitMatchCard({ unit }: { unit: UnitMatch }): ReactElement {
+interface UnitMatchCardProps {
+  unit: UnitMatch;
+  date: string | undefined;
+}
+
+function UnitMatchCard({ unit, date }: UnitMatchCardProps): ReactElement {
   const { t } = useTranslation('archive');
   const { formatServiceDate, formatUnitLocation } = useFormatters();
   const navigation = useNavigation();
   const { pickup } = unit;
   return (
     <Card
-      onPress={() => navigation.navigate('UnitHistory', { unitId: unit.id })}
+      onPress={() =>
+        navigation.navigate('UnitHistory', { unitId: unit.id, endDate: date })
+      }
     >
       <OutcomeRow
         title={formatUnitLocation(unit)}
@@ -51,7 +58,9 @@ export function UnitMatches({
     <PagedList
       query={query}
       keyExtractor={unit => unit.id}
-      renderItem={({ item }) => <UnitMatchCard unit={item} />}
+      renderItem={({ item }) => (
+        <UnitMatchCard unit={item} date={search.date} />
+      )}
       keyboardDismissMode="on-drag"
       skeleton={<SkeletonList shape="row" />}
       empty={

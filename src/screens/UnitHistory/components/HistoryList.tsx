@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -20,10 +20,19 @@ import { HistoryCard } from './HistoryCard';
 
 const PAGE_SIZE = 21;
 
-export function HistoryList({ unit }: { unit: ArchiveUnit }): ReactElement {
+interface HistoryListProps {
+  unit: ArchiveUnit;
+  endDate: string | undefined;
+  onEndDateChange: (endDate: string | undefined) => void;
+}
+
+export function HistoryList({
+  unit,
+  endDate,
+  onEndDateChange,
+}: HistoryListProps): ReactElement {
   const { t } = useTranslation('archive');
   const today = getCalendarDate(useNow(), unit.timezone);
-  const [endDate, setEndDate] = useState<string>();
   const query = useUnitHistory(unit, { endDate, limit: PAGE_SIZE });
   const openVisit = useReturnVisits({
     propertyId: unit.propertyId,
@@ -56,7 +65,7 @@ export function HistoryList({ unit }: { unit: ArchiveUnit }): ReactElement {
                 today={today}
                 maxDate={today}
                 value={endDate}
-                onChange={setEndDate}
+                onChange={onEndDateChange}
               />
             }
           />
