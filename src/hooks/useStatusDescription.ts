@@ -32,13 +32,19 @@ export function useStatusDescription(
   const formatNames = ([firstName = '', ...otherNames]: string[]): string =>
     format.formatShortName(firstName) +
     (otherNames.length > 0 ? ` +${otherNames.length}` : '');
+  const appendAssignedNames = (text: string): string =>
+    service.porterNames.length > 0
+      ? `${text} · ${formatNames(service.porterNames)}`
+      : text;
   const names = formatNames(activePorters.map(porter => porter.name));
 
   switch (status) {
     case 'late':
-      return t('description.late', {
-        duration: formatElapsedTime(service.windowStartAt),
-      });
+      return appendAssignedNames(
+        t('description.late', {
+          duration: formatElapsedTime(service.windowStartAt),
+        }),
+      );
     case 'idle':
       return t('description.idle', {
         names,
@@ -61,9 +67,7 @@ export function useStatusDescription(
         time: format.formatTime(lastActivityAt, timezone),
       });
     case 'scheduled':
-      return service.porterNames.length > 0
-        ? `${window} · ${formatNames(service.porterNames)}`
-        : window;
+      return appendAssignedNames(window);
     case 'cancelled':
       return service.cancelReason ?? window;
     case 'unassigned':

@@ -1,9 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import {
-  keepPreviousData,
-  useQuery,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type { Schemas } from '../types/api';
 import { readData } from './apiClient';
@@ -28,6 +24,17 @@ export const DASHBOARD_PAGE_SIZE = 30;
 const STATUS_REFETCH_INTERVAL_MS = 30_000;
 const STATUS_TOPICS = ['properties', 'schedule'] as const;
 
+/** Offline, placeholder data stays on screen, so it must not be of another date or region. */
+function hasSameScope(
+  filter: DashboardFilter,
+  previousFilter: DashboardFilter | undefined,
+): boolean {
+  return (
+    filter.date === previousFilter?.date &&
+    filter.region === previousFilter?.region
+  );
+}
+
 export function useDashboard(
   filter: DashboardFilter,
   limit: number,
@@ -37,10 +44,13 @@ export function useDashboard(
   const isInitialView =
     limit === DASHBOARD_PAGE_SIZE && !Object.values(filter).some(Boolean);
   return useQuery({
-    queryKey: ['progress', 'dashboard', query],
+    queryKey: ['progress', 'dashboard', query] as const,
     queryFn: ({ signal }) =>
       readData(api.GET('/dashboard', { params: { query }, signal })),
-    placeholderData: keepPreviousData,
+    placeholderData: (previousData, previousQuery) =>
+      hasSameScope(filter, previousQuery?.queryKey[2])
+        ? previousData
+        : undefined,
     refetchInterval: STATUS_REFETCH_INTERVAL_MS,
     // Every pickup in the company invalidates this query, so a hidden screen must not refetch it.
     subscribed: useIsFocused(),
@@ -53,10 +63,13 @@ export function useDashboardMarkers(
 ): UseQueryResult<Page<DashboardMarker>> {
   const api = useApi();
   return useQuery({
-    queryKey: ['progress', 'markers', query],
+    queryKey: ['progress', 'markers', query] as const,
     queryFn: ({ signal }) =>
       readData(api.GET('/dashboard/markers', { params: { query }, signal })),
-    placeholderData: keepPreviousData,
+    placeholderData: (previousData, previousQuery) =>
+      hasSameScope(query, previousQuery?.queryKey[2])
+        ? previousData
+        : undefined,
     refetchInterval: STATUS_REFETCH_INTERVAL_MS,
     subscribed: useIsFocused(),
     meta: { additionalTopics: STATUS_TOPICS },

@@ -20,7 +20,7 @@ const DATE_PATTERNS = {
   withYear: { en: 'MMM d, yyyy', es: 'd MMM yyyy' },
   full: { en: 'EEEE, MMMM d, yyyy', es: "EEEE, d 'de' MMMM 'de' yyyy" },
   month: { en: 'MMMM yyyy', es: "MMMM 'de' yyyy" },
-  weekday: { en: 'EEE', es: 'EEE' },
+  weekday: { en: 'EEEE', es: 'EEEE' },
 };
 
 const WEEKDAY_PATTERNS = { narrow: 'EEEEE', short: 'EEE', long: 'EEEE' };

@@ -7,6 +7,7 @@ import {
 
 import { pressButton, pressControl } from '../../../test/interactions';
 import {
+  buildArchivePickup,
   buildDashboard,
   buildDashboardProperty,
   buildPropertyOverview,
@@ -41,7 +42,7 @@ async function renderDashboard(
 describe('property cards', () => {
   it.each([
     ['active', 'Luis O. · GPS 1 min ago'],
-    ['late', '42 min late'],
+    ['late', '42 min late · Luis O.'],
     ['idle', 'Luis O. · Nothing for 25 min'],
     ['incomplete', 'Clocked out with 36 units pending'],
     ['done', 'Finished 8:17 PM'],
@@ -128,6 +129,33 @@ describe('filters', () => {
     expect(await screen.findByText('Fort Worth Lofts')).toBeOnTheScreen();
   });
 
+  it("does not show tonight's properties for another date while offline", async () => {
+    const { dependencies, property } = await renderDashboard();
+    act(() => dependencies.connectivity.setOnline(false));
+
+    await pressButton('Tonight');
+    await pressControl('radio', /January 5/);
+
+    await screen.findByText(/You're offline/);
+    expect(screen.queryByText(property.name)).toBeNull();
+  });
+
+  it('clears a region whose request failed', async () => {
+    const { server, property } = await renderDashboard();
+    server.injectFault(
+      { type: 'drop_request' },
+      { matches: ({ query }) => query.has('region') },
+    );
+    await pressButton('All regions');
+    await pressControl('radio', 'Fort Worth');
+    await screen.findByRole('button', { name: 'Retry' });
+
+    await pressButton('Fort Worth');
+    await pressControl('radio', 'All regions');
+
+    expect(await screen.findByText(property.name)).toBeOnTheScreen();
+  });
+
   it('restores the list after a search without matches', async () => {
     const { server, property } = await renderDashboard();
     server.setRoute('get', '/dashboard', ({ query }) =>
@@ -181,6 +209,26 @@ describe('map', () => {
 });
 
 describe('property overview', () => {
+  it('shows why a unit was skipped', async () => {
+    const { server } = await renderDashboard();
+    const pickup = buildArchivePickup({
+      status: 'skipped',
+      reason: 'loose_dog',
+    });
+    server.setRoute('get', '/properties/{id}/overview', () =>
+      buildPropertyOverview(),
+    );
+    server.setRoute('get', '/archive/results', () => ({
+      items: [buildUnitResult({ outcome: 'skipped', pickup })],
+      nextCursor: null,
+    }));
+
+    await pressButton(/Alder Creek/);
+    await pressButton(/Building 2/);
+
+    expect(await screen.findByText('Loose dog')).toBeOnTheScreen();
+  });
+
   it("opens a building's units on an earlier date", async () => {
     const { server } = await renderDashboard();
     server.setRoute('get', '/properties/{id}/overview', ({ query }) =>

@@ -7,6 +7,7 @@ import {
   ItemList,
   QueryBoundary,
   Screen,
+  ScrollBody,
   SearchField,
 } from '../../components';
 import { NotificationBell } from '../../components/NotificationBell';
@@ -60,9 +61,17 @@ export function DashboardScreen(): ReactElement {
     data?.totals.unitCount === 0;
   const isEmpty = hasNoProperties || isSettingUp;
   const otherDate =
-    data?.serviceDate !== data?.currentServiceDate
-      ? data?.serviceDate
-      : undefined;
+    selection.date === data?.currentServiceDate ? undefined : selection.date;
+  const serviceDate = selection.date ?? data?.serviceDate;
+  const toolbar = (
+    <DashboardToolbar
+      dashboard={data}
+      filter={selection}
+      onFilterChange={setSelection}
+      view={view}
+      onViewChange={setView}
+    />
+  );
 
   function clearFilters(): void {
     setSearchText(null);
@@ -85,15 +94,6 @@ export function DashboardScreen(): ReactElement {
   }
 
   function renderProperties(dashboard: Dashboard): ReactElement {
-    const toolbar = (
-      <DashboardToolbar
-        dashboard={dashboard}
-        filter={selection}
-        onFilterChange={setSelection}
-        view={view}
-        onViewChange={setView}
-      />
-    );
     if (view === 'map' && dashboard.items.length > 0) {
       return <DashboardMap filter={filter} header={toolbar} />;
     }
@@ -126,12 +126,22 @@ export function DashboardScreen(): ReactElement {
     );
   }
 
+  const content = (
+    <QueryBoundary
+      query={query}
+      isEmpty={() => isEmpty}
+      empty={isAdmin ? <SetupProgress /> : <NoProperties />}
+    >
+      {renderProperties}
+    </QueryBoundary>
+  );
+
   return (
     <Screen
       layout="list"
       overline={
-        data &&
-        formatServiceDate(data.serviceDate, otherDate ? 'withYear' : 'long')
+        serviceDate &&
+        formatServiceDate(serviceDate, otherDate ? 'withYear' : 'long')
       }
       title={otherDate ? formatServiceDate(otherDate, 'weekday') : t('tonight')}
       headerContent={renderHeaderContent()}
@@ -150,13 +160,15 @@ export function DashboardScreen(): ReactElement {
         </>
       }
     >
-      <QueryBoundary
-        query={query}
-        isEmpty={() => isEmpty}
-        empty={isAdmin ? <SetupProgress /> : <NoProperties />}
-      >
-        {renderProperties}
-      </QueryBoundary>
+      {!data && (selection.date || selection.region) ? (
+        // The toolbar stays, so that a filter whose request fails can be cleared.
+        <ScrollBody onRefresh={query.refetch}>
+          {toolbar}
+          {content}
+        </ScrollBody>
+      ) : (
+        content
+      )}
     </Screen>
   );
 }

@@ -12,6 +12,7 @@ import {
   SectionTitle,
   SegmentedControl,
 } from '../../../components';
+import { useCompanyDate } from '../../../hooks/useCompanyDate';
 import type {
   Dashboard,
   DashboardFilter,
@@ -21,7 +22,7 @@ const VIEWS = ['list', 'map'] as const;
 export type DashboardView = (typeof VIEWS)[number];
 
 interface DashboardToolbarProps {
-  dashboard: Dashboard;
+  dashboard: Dashboard | undefined;
   filter: DashboardFilter;
   onFilterChange: (filter: DashboardFilter) => void;
   view: DashboardView;
@@ -39,7 +40,8 @@ export function DashboardToolbar({
   const navigation = useNavigation();
   const { maps } = useDependencies();
   const [isRegionPickerOpen, setIsRegionPickerOpen] = useState(false);
-  const { currentServiceDate, regions } = dashboard;
+  const today = useCompanyDate();
+  const { currentServiceDate = today, regions = [] } = dashboard ?? {};
 
   return (
     <>
