@@ -148,6 +148,24 @@ describe('unit import', () => {
     expect(await screen.findByText(/isn't UTF-8/)).toBeOnTheScreen();
   });
 
+  it("deletes the phone's copy of a file above the size limit", async () => {
+    const { dependencies } = await openBuildings();
+    const deleteCopy = jest.spyOn(dependencies.filePicker, 'deleteCopy');
+    dependencies.filePicker.setNextSelection({
+      name: 'large.csv',
+      mimeType: 'text/csv',
+      content: new Uint8Array(10 * 1024 * 1024 + 1),
+    });
+
+    await pressButton('Import');
+    await pressButton('Choose a file');
+
+    await screen.findByText(/over the limit of 10 MB/);
+    expect(deleteCopy).toHaveBeenCalledWith(
+      expect.objectContaining({ name: 'large.csv' }),
+    );
+  });
+
   it("deletes the phone's copy of the file on leaving", async () => {
     const { dependencies } = await openBuildings();
     const deleteCopy = jest.spyOn(dependencies.filePicker, 'deleteCopy');

@@ -48,9 +48,13 @@ export function UnitImportScreen({
   async function pickFile(): Promise<void> {
     try {
       const pickedFile = await filePicker.pickSpreadsheet();
-      if ((pickedFile?.sizeBytes ?? 0) > MAX_UNIT_LIST_BYTES) {
+      if (!pickedFile) {
+        return;
+      }
+      if ((pickedFile.sizeBytes ?? 0) > MAX_UNIT_LIST_BYTES) {
         showToast(t('import.tooLarge', IMPORT_LIMITS), 'error');
-      } else if (pickedFile) {
+        filePicker.deleteCopy(pickedFile).catch(ignoreError);
+      } else {
         setFile(pickedFile);
       }
     } catch (error) {
