@@ -40,11 +40,14 @@ export const setup = {
   retention: {
     heading: 'Keep photos',
     unlimited: 'With no time limit',
-    period: 'For {{days}} days',
+    period: 'For {{period}}',
+    days: '{{dayCount}} days',
+    years_one: '{{count}} year',
+    years_other: '{{count}} years',
     hint: 'This covers the photos of pickups, issues and messages. Records, figures and PDF reports are always kept.',
-    confirmTitle: 'Keep photos for {{days}} days?',
+    confirmTitle: 'Keep photos for {{period}}?',
     confirmMessage:
-      'Photos older than {{days}} days will be deleted, starting now. They can’t be recovered.',
+      'Photos older than {{period}} will be deleted, starting now. They can’t be recovered.',
     confirm: 'Delete older photos',
     saved: 'Photo retention saved',
   },

@@ -42,11 +42,14 @@ export const setup: typeof english = {
   retention: {
     heading: 'Guardar las fotos',
     unlimited: 'Sin límite de tiempo',
-    period: 'Por {{days}} días',
+    period: 'Por {{period}}',
+    days: '{{dayCount}} días',
+    years_one: '{{count}} año',
+    years_other: '{{count}} años',
     hint: 'Incluye las fotos de recolecciones, incidencias y mensajes. Los registros, las cifras y los informes en PDF se guardan siempre.',
-    confirmTitle: '¿Guardar las fotos por {{days}} días?',
+    confirmTitle: '¿Guardar las fotos por {{period}}?',
     confirmMessage:
-      'Desde ahora se borrarán las fotos de más de {{days}} días. No se podrán recuperar.',
+      'Desde ahora se borrarán las fotos de más de {{period}}. No se podrán recuperar.',
     confirm: 'Borrar fotos antiguas',
     saved: 'Plazo de conservación guardado',
   },

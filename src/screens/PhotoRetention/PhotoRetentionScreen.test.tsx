@@ -39,3 +39,13 @@ it('shows a confirmed retention period as selected', async () => {
     await screen.findByRole('radio', { name: 'For 90 days', checked: true }),
   ).toBeOnTheScreen();
 });
+
+it('asks nothing when the current retention period is pressed', async () => {
+  await selectNinetyDays();
+  await pressButton('Delete older photos');
+  await screen.findByRole('radio', { name: 'For 90 days', checked: true });
+
+  await pressControl('radio', 'For 90 days');
+
+  expect(screen.queryByText('Delete older photos')).toBeNull();
+});

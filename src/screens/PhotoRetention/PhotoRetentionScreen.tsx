@@ -18,6 +18,7 @@ import {
 } from '../../services/companyQueries';
 import type { RootScreenProps } from '../../types/navigation';
 
+const DAYS_PER_YEAR = 365;
 const PRESET_RETENTION_DAYS = [null, 730, 365, 180, 90, 30];
 
 export function PhotoRetentionScreen({
@@ -30,18 +31,27 @@ export function PhotoRetentionScreen({
   const [selectedDays, setSelectedDays] = useState(0);
   const [isConfirming, setIsConfirming] = useState(false);
 
+  function formatPeriod(dayCount: number): string {
+    return dayCount % DAYS_PER_YEAR === 0
+      ? t('retention.years', { count: dayCount / DAYS_PER_YEAR })
+      : t('retention.days', { dayCount });
+  }
+
   function saveRetention(retentionDays: number | null): void {
     updateRetention(
       { retentionDays },
       {
         onSuccess: () => showToast(t('retention.saved')),
-        onError: error => showErrorToast(error),
+        onError: showErrorToast,
         onSettled: () => setIsConfirming(false),
       },
     );
   }
 
   function selectRetention(retentionDays: number | null): void {
+    if (retentionDays === retentionQuery.data?.retentionDays) {
+      return;
+    }
     if (retentionDays === null) {
       saveRetention(null);
     } else {
@@ -58,7 +68,7 @@ export function PhotoRetentionScreen({
         skeleton={<SkeletonList shape="row" />}
       >
         {({ retentionDays }) => (
-          <Card>
+          <Card dense>
             {[...new Set([...PRESET_RETENTION_DAYS, retentionDays])].map(
               days => (
                 <CheckRow
@@ -67,7 +77,7 @@ export function PhotoRetentionScreen({
                   label={
                     days === null
                       ? t('retention.unlimited')
-                      : t('retention.period', { days })
+                      : t('retention.period', { period: formatPeriod(days) })
                   }
                   checked={days === retentionDays}
                   onChange={() => selectRetention(days)}
@@ -80,8 +90,12 @@ export function PhotoRetentionScreen({
       <Banner message={t('retention.hint')} />
       <ConfirmSheet
         visible={isConfirming}
-        title={t('retention.confirmTitle', { days: selectedDays })}
-        message={t('retention.confirmMessage', { days: selectedDays })}
+        title={t('retention.confirmTitle', {
+          period: formatPeriod(selectedDays),
+        })}
+        message={t('retention.confirmMessage', {
+          period: formatPeriod(selectedDays),
+        })}
         confirmLabel={t('retention.confirm')}
         destructive
         loading={isPending}
