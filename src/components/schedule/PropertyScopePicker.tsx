@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useUnloadedMessage } from '../../hooks/useUnloadedMessage';
 import type { Property } from '../../types/api';
 import type { PropertyScope } from '../../types/schedule';
+import { listRegions } from '../../utils/regions';
 import type { PickerOption } from '../pickers/OptionList';
 import { OptionPickerSheet } from '../pickers/OptionPickerSheet';
 import type { QueryState } from '../states/QueryBoundary';
@@ -35,12 +36,9 @@ export function PropertyScopePicker({
   const [isVisible, setIsVisible] = useState(false);
   const unloadedMessage = useUnloadedMessage(propertiesQuery);
   const properties = propertiesQuery.data ?? [];
-  const regions = [
-    ...new Set(properties.flatMap(property => property.region ?? [])),
-  ].sort();
   const scopeOptions: ScopeOption[] = [
     { scope: {}, icon: 'apps-outline', label: t('scope.all') },
-    ...regions.map((region): ScopeOption => ({
+    ...listRegions(properties).map((region): ScopeOption => ({
       scope: { region },
       icon: 'map-outline',
       label: region,

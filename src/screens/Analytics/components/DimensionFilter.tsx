@@ -3,16 +3,17 @@ import { useTranslation } from 'react-i18next';
 
 import { FilterChip, OptionPickerSheet } from '../../../components';
 import { useAnalyticsFilterOptions } from '../../../services/analyticsQueries';
+import { listRegions } from '../../../utils/regions';
 import type { Dimension } from '../dimensions';
 
 function useOptions(dimension: Dimension): { value: string; label: string }[] {
   const { properties = [], porters = [] } =
     useAnalyticsFilterOptions().data ?? {};
   if (dimension === 'region') {
-    const regions = new Set(properties.flatMap(({ region }) => region ?? []));
-    return [...regions]
-      .sort()
-      .map(region => ({ value: region, label: region }));
+    return listRegions(properties).map(region => ({
+      value: region,
+      label: region,
+    }));
   }
   const entities = dimension === 'property' ? properties : porters;
   return entities.map(({ id, name }) => ({ value: id, label: name }));
@@ -28,11 +29,14 @@ export function DimensionFilter({
   dimension,
   value,
   onChange,
-}: DimensionFilterProps): ReactElement {
+}: DimensionFilterProps): ReactElement | null {
   const { t } = useTranslation('analytics');
   const [isOpen, setIsOpen] = useState(false);
   const options = useOptions(dimension);
   const title = t(`dimensions.${dimension}.plural`);
+  if (dimension === 'region' && options.length === 0 && value === undefined) {
+    return null;
+  }
   return (
     <>
       <FilterChip

@@ -3,8 +3,8 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ChipRow, ChoiceChip, TextField } from '../../../components';
-import { sortNaturally } from '../../../domain';
 import { useAllProperties } from '../../../services/propertyQueries';
+import { listRegions } from '../../../utils/regions';
 import type { PropertyFieldProps } from '../propertyFormSchema';
 
 /** Offers the company's regions, so that one region is not spelled in two ways. */
@@ -12,7 +12,7 @@ export function RegionField({ control }: PropertyFieldProps): ReactElement {
   const { t } = useTranslation('properties');
   const { field, fieldState } = useController({ control, name: 'region' });
   const { data: properties = [] } = useAllProperties();
-  const regions = new Set(properties.flatMap(({ region }) => region ?? []));
+  const regions = listRegions(properties);
   return (
     <>
       <TextField
@@ -25,9 +25,9 @@ export function RegionField({ control }: PropertyFieldProps): ReactElement {
         value={field.value}
         onChangeText={field.onChange}
       />
-      {regions.size > 0 && (
+      {regions.length > 0 && (
         <ChipRow>
-          {sortNaturally([...regions], String).map(region => (
+          {regions.map(region => (
             <ChoiceChip
               key={region}
               label={region}
