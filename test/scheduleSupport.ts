@@ -15,6 +15,7 @@ export function buildScheduledService(
     windowEndAt: '2027-01-08T05:00:00.000Z',
     cancelReason: null,
     isRestorable: false,
+    hasShift: false,
     route: { id: 'route-1', name: 'Evening route' },
     property: {
       id: 'property-1',

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import type { ScheduledService } from '../../src/features/schedule/schemas.ts';
 import { createProperty, createServiceRoute } from '../support/factories.ts';
-import { createScenario } from '../support/scenarios.ts';
+import { createOpenShift, createScenario } from '../support/scenarios.ts';
 import {
   getService,
   NEXT_DATE,
@@ -78,6 +78,15 @@ describe('the schedule', () => {
         cancelledCount: 0,
       },
     ]);
+  });
+
+  it('sets hasShift only on the service whose porter has clocked out', async () => {
+    const scenario = await createOpenShift(server);
+
+    await scenario.shift.clockOut();
+
+    expect((await getService(scenario)).hasShift).toBe(true);
+    expect((await getService(scenario, NEXT_DATE)).hasShift).toBe(false);
   });
 
   it("counts a porter's other services on the date", async () => {

@@ -6,12 +6,18 @@ import { Chip } from '../Chip';
 import { ServiceStatusChip } from '../ServiceStatusChip';
 
 export function ScheduleStatusChip({
-  status,
-}: Pick<Schemas['ScheduledService'], 'status'>): ReactElement {
+  service: { status, hasShift },
+}: {
+  service: Schemas['ScheduledService'];
+}): ReactElement {
   const { t } = useTranslation('schedule');
-  return status === 'ended' ? (
-    <Chip icon="flag" color="textMuted" label={t('service.ended')} />
-  ) : (
-    <ServiceStatusChip status={status} />
-  );
+  if (status === 'ended') {
+    return <Chip icon="flag" color="textMuted" label={t('service.ended')} />;
+  }
+  if (status === 'scheduled' && hasShift) {
+    return (
+      <Chip icon="log-out" color="textMuted" label={t('service.clockedOut')} />
+    );
+  }
+  return <ServiceStatusChip status={status} />;
 }

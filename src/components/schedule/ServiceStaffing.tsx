@@ -10,11 +10,12 @@ import { ScheduleStatusChip } from './ScheduleStatusChip';
 
 /** One line with a service's porters, or its cancellation reason, and its status. */
 export function ServiceStaffing({
-  service: { porters, cancelReason, status },
+  service,
 }: {
   service: Schemas['ScheduledService'];
 }): ReactElement {
   const { t } = useTranslation('schedule');
+  const { porters, cancelReason } = service;
   const porterNames = porters
     .filter(porter => porter.isAssigned)
     .map(porter => formatShortName(porter.displayName))
@@ -26,7 +27,7 @@ export function ServiceStaffing({
         label={cancelReason ?? (porterNames || t('noPorter'))}
         style={styles.label}
       />
-      <ScheduleStatusChip status={status} />
+      <ScheduleStatusChip service={service} />
     </Row>
   );
 }

@@ -2,12 +2,12 @@ export const schedule = {
   porters: 'Porters',
   noPorter: 'No porter',
   noPortersYet:
-    'No porters yet. Invite one under Setup › People. They appear here once they accept.',
+    'Porters appear here once they accept their invitation. Invitations are under Setup › People.',
   scope: {
     title: 'Region or property',
     search: 'Search regions and properties',
     all: 'All properties',
-    allShort: 'All properties',
+    allShort: 'Properties',
     oneProperty: 'One property',
     region_one: 'Region · {{count, number}} property',
     region_other: 'Region · {{count, number}} properties',
@@ -82,6 +82,7 @@ export const schedule = {
   },
   service: {
     ended: 'Ended',
+    clockedOut: 'Clocked out',
     cancelled: 'No service this night',
     cancelledBySetup:
       'The route was changed or removed, or the property was archived.',
@@ -133,7 +134,8 @@ export const schedule = {
       '{{count, number}} porter is clocked in now. Their work is kept.',
     openShifts_other:
       '{{count, number}} porters are clocked in now. Their work is kept.',
-    notified: 'Porters and property managers are notified, with your reason.',
+    notified:
+      'Porters and managers are notified, with your reason. Texts to residents leave it out.',
     excluded: 'A cancelled night is left out of completion figures.',
     nothing:
       'There is nothing to cancel: no route runs this night, or its hours are over.',

@@ -4,7 +4,7 @@ export const schedule: typeof english = {
   porters: 'Recolectores',
   noPorter: 'Sin recolector',
   noPortersYet:
-    'Aún no hay recolectores. Invita a uno en Ajustes › Personas. Aparecerá aquí cuando acepte.',
+    'Los recolectores aparecen aquí cuando aceptan su invitación. Las invitaciones están en Ajustes › Personas.',
   scope: {
     title: 'Región o propiedad',
     search: 'Buscar región o propiedad',
@@ -85,9 +85,10 @@ export const schedule: typeof english = {
   },
   service: {
     ended: 'Terminó',
-    cancelled: 'Sin servicio esta noche',
+    clockedOut: 'Marcó salida',
+    cancelled: 'Sin servicio esta fecha',
     cancelledBySetup: 'Se cambió o quitó la ruta, o se archivó la propiedad.',
-    unassigned: 'Nadie tiene asignada esta noche.',
+    unassigned: 'Nadie tiene asignada esta fecha.',
     clockedIn: 'En turno',
     removedClockedIn: 'Sin asignación, pero sigue en turno',
     otherRoutes_one: '{{count, number}} ruta más esa noche',
@@ -98,10 +99,10 @@ export const schedule: typeof english = {
     change: 'Cambiar',
     replace: 'Reemplazar por otro recolector',
     replaceTitle: 'Reemplazar a {{name}}',
-    remove: 'Quitar de esta noche',
+    remove: 'Quitar de esta fecha',
     noOtherPorters:
       'No hay otro recolector. Invita a uno en Ajustes › Personas.',
-    singleDate: 'Solo cambia esta noche',
+    singleDate: 'Solo cambia esta fecha',
     openShiftEffect:
       'Está en turno. Su trabajo se conserva y su turno sigue hasta que marque salida.',
     portersSaved: 'Recolectores actualizados',
@@ -109,7 +110,7 @@ export const schedule: typeof english = {
     progress: 'Avance',
     progressDetail: 'Edificios, turnos y fotos',
     routesDetail: 'Noches, horario y recolectores',
-    cancel: 'Cancelar esta noche',
+    cancel: 'Cancelar esta fecha',
     cancelDetail: 'Por día festivo o mal tiempo',
   },
   cancel: {
@@ -135,7 +136,8 @@ export const schedule: typeof english = {
       '{{count, number}} recolector está en turno. Su trabajo se conserva.',
     openShifts_other:
       '{{count, number}} recolectores están en turno. Su trabajo se conserva.',
-    notified: 'Se avisa a recolectores y gerentes, con tu motivo.',
+    notified:
+      'Se avisa a recolectores y gerentes, con tu motivo. Los SMS a residentes no lo incluyen.',
     excluded: 'Una noche cancelada no cuenta en las cifras de cumplimiento.',
     nothing:
       'No hay nada que cancelar: esa noche no hay rutas o su horario ya terminó.',

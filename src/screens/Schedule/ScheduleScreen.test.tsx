@@ -87,6 +87,14 @@ describe('the week', () => {
 });
 
 describe('a scheduled service', () => {
+  it('shows that its porter has clocked out during the window', async () => {
+    await openSchedule(
+      buildScheduledService({ status: 'scheduled', hasShift: true }),
+    );
+
+    expect(await screen.findByText('Clocked out')).toBeOnTheScreen();
+  });
+
   it('assigns a porter', async () => {
     const { setPorters } = await openSchedule();
 

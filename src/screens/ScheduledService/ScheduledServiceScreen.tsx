@@ -55,7 +55,7 @@ export function ScheduledServiceScreen({
                 subtitle={service.route.name}
                 icon="time"
                 iconColor="primary"
-                trailing={<ScheduleStatusChip status={service.status} />}
+                trailing={<ScheduleStatusChip service={service} />}
               />
             </Card>
             {service.status === 'cancelled' && (

@@ -69,6 +69,11 @@ const hasOpenShift = sql`exists (
   select from shifts where shifts.assignment_id = assignments.id and shifts.status = 'open'
 )`;
 
+const hasShift = sql<boolean>`exists (
+  select from assignments join shifts on shifts.assignment_id = assignments.id
+  where assignments.scheduled_service_id = scheduled_services.id
+)`;
+
 function selectStatus(now: Date): SQL<ScheduledService['status']> {
   return sql`case
     when scheduled_services.cancelled_at is not null then 'cancelled'
@@ -104,6 +109,7 @@ function selectServices(executor: Executor, now: Date) {
       windowEndAt: scheduledServices.windowEndAt,
       cancelReason: scheduledServices.cancelReason,
       isRestorable: isRestorable(now),
+      hasShift,
       route: { id: serviceRoutes.id, name: serviceRoutes.name },
       property: {
         id: properties.id,

@@ -32,6 +32,11 @@ export const scheduledServiceSchema = z
     windowEndAt: z.date(),
     cancelReason: z.string().nullable(),
     isRestorable: z.boolean(),
+    hasShift: z
+      .boolean()
+      .describe(
+        'True once a porter has clocked in, also after the shift has ended',
+      ),
     route: z.object({ id: idSchema, name: z.string() }),
     property: z.object({
       id: idSchema,
