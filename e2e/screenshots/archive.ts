@@ -1,4 +1,10 @@
-import { captureScreen, connectApi, readData, test } from '../support';
+import {
+  captureScreen,
+  connectApi,
+  pressButton,
+  readData,
+  test,
+} from '../support';
 
 /** Returns the seeded return visit, whose unit also has a correction. */
 async function getCompletedVisit() {
@@ -106,4 +112,39 @@ test('archive and overview offline', async ({ openPhone }) => {
   await page.getByRole('button', { name: 'Photo archive' }).click();
   await page.getByText('as soon as you have a signal').waitFor();
   await captureScreen(phone, 'archive/offline');
+});
+
+test('unit history offline', async ({ openPhone }) => {
+  const phone = await openPhone('manager');
+  const { page } = phone;
+  await pressButton(phone, 'Photos');
+  await page.getByRole('textbox').fill('204');
+  await pressButton(phone, /Building 2 · Unit 204.*Alder Creek/);
+  await page.getByText('Tuesday, Jan 5').waitFor();
+  await phone.updateSettings({ isOnline: false });
+  await page
+    .getByText("You're offline")
+    .filter({ visible: true })
+    .waitFor({ timeout: 20_000 });
+  await captureScreen(phone, 'archive/history-offline');
+  await pressButton(phone, /Tuesday, Jan 5/);
+  await page.getByText('as soon as you have a signal').waitFor();
+  await captureScreen(phone, 'archive/pickup-offline');
+});
+
+test('exceptions', async ({ openPhone }) => {
+  const phone = await openPhone('manager');
+  await pressButton(
+    phone,
+    /Alder Creek/,
+    'Previous night',
+    'Previous night',
+    /^No bin out or skipped/,
+  );
+  await captureScreen(phone, 'archive/exceptions');
+  await phone.page
+    .getByRole('button', { name: /^Unit \d+, No bin out/ })
+    .first()
+    .click();
+  await captureScreen(phone, 'archive/pickup-exception');
 });

@@ -1,4 +1,11 @@
-import { captureScreen, connectApi, readData, test } from '../support';
+import {
+  captureScreen,
+  chooseOption,
+  connectApi,
+  pressButton,
+  readData,
+  test,
+} from '../support';
 
 const REQUEST_PATH = '/dashboard';
 
@@ -32,6 +39,16 @@ test('dashboard', async ({ openPhone }) => {
   await phone.restart();
   await page.getByText("You're offline").waitFor({ timeout: 20_000 });
   await captureScreen(phone, 'dashboard/offline');
+
+  await pressButton(phone, 'Tonight');
+  await captureScreen(phone, 'dashboard/date-picker');
+  await chooseOption(phone, /January 5,/);
+  await page.getByText('This will load as soon').waitFor();
+  await captureScreen(phone, 'dashboard/offline-other-date');
+
+  await phone.updateSettings({ isOnline: true });
+  await page.getByText('Juniper Flats').waitFor();
+  await captureScreen(phone, 'dashboard/other-date');
 });
 
 test('dashboard statuses', async ({ openPhone }) => {
@@ -89,7 +106,18 @@ test('dashboard states', async ({ openPhone }) => {
 });
 
 test('dashboard of a manager', async ({ openPhone }) => {
-  await captureScreen(await openPhone('manager'), 'dashboard/manager');
+  const dashboard = await getDashboard();
+  const phone = await openPhone('manager');
+  await captureScreen(phone, 'dashboard/manager');
+
+  await phone.stubRoute(REQUEST_PATH, {
+    ...dashboard,
+    items: [],
+    totals: { ...dashboard.totals, propertyCount: 0 },
+  });
+  await phone.restart();
+  await phone.page.getByText('No properties yet').waitFor();
+  await captureScreen(phone, 'dashboard/manager-empty');
 });
 
 test('property overview', async ({ openPhone }) => {
@@ -114,4 +142,30 @@ test('property overview', async ({ openPhone }) => {
   await captureScreen(phone, 'overview/flagged');
   await page.getByRole('button', { name: /Off site/ }).click();
   await captureScreen(phone, 'overview/flagged-pickup');
+});
+
+test('property overview without results', async ({ openPhone }) => {
+  const phone = await openPhone('admin');
+  await pressButton(phone, /Alder Creek/, 'Next night');
+  await captureScreen(phone, 'overview/scheduled');
+  await pressButton(phone, /^Building 2/);
+  await captureScreen(phone, 'overview/building-empty');
+
+  await pressButton(
+    phone,
+    'Back',
+    'Friday, Jan 8',
+    'Previous month',
+    'Previous month',
+    'Previous month',
+  );
+  await chooseOption(phone, /October 1,/);
+  await captureScreen(phone, 'overview/empty');
+  await pressButton(phone, 'Photo archive');
+  await captureScreen(phone, 'archive/grid-empty');
+  await phone.page.getByRole('textbox').fill('204');
+  await pressButton(phone, /Building 2 · Unit 204/);
+  await captureScreen(phone, 'archive/history-empty');
+  await chooseOption(phone, 'Return visits');
+  await captureScreen(phone, 'archive/return-visits-empty');
 });

@@ -1,21 +1,18 @@
 import {
   captureScreen,
+  chooseOption,
   connectApi,
+  openTab,
+  pressButton,
   readData,
   test,
-  type Phone,
 } from '../support';
 
-async function pressButton(
-  { page }: Phone,
-  name: string | RegExp,
-): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).last().click();
-}
+const COMPLIANCE_PATH = '/properties/{id}/compliance';
 
 test('manager reports and compliance', async ({ openPhone }) => {
   const phone = await openPhone('manager');
-  await phone.page.getByRole('tab', { name: 'Reports' }).click();
+  await openTab(phone, 'Reports');
   await captureScreen(phone, 'reports/list');
 
   await pressButton(phone, /^Compliance/);
@@ -36,19 +33,51 @@ test('manager reports and compliance', async ({ openPhone }) => {
 test('report states', async ({ openPhone }) => {
   const phone = await openPhone('manager');
   const restoreRoute = await phone.holdRoute('/reports');
-  await phone.page.getByRole('tab', { name: 'Reports' }).click();
+  await openTab(phone, 'Reports');
   await captureScreen(phone, 'reports/loading');
   await restoreRoute();
 
   await phone.stubRoute('/reports', { items: [], nextCursor: null });
   await phone.restart();
-  await phone.page.getByRole('tab', { name: 'Reports' }).click();
+  await openTab(phone, 'Reports');
   await captureScreen(phone, 'reports/empty');
 
   await phone.updateSettings({ isOnline: false });
   await pressButton(phone, /^Compliance/);
   await phone.page.getByText('This will load as soon as').waitFor();
   await captureScreen(phone, 'reports/offline');
+});
+
+test('report and compliance errors', async ({ openPhone }) => {
+  const phone = await openPhone('manager');
+  const retryButton = phone.page.getByRole('button', { name: 'Retry' });
+  const restoreReports = await phone.failRoute('/reports');
+  await openTab(phone, 'Reports');
+  await retryButton.waitFor();
+  await captureScreen(phone, 'reports/error');
+  await restoreReports();
+  await phone.restart();
+  await openTab(phone, 'Reports');
+
+  const restoreCompliance = await phone.failRoute(COMPLIANCE_PATH);
+  const releaseCompliance = await phone.holdRoute(COMPLIANCE_PATH);
+  await pressButton(phone, /^Compliance/);
+  await captureScreen(phone, 'reports/compliance-loading');
+  await releaseCompliance();
+  await retryButton.waitFor();
+  await captureScreen(phone, 'reports/compliance-error');
+
+  await restoreCompliance();
+  await pressButton(
+    phone,
+    '4 weeks',
+    'Previous month',
+    'Previous month',
+    'Previous month',
+  );
+  await chooseOption(phone, /October 1,/);
+  await pressButton(phone, 'Done');
+  await captureScreen(phone, 'reports/compliance-empty');
 });
 
 test('admin delivery status', async ({ openPhone }) => {
@@ -81,7 +110,7 @@ test('admin delivery status', async ({ openPhone }) => {
   await phone.stubRoute('/report-failures', {
     items: items.slice(-1).map(report => ({ ...report, willRetry: false })),
   });
-  await phone.page.getByRole('tab', { name: 'Setup' }).click();
+  await openTab(phone, 'Setup');
   await pressButton(phone, /^Nightly reports/);
   await captureScreen(phone, 'reports/admin');
 

@@ -1,10 +1,6 @@
-import { captureScreen, expect, test, type Phone } from '../support';
+import { captureScreen, expect, pressButton, test } from '../support';
 import { createCompanyAdmin, createUniqueEmail } from '../support/accounts';
 import { openSetupRow } from '../support/setup';
-
-function pressButton({ page }: Phone, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name }).last().click();
-}
 
 test('people list', async ({ openPhone }) => {
   const phone = await openPhone('admin');
@@ -17,7 +13,7 @@ test('people list', async ({ openPhone }) => {
 
   await page.getByText('Invited', { exact: true }).click();
   await captureScreen(phone, 'people/invited');
-  await pressButton(phone, 'Rosa');
+  await pressButton(phone, /Rosa/);
   await captureScreen(phone, 'people/invitation-actions');
   await pressButton(phone, 'Revoke invitation');
   await captureScreen(phone, 'people/revoke');
@@ -48,6 +44,10 @@ test('people list with a long name, and with an error', async ({
   await openSetupRow(phone, 'People');
   await expect(phone.page.getByText('María Guadalupe')).toBeVisible();
   await phone.updateSettings({ isOnline: false });
+  await phone.page
+    .getByText("You're offline")
+    .last()
+    .waitFor({ timeout: 20_000 });
   await captureScreen(phone, 'people/offline-large-text');
 
   await phone.updateSettings({ isOnline: true, textScale: 1 });
@@ -59,9 +59,9 @@ test('people list with a long name, and with an error', async ({
 test('profile', async ({ openPhone }) => {
   const phone = await openPhone('admin');
   await openSetupRow(phone, 'People');
-  await pressButton(phone, 'Dana Reyes');
+  await pressButton(phone, /Dana Reyes/);
   await captureScreen(phone, 'people/porter');
-  await pressButton(phone, 'Deactivate account');
+  await pressButton(phone, /Deactivate account/);
   await captureScreen(phone, 'people/deactivate');
   await pressButton(phone, 'Cancel');
   await pressButton(phone, /^Role/);
@@ -70,7 +70,7 @@ test('profile', async ({ openPhone }) => {
   await pressButton(phone, 'Close');
 
   await pressButton(phone, 'Back');
-  await pressButton(phone, 'Morgan Lee');
+  await pressButton(phone, /Morgan Lee/);
   await captureScreen(phone, 'people/manager');
   await pressButton(phone, /^Properties/);
   await captureScreen(phone, 'people/manager-properties');
@@ -78,7 +78,7 @@ test('profile', async ({ openPhone }) => {
 
   await pressButton(phone, 'Back');
   await phone.page.getByText('Deactivated', { exact: true }).click();
-  await pressButton(phone, 'Owen Pratt');
+  await pressButton(phone, /Owen Pratt/);
   await captureScreen(phone, 'people/deactivated');
 });
 

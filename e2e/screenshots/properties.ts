@@ -34,7 +34,7 @@ test('first property', async ({ openPhone, page: browserPage }) => {
   await pressButton('Save property');
   await capture('form-errors');
   await submitNewProperty(page, LONG_NAME, '32.7767, -96.797');
-  await capture('hub-new');
+  await capture('setup-new');
 
   await pressButton('Add units');
   await capture('buildings-empty');
@@ -84,9 +84,9 @@ test('property with history', async ({ openPhone }) => {
   await capture('list');
 
   await pressButton(/^Alder Creek/);
-  await capture('hub');
+  await capture('setup');
   await page.getByText('Archive property').scrollIntoViewIfNeeded();
-  await capture('hub-details');
+  await capture('setup-details');
   await pressButton('Edit property');
   await page
     .getByRole('button', { name: 'Larger radius' })
@@ -108,7 +108,8 @@ test('property with history', async ({ openPhone }) => {
   await pressButton(/^Building 4/);
   await capture('units-error');
   await restoreBuilding();
-  await pressButton('Retry');
+  await pressButton('Back');
+  await pressButton(/^Building 4/);
   await pressButton('Unit 203');
   await capture('unit-menu');
   await pressButton('Deactivate');

@@ -7,6 +7,7 @@ import {
   captureScreen,
   DEV_TOOLS_URL,
   getScreenshotPath,
+  pressButton,
   test,
   type Phone,
 } from '../support';
@@ -17,10 +18,6 @@ const CONTACTS_PATH = '/properties/{id}/resident-contacts';
 const ANNOUNCEMENTS_PATH = '/properties/{id}/announcements';
 const ANNOUNCEMENT_TEXT =
   'Pickup starts an hour late tonight because of ice on the stairs.';
-
-function pressButton({ page }: Phone, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 /** Captures the screen that the button `name` opens, then goes back. */
 async function captureVisit(
@@ -49,7 +46,7 @@ test('resident code and contacts', async ({ openPhone }) => {
   await phone.page.getByRole('button', { name: 'Retry' }).waitFor();
   await captureScreen(phone, 'residents/contacts-error');
   await restoreContacts();
-  await pressButton(phone, 'Retry');
+  await pressButton(phone, 'Back', /^Contacts/);
   await captureScreen(phone, 'residents/contacts');
   await phone.page
     .getByRole('button', { name: /^Remove/ })
@@ -126,6 +123,8 @@ test('resident screens in large text and unusual states', async ({
     ],
     nextCursor: null,
   });
+  await phone.restart();
+  await openResidentQr(phone.page);
   await captureVisit(phone, /^Contacts/, 'contacts-long');
 
   await phone.stubRoute(

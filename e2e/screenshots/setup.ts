@@ -1,4 +1,4 @@
-import { captureScreen, expect, test } from '../support';
+import { captureScreen, expect, pressButton, test } from '../support';
 import { createCompanyAdmin } from '../support/accounts';
 import { openSetupRow, pickSampleLogo } from '../support/setup';
 
@@ -8,11 +8,18 @@ test('setup and company settings', async ({ openPhone }) => {
   await captureScreen(phone, 'setup/overview');
   await openSetupRow(phone, 'Company settings');
   await captureScreen(phone, 'setup/company');
+  await pressButton(phone, /^Time zone/);
+  await captureScreen(phone, 'setup/time-zone-picker');
+  await pressButton(phone, 'Close', /^Send reports at/);
+  await captureScreen(phone, 'setup/time-picker');
 });
 
 test('photo retention', async ({ openPhone }) => {
   const phone = await openPhone('admin');
+  const releaseRoute = await phone.holdRoute('/company/photo-retention');
   await openSetupRow(phone, 'Photo retention');
+  await captureScreen(phone, 'setup/retention-loading');
+  await releaseRoute();
   await captureScreen(phone, 'setup/retention');
   await phone.page.getByRole('radio', { name: 'For 90 days' }).click();
   await captureScreen(phone, 'setup/retention-confirm');
