@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SETUP_STEPS, type SetupStep } from '../domain';
+import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import type { Schemas } from '../types/api';
 import { Card } from './Card';
 import { Chip } from './Chip';
@@ -74,6 +75,7 @@ export function SetupChecklist({
 }): ReactElement | null {
   const { t } = useTranslation('properties');
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowWindow();
   if (nextStep === null) {
     return null;
   }
@@ -95,6 +97,7 @@ export function SetupChecklist({
 
   return (
     <EmptyState
+      compact={isNarrow}
       icon={STEP_ICONS[nextStep].illustration}
       title={t(`checklist.${nextStep}.title`)}
       message={t(`checklist.${nextStep}.message`)}

@@ -90,7 +90,7 @@ export const people = {
     assignmentsWarning_one:
       'They come off {{count, number}} upcoming assignment. Reassign it in Schedule.',
     assignmentsWarning_other:
-      'They come off {{count, number}} upcoming assignments. Reassign those in Schedule.',
+      'They come off {{count, number}} upcoming assignments. Give their routes another porter.',
     selfWarning: 'This is your own account. Only another admin can undo this.',
   },
   access: {

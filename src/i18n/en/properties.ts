@@ -48,7 +48,7 @@ export const properties = {
     },
     route: {
       title: 'Build the first route.',
-      message: 'Choose the nights and hours, and you are ready.',
+      message: 'Choose the nights and hours. Add your porter once they accept.',
       step: 'Assign a route',
       detail: 'Buildings, nights and porter',
       action: 'Build a route',
@@ -73,13 +73,14 @@ export const properties = {
       action: 'Add to a route',
     },
   },
-  hub: {
+  setup: {
     title: 'Property',
     buildings: 'Buildings and units',
     progress: 'Progress and photos',
     progressDetail: 'Tonight and earlier nights',
     inviteManager: 'Invite a manager',
     inviteManagerDetail: 'For reports and the portal',
+    noManagerDetail: 'No manager gets its reports yet',
     details: 'Details',
     region: 'Region',
     accessNotes: 'Access notes',

@@ -1,6 +1,6 @@
 export const residents = {
   title: 'Resident QR',
-  hubDetail: 'Poster, contacts and texts',
+  setupRowDetail: 'Poster, contacts and texts',
   notConfigured: {
     title: 'SMS is not configured',
     message:
@@ -69,7 +69,7 @@ export const residents = {
       'Your company name and “Reply STOP to opt out” are added for you.',
     spanishText: 'Spanish version (optional)',
     spanishTextHint:
-      'Goes to residents who signed up in Spanish instead of the message above.',
+      'Residents who signed up in Spanish get this version instead.',
     quietHours:
       'Texts go out between 8 AM and 9 PM at the property, so this one waits until 8 AM.',
     review: 'Review and send',

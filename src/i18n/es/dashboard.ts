@@ -42,7 +42,7 @@ export const dashboard: typeof english = {
     incomplete: 'Incompleta',
     active: 'Activa',
     scheduled: 'Programada',
-    done: 'Lista',
+    done: 'Terminada',
     cancelled: 'Cancelada',
     no_service: 'Sin servicio',
   },

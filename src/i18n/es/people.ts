@@ -92,7 +92,7 @@ export const people: typeof english = {
     assignmentsWarning_one:
       'Se le quitará {{count, number}} asignación pendiente. Reasígnala en el calendario.',
     assignmentsWarning_other:
-      'Se le quitarán {{count, number}} asignaciones pendientes. Reasígnalas en el calendario.',
+      'Se le quitarán {{count, number}} asignaciones pendientes. Asigna otro recolector a sus rutas.',
     selfWarning:
       'Es tu propia cuenta. Solo otro administrador puede deshacerlo.',
   },

@@ -50,7 +50,7 @@ export const properties: typeof english = {
     },
     route: {
       title: 'Crea la primera ruta.',
-      message: 'Elige las noches y el horario, y todo estará listo.',
+      message: 'Elige noches y horario. Agrega a tu recolector cuando acepte.',
       step: 'Asigna una ruta',
       detail: 'Edificios, noches y recolector',
       action: 'Crear una ruta',
@@ -75,13 +75,14 @@ export const properties: typeof english = {
       action: 'Agregar a una ruta',
     },
   },
-  hub: {
+  setup: {
     title: 'Propiedad',
     buildings: 'Edificios y unidades',
     progress: 'Avance y fotos',
     progressDetail: 'Esta noche y las anteriores',
     inviteManager: 'Invitar a un gerente',
     inviteManagerDetail: 'Para los informes y el portal',
+    noManagerDetail: 'Ningún gerente recibe sus informes',
     details: 'Detalles',
     region: 'Región',
     accessNotes: 'Notas de acceso',

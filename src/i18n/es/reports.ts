@@ -11,8 +11,8 @@ export const reports: typeof english = {
   issues_other: '{{count, number}}\u00a0incidencias',
   noIssues: 'Sin incidencias',
   counts: {
-    collected_one: '{{count}} recolectada',
-    collected_other: '{{count, number}} recolectadas',
+    collected_one: '{{count}} recogida',
+    collected_other: '{{count, number}} recogidas',
     noBin_one: '{{count}} sin bote',
     noBin_other: '{{count, number}} sin bote',
     skipped_one: '{{count}} omitida',

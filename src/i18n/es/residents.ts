@@ -2,7 +2,7 @@ import type { residents as english } from '../en/residents';
 
 export const residents: typeof english = {
   title: 'QR para residentes',
-  hubDetail: 'Cartel, contactos y avisos',
+  setupRowDetail: 'Cartel, contactos y avisos',
   notConfigured: {
     title: 'Los SMS no están configurados',
     message:

@@ -53,8 +53,7 @@ export function AnnouncementsScreen({
       <PagedList<Announcement>
         query={query}
         keyExtractor={announcement => announcement.id}
-        // By default the list would keep a new announcement scrolled out of view.
-        maintainVisibleContentPosition={{ disabled: true }}
+
         empty={
           <EmptyState
             icon="megaphone-outline"

@@ -130,6 +130,19 @@ describe('invitations', () => {
     await waitForSharedLink(app);
   });
 
+  it('resends an invitation', async () => {
+    const { server } = await openPeople();
+    server.setRoute('post', '/invitations/{id}/resend', () => undefined);
+    await pressControl('radio', 'Invited');
+
+    await pressButton(/Rosa/);
+    await pressButton('Resend email');
+
+    expect(
+      await screen.findByText(/on its way to rosa@example.com/),
+    ).toBeOnTheScreen();
+  });
+
   it('removes a revoked invitation from the list', async () => {
     await openPeople();
     await userEvent.press(screen.getByText('Invited'));

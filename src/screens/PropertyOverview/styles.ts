@@ -11,7 +11,7 @@ export const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   buildingGrid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
-  buildingCell: { width: '50%', padding: spacing.xs },
+  buildingCell: { flexGrow: 1, width: '50%', padding: spacing.xs },
   buildingCard: {
     flexGrow: 1,
     gap: spacing.sm,

@@ -30,7 +30,7 @@ export function PropertySetupScreen({
 
   return (
     <Screen
-      title={query.data?.name ?? t('hub.title')}
+      title={query.data?.name ?? t('setup.title')}
       subtitle={query.data?.address}
       onBack={navigation.goBack}
       onRefresh={query.refetch}
@@ -71,8 +71,8 @@ export function PropertySetupScreen({
             {property.archivedAt ? (
               <Banner
                 icon="archive"
-                title={t('hub.archivedTitle')}
-                message={t('hub.archivedMessage')}
+                title={t('setup.archivedTitle')}
+                message={t('setup.archivedMessage')}
               />
             ) : null}
             {gap && (
@@ -87,7 +87,7 @@ export function PropertySetupScreen({
             <SetupRows property={property} />
             <SectionTitle title={t('geofence.title')} />
             <GeofenceCard property={property} />
-            <SectionTitle title={t('hub.details')} />
+            <SectionTitle title={t('setup.details')} />
             <PropertyDetails property={property} />
             <PropertyActions property={property} />
           </>

@@ -59,6 +59,19 @@ describe('Resident QR', () => {
     ]);
   });
 
+  it('passes the poster to the share sheet', async () => {
+    const { server, dependencies } = await openResidentQr();
+    server.setRoute('get', '/properties/{id}/resident-poster', () => undefined);
+
+    await pressButton('Print or share poster');
+
+    await waitFor(() =>
+      expect(dependencies.sharing.sharedFiles).toMatchObject([
+        { name: 'resident-poster.pdf' },
+      ]),
+    );
+  });
+
   it('rotates the code only after confirmation', async () => {
     await openResidentQr();
     await pressButton('Replace code');

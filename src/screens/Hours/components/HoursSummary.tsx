@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner, Row, StatCard } from '../../../components';
 import { useFormatters } from '../../../i18n';
 import type { PorterHours } from '../../../services/hoursQueries';
+import { styles } from '../styles';
 
 export function HoursSummary({
   porters,
@@ -22,6 +23,7 @@ export function HoursSummary({
         <StatCard
           label={t('hours.totalHours')}
           value={formatDuration(sumField('durationMs'))}
+          style={styles.durationCard}
         />
         <StatCard
           label={t('hours.totalShifts')}

@@ -87,7 +87,7 @@ export function PropertyForm({
       />
       <SectionTitle title={t('geofence.title')} />
       <GeofenceFields control={control} />
-      <SectionTitle title={t('hub.details')} />
+      <SectionTitle title={t('setup.details')} />
       <TimeZoneField
         label={t('pickers.timeZone', { ns: 'common' })}
         hint={t('form.timezoneHint')}

@@ -37,14 +37,14 @@ export function PropertyDetails({
         {property.region ? (
           <DetailRow
             icon="map-outline"
-            label={t('hub.region')}
+            label={t('setup.region')}
             value={property.region}
           />
         ) : null}
       </Card>
       {property.accessNotes ? (
         <Card>
-          <IconLabel icon="key-outline" label={t('hub.accessNotes')} />
+          <IconLabel icon="key-outline" label={t('setup.accessNotes')} />
           <Text selectable>{property.accessNotes}</Text>
         </Card>
       ) : null}

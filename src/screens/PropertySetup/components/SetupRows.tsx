@@ -18,12 +18,13 @@ export function SetupRows({
   ]);
   const navigation = useNavigation();
   const propertyId = property.id;
+  const hasManager = property.managers.length > 0;
   return (
     <Card dense>
       <ListRow
         icon="business"
         iconColor="primary"
-        title={t('hub.buildings')}
+        title={t('setup.buildings')}
         subtitle={[
           t('common:counts.buildings', { count: property.buildingCount }),
           t('common:counts.units', { count: property.unitCount }),
@@ -43,23 +44,26 @@ export function SetupRows({
         icon="qr-code"
         iconColor="noBin"
         title={t('residents:title')}
-        subtitle={t('residents:hubDetail')}
+        subtitle={t('residents:setupRowDetail')}
         onPress={() => navigation.navigate('ResidentQr', { propertyId })}
       />
       <Divider />
       <ListRow
         icon="pulse"
         iconColor="success"
-        title={t('hub.progress')}
-        subtitle={t('hub.progressDetail')}
+        title={t('setup.progress')}
+        subtitle={t('setup.progressDetail')}
         onPress={() => navigation.navigate('PropertyOverview', { propertyId })}
       />
       <Divider />
       <ListRow
         icon="person-add"
         iconColor="skipped"
-        title={t('hub.inviteManager')}
-        subtitle={t('hub.inviteManagerDetail')}
+        title={t('setup.inviteManager')}
+        subtitle={t(
+          hasManager ? 'setup.inviteManagerDetail' : 'setup.noManagerDetail',
+        )}
+        subtitleColor={hasManager ? 'textMuted' : 'warning'}
         onPress={() =>
           navigation.navigate('Invite', { role: 'manager', propertyId })
         }
