@@ -1,9 +1,11 @@
 import { describe, expect, it } from 'vitest';
 import { abandonedJobHandler } from '../../src/jobs/abandonedJobs.ts';
 import { recordEventStream } from '../support/eventStream.ts';
-import { PASSWORD } from '../support/factories.ts';
+import { PASSWORD, type TestUser } from '../support/factories.ts';
 import { reportIssue } from '../support/issues.ts';
-import { createScenario } from '../support/scenarios.ts';
+import { getProgress } from '../support/progress.ts';
+import { createOpenShift, createScenario } from '../support/scenarios.ts';
+import type { TestClient } from '../support/testClient.ts';
 import type { TestServer } from '../support/testServer.ts';
 import { createDeployment } from './deployment.ts';
 
@@ -17,23 +19,33 @@ async function countRows(
   return (await database.execute(`select from ${relation}`)).rowCount;
 }
 
+async function startTwoWebProcesses() {
+  const deployment = await createDeployment();
+  return Promise.all([
+    deployment.startProcess(WEB_ROLE),
+    deployment.startProcess(WEB_ROLE),
+  ]);
+}
+
+async function signIn(
+  { client }: TestServer,
+  { email }: TestUser,
+): Promise<TestClient> {
+  const session = await client.post('/auth/login', {
+    email,
+    password: PASSWORD,
+  });
+  return client.withHeaders({
+    Authorization: `Bearer ${session.body.accessToken}`,
+  });
+}
+
 describe('several instances', () => {
   it('deliver an event from one instance to a client of the other', async () => {
-    const deployment = await createDeployment();
-    const [first, second] = await Promise.all([
-      deployment.startProcess(WEB_ROLE),
-      deployment.startProcess(WEB_ROLE),
-    ]);
+    const [first, second] = await startTwoWebProcesses();
     const scenario = await createScenario(first.server);
-    const { client } = second.server;
-    const session = await client.post('/auth/login', {
-      email: scenario.manager.email,
-      password: PASSWORD,
-    });
     const stream = await recordEventStream(
-      client.withHeaders({
-        Authorization: `Bearer ${session.body.accessToken}`,
-      }),
+      await signIn(second.server, scenario.manager),
     );
 
     await reportIssue(first.server, scenario);
@@ -41,6 +53,30 @@ describe('several instances', () => {
     await expect
       .poll(() => stream.changes)
       .toContainEqual({ topic: 'issues', propertyId: scenario.property.id });
+  });
+
+  it('count each pickup once when both receive it at the same time', async () => {
+    const unitNumbers = Array.from({ length: 60 }, (_, index) => `${index}`);
+    const [first, second] = await startTwoWebProcesses();
+    const scenario = await createOpenShift(first.server, {
+      property: { unitNumbersByBuilding: { A: unitNumbers } },
+    });
+    const { porter, shift } = scenario;
+    const clients = [porter.client, await signIn(second.server, porter)];
+
+    await Promise.all(
+      unitNumbers.map(async unitNumber => {
+        const pickup = await shift.buildPickup(unitNumber);
+        const responses = await Promise.all(
+          clients.map(client => client.post('/pickups', pickup)),
+        );
+        expect(responses).toMatchObject([{ status: 200 }, { status: 200 }]);
+      }),
+    );
+
+    expect(await getProgress(scenario)).toMatchObject({
+      collectedCount: unitNumbers.length,
+    });
   });
 
   it('run each job once with two worker processes', async () => {
