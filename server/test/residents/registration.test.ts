@@ -75,6 +75,16 @@ it.each([
   expect(await listContacts(scenario)).toEqual([]);
 });
 
+it('focuses the consent box when only that was left out', async () => {
+  const { property } = await createScenario(server);
+
+  const response = await postRegistration(server, property, { consent: '' });
+
+  expect(response.body.match(/<input[^>]* autofocus[^>]*>/g)).toEqual([
+    expect.stringContaining('name="consent"'),
+  ]);
+});
+
 it('keeps typed values, as text, after a refusal', async () => {
   const { property } = await createScenario(server);
 

@@ -120,14 +120,15 @@ export const SelectField: FC<SelectFieldProps> = ({
 
 /** Submits the value "on" when checked. */
 export const CheckboxField: FC<
-  FieldProps & { checked?: boolean; required?: boolean }
-> = ({ label, checked, required, ...field }) => (
+  FieldProps & { checked?: boolean; required?: boolean; autofocus?: boolean }
+> = ({ label, checked, required, autofocus, ...field }) => (
   <div class="field">
     <label class="checkbox">
       <input
         type="checkbox"
         checked={checked}
         required={required}
+        autofocus={autofocus}
         {...getControlAttributes(field)}
       />
       {label}

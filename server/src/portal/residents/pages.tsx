@@ -46,8 +46,11 @@ export const RegistrationPage: FC<RegistrationPageProps> = ({
   isRateLimited,
 }) => {
   const text = RESIDENT_TEXT[language];
-  const getError = (name: keyof RegistrationForm) =>
-    invalidFieldNames.includes(name) ? text.errors[name] : undefined;
+  // The browser scrolls to the first `autofocus` field, which may be below a phone's viewport.
+  const getErrorProps = (name: keyof RegistrationForm) =>
+    invalidFieldNames.includes(name)
+      ? { error: text.errors[name], autofocus: true }
+      : {};
   return (
     <PublicPage
       title={text.title}
@@ -68,7 +71,7 @@ export const RegistrationPage: FC<RegistrationPageProps> = ({
           name="unitNumber"
           label={text.unitLabel}
           hint={text.unitHint}
-          error={getError('unitNumber')}
+          {...getErrorProps('unitNumber')}
           value={fields.unitNumber}
           maxlength={MAX_RESIDENT_UNIT_LENGTH}
           autocomplete="address-line2"
@@ -78,7 +81,7 @@ export const RegistrationPage: FC<RegistrationPageProps> = ({
           name="phone"
           label={text.phoneLabel}
           hint={text.phoneHint}
-          error={getError('phone')}
+          {...getErrorProps('phone')}
           value={fields.phone}
           type="tel"
           autocomplete="tel"
@@ -87,7 +90,7 @@ export const RegistrationPage: FC<RegistrationPageProps> = ({
         <CheckboxField
           name="consent"
           label={SMS_WORDING[language].formatConsent(target.company.name)}
-          error={getError('consent')}
+          {...getErrorProps('consent')}
           checked={fields.consent === 'on'}
           required
         />
