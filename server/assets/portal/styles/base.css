@@ -122,14 +122,13 @@ textarea {
   overflow: hidden;
 }
 .phrases > span {
-  position: relative;
   max-width: 100%;
 }
 /* At the start of a line, the separator is outside its container and therefore clipped. */
 .phrase-separator {
-  position: absolute;
-  right: 100%;
+  display: inline-block;
   width: 0.85em;
+  margin-left: -0.85em;
   text-align: center;
 }
 .nowrap {

@@ -364,8 +364,8 @@ progress::-moz-progress-bar {
     padding-inline: 10px 4px;
   }
   .detail-list {
-    grid-template-columns: repeat(auto-fill, minmax(136px, 1fr));
-    gap: 12px 8px;
+    grid-template-columns: repeat(auto-fill, minmax(130px, 1fr));
+    gap: 12px 16px;
     font-size: 0.9375rem;
   }
   .selection-form .button {

@@ -42,6 +42,9 @@
   position: absolute;
   top: 8px;
   left: 8px;
+  gap: 4px;
+  padding: 4px 8px;
+  font-size: 0.8125rem;
   background: var(--surface);
   pointer-events: none;
 }
