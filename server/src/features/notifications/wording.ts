@@ -9,26 +9,27 @@ function formatIssueSummary(
   return issue.unitNumber ? `${title}, Unit ${issue.unitNumber}` : title;
 }
 
-const TITLES: Record<NotificationContent['kind'], string> = {
-  issue_reported: 'New issue',
-  issue_no_manager: 'No manager to notify',
-  issue_undelivered: 'Issue not delivered',
-  message_received: 'New message',
-  assignment_added: 'Route assigned',
-  assignment_removed: 'Route removed',
-  route_changed: 'Schedule update',
-  service_cancelled: 'Service cancelled',
-  service_restored: 'Service is back on',
-  late_start: 'No clock-in yet',
-  service_missed: 'Not serviced',
-  report_ready: 'Nightly report',
-  report_failed: 'Report not sent',
-  return_visit_requested: 'Return visit requested',
-  return_visit_completed: 'Return visit done',
-};
+export const NOTIFICATION_TITLES: Record<NotificationContent['kind'], string> =
+  {
+    issue_reported: 'New issue',
+    issue_no_manager: 'No manager to notify',
+    issue_undelivered: 'Issue not delivered',
+    message_received: 'New message',
+    assignment_added: 'Route assigned',
+    assignment_removed: 'Route removed',
+    route_changed: 'Schedule update',
+    service_cancelled: 'Service cancelled',
+    service_restored: 'Service is back on',
+    late_start: 'No clock-in yet',
+    service_missed: 'Not serviced',
+    report_ready: 'Nightly report',
+    report_failed: 'Report not sent',
+    return_visit_requested: 'Return visit requested',
+    return_visit_completed: 'Return visit done',
+  };
 
 export function formatNotificationTitle(content: NotificationContent): string {
-  return `${TITLES[content.kind]} · ${content.propertyName}`;
+  return `${NOTIFICATION_TITLES[content.kind]} · ${content.propertyName}`;
 }
 
 export function formatNotificationBody(content: NotificationContent): string {

@@ -45,6 +45,7 @@ export async function sendReturnVisitMail(
       pickup.status === 'collected'
         ? 'The porter went back and collected the trash.'
         : 'The porter went back and found nothing to collect.',
+      `You wrote: ${visit.note}`,
     ],
     photos: thumbnail ? [{ content: thumbnail, caption: unitLocation }] : [],
     details: [
@@ -54,12 +55,11 @@ export async function sendReturnVisitMail(
         value: formatDateTimeWithZone(pickup.capturedAt, visit.timezone),
       },
       { label: 'Porter', value: formatShortName(porterName) },
-      { label: 'Your note', value: visit.note },
     ],
     button: {
-      label: "View the unit's history",
+      label: 'View the unit’s history',
       url: config.publicUrl + getUnitPath(visit.unitId),
     },
-    footnote: 'You receive this email because you reported a missed pickup.',
+    footnote: 'You get this email because you reported a missed pickup.',
   });
 }

@@ -9,6 +9,7 @@ import { enqueuePushes, notifyUsers } from '../notifications/service.ts';
 import {
   formatNotificationBody,
   formatNotificationTitle,
+  NOTIFICATION_TITLES,
 } from '../notifications/wording.ts';
 import { selectActiveManagers } from '../properties/managerQueries.ts';
 import { selectPartlyAffectedPropertyIds } from './cancellationQueries.ts';
@@ -122,16 +123,16 @@ export async function sendCancellationMail(
     return;
   }
   const manager = await selectUser(database, managerId);
-  const title = formatNotificationTitle(content);
   await sendBrandedMail(dependencies, manager.companyId, {
     to: manager.email,
-    subject: title,
-    heading: title,
+    subject: formatNotificationTitle(content),
+    heading: NOTIFICATION_TITLES[content.kind],
+    subheading: content.propertyName,
     paragraphs: [formatNotificationBody(content)],
     button: {
       label: 'Open the portal',
       url: `${config.publicUrl}/portal/properties/${content.propertyId}`,
     },
-    footnote: 'You receive this email because you manage this property.',
+    footnote: 'You get this email because you manage this property.',
   });
 }
