@@ -1,7 +1,13 @@
 import type { Page } from '@playwright/test';
 
 import { readData } from '../../src/services/apiClient';
-import { createCompanyAdmin } from './accounts';
+import type { Credentials } from '../../src/types/api';
+import {
+  createUniqueEmail,
+  runCreateCompany,
+  submitNewPassword,
+  waitForMailLink,
+} from './accounts';
 import { connectApi } from './api';
 import {
   lookUpUnit,
@@ -11,10 +17,12 @@ import {
   submitSignInForm,
 } from './portal';
 
+type StateInspector = (name: string) => Promise<void>;
+
 /** Drives `page` through some states of the portal and calls `inspectState` in each. */
 type StateSequence = (
   page: Page,
-  inspectState: (name: string) => Promise<void>,
+  inspectState: StateInspector,
 ) => Promise<void>;
 
 function clickButton(page: Page, name: string | RegExp): Promise<void> {
@@ -26,6 +34,31 @@ function openFirstIssue(page: Page): Promise<void> {
     .getByRole('link', { name: /^Violation/ })
     .first()
     .click();
+}
+
+/** Takes a new company's admin through the invitation and a password reset. */
+async function visitAccountPages(
+  page: Page,
+  inspectState: StateInspector,
+): Promise<Credentials> {
+  const email = createUniqueEmail('jordan');
+  const invitationLink = await runCreateCompany(email);
+  await page.goto(invitationLink);
+  await inspectState('invitation');
+  await submitNewPassword(page, invitationLink);
+  await inspectState('account-ready');
+  await page.goto(invitationLink);
+  await inspectState('link-expired');
+
+  await page.goto('/portal/forgot-password');
+  await page.getByLabel('Email').fill(email);
+  await inspectState('forgot-password');
+  await clickButton(page, 'Send reset link');
+  await inspectState('reset-link-sent');
+  const resetLink = await waitForMailLink(email, /password/);
+  await page.goto(resetLink);
+  await inspectState('reset-password');
+  return { email, password: await submitNewPassword(page, resetLink) };
 }
 
 /** Every page and state of the portal, for the screenshots and the accessibility test. */
@@ -128,7 +161,7 @@ export const PORTAL_STATE_SEQUENCES: Record<string, StateSequence> = {
   },
 
   async 'new company'(page, inspectState) {
-    const admin = await createCompanyAdmin(page);
+    const admin = await visitAccountPages(page, inspectState);
     const api = await connectApi(admin);
     await api.PUT('/company/branding', {
       body: { primaryColor: '#3B82F6', accentColor: '#34D27B' },
