@@ -46,16 +46,21 @@ export async function expirePhotoBatch(
   executor: Executor,
   now: Date,
 ): Promise<ProcessedPhoto[]> {
+  // The ordered lateral join uses the retention index; a plain join scans every photo.
   const { rows } = await executor.execute<ProcessedPhoto>(sql`
     with batch as (
-      select photos.photo_key, photos.storage_key
+      select expired.*
       from photo_retention_policies as policy
       join users on users.company_id = policy.company_id
-      join photos on photos.uploader_id = users.id
-      where photos.storage_key is not null
-        and photos.uploaded_at < ${now}::timestamptz - make_interval(days => policy.retention_days)
+      cross join lateral (
+        select photo_key, storage_key from photos
+        where uploader_id = users.id and storage_key is not null
+          and uploaded_at < ${now}::timestamptz - make_interval(days => policy.retention_days)
+        order by uploaded_at
+        limit ${BATCH_SIZE}
+        for no key update skip locked
+      ) as expired
       limit ${BATCH_SIZE}
-      for no key update of photos skip locked
     )
     update photos set storage_key = null
     from batch
