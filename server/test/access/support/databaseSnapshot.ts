@@ -63,7 +63,10 @@ export async function createDatabaseInspector({
       await cp(logoDirectory, backupDirectory, { recursive: true });
       return async () => {
         await deleteAllRows(database);
+        // The triggers would add the units to `active_unit_count`, which the snapshot already holds.
+        await database.execute('alter table units disable trigger user');
         await database.execute(insertStatement);
+        await database.execute('alter table units enable trigger user');
         await cp(backupDirectory, logoDirectory, { recursive: true });
       };
     },
