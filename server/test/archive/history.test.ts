@@ -147,6 +147,17 @@ describe('GET /archive/pickups/:id', () => {
 
     expect(response.body.anomalyCodes).toEqual(expected);
   });
+
+  it('shows no location for a simulated position', async () => {
+    const { manager, shift } = await createOpenShift(server);
+    const pickup = await shift.postPickup('101', { isLocationMocked: true });
+
+    const response = await manager.client.get(
+      `/archive/pickups/${pickup.body.id}`,
+    );
+
+    expect(response.body.location).toBeNull();
+  });
 });
 
 describe('archive access', () => {

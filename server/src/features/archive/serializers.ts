@@ -10,7 +10,8 @@ function serializeLocation({
   property,
 }: PickupRow): ArchivePickup['location'] {
   const { lat, lng, accuracyM, anomalyCodes } = pickup;
-  if (lat === null || lng === null) {
+  // A simulated position is no evidence of where the photo was taken.
+  if (lat === null || lng === null || anomalyCodes.includes('mock_location')) {
     return null;
   }
   return {
