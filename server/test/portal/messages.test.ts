@@ -1,3 +1,4 @@
+import sharp from 'sharp';
 import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 import { listMessageBodies, postMessage } from '../support/messages.ts';
@@ -63,6 +64,17 @@ it('shows attached photos', async () => {
   ).toHaveLength(2);
 });
 
+it('accepts a PNG screenshot', async () => {
+  const { portal, threadPath } = await createThread();
+  const png = await sharp(await createJpeg())
+    .png()
+    .toBuffer();
+
+  await portal.post(threadPath, buildForm('', [Buffer.from(png)]));
+
+  expect((await portal.get(threadPath)).body).toContain('size=thumbnail');
+});
+
 it('links the pickup that the query names', async () => {
   const { portal, shift, threadPath } = await createThread();
   const pickup = await shift.postPickup('101');
@@ -77,7 +89,7 @@ it('links the pickup that the query names', async () => {
   );
 });
 
-it('keeps the text when an attachment is not a JPEG', async () => {
+it('keeps the text when an attachment is not an image', async () => {
   const { portal, threadPath } = await createThread();
 
   const response = await portal.post(

@@ -11,6 +11,9 @@ const START_OF_SCAN_MARKER = 0xffda;
 /** APP1 (EXIF and XMP), APP13 (IPTC) and COM. */
 const METADATA_MARKERS = [0xffe1, 0xffed, 0xfffe];
 
+const PNG_SIGNATURE = Buffer.from([0x89, 0x50, 0x4e, 0x47]);
+
+const MAX_PIXEL_COUNT = MAX_PHOTO_MEGAPIXELS * 1_000_000;
 const THUMBNAIL_SIZE_PX = 320;
 const JPEG_QUALITY = 70;
 
@@ -54,7 +57,7 @@ export async function sanitizeJpeg(content: Buffer): Promise<Buffer> {
     height,
     orientation = 1,
   } = await image.metadata().catch(rejectUndecodablePhoto);
-  if (width * height > MAX_PHOTO_MEGAPIXELS * 1_000_000) {
+  if (width * height > MAX_PIXEL_COUNT) {
     throw new ApiError(
       'payload_too_large',
       `photo of ${width} x ${height} pixels exceeds the limit of ${MAX_PHOTO_MEGAPIXELS} megapixels`,
@@ -68,6 +71,23 @@ export async function sanitizeJpeg(content: Buffer): Promise<Buffer> {
     .jpeg({ quality: JPEG_QUALITY })
     .toBuffer()
     .catch(rejectUndecodablePhoto);
+}
+
+/** Converts a PNG, such as a screenshot, to a JPEG. Returns any other content unchanged. */
+export async function convertPngToJpeg(content: Buffer): Promise<Buffer> {
+  if (!content.subarray(0, PNG_SIGNATURE.length).equals(PNG_SIGNATURE)) {
+    return content;
+  }
+  return sharp(content, { limitInputPixels: MAX_PIXEL_COUNT })
+    .flatten({ background: 'white' })
+    .jpeg()
+    .toBuffer()
+    .catch(() => {
+      throw new ApiError(
+        'invalid_photo',
+        `PNG is corrupt or exceeds the limit of ${MAX_PHOTO_MEGAPIXELS} megapixels`,
+      );
+    });
 }
 
 export async function createThumbnail(

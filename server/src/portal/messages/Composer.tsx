@@ -15,7 +15,7 @@ import { ReferenceLink, type MessageReference } from './Thread.tsx';
 
 const EMPTY_BODY_ERROR = 'Write a message or add a photo.';
 const LONG_BODY_ERROR = `Use at most ${formatCount(MAX_MESSAGE_LENGTH, 'character')}.`;
-const PHOTOS_ERROR = `Choose up to ${MAX_ATTACHED_PHOTO_COUNT} JPEG photos of at most ${MAX_PHOTO_BYTES / BYTES_PER_MEGABYTE} MB each.`;
+const PHOTOS_ERROR = `Choose up to ${MAX_ATTACHED_PHOTO_COUNT} JPEG or PNG photos of at most ${MAX_PHOTO_BYTES / BYTES_PER_MEGABYTE} MB each.`;
 
 function getBodyError(body = ''): string {
   return body.trim() ? LONG_BODY_ERROR : EMPTY_BODY_ERROR;
@@ -77,7 +77,7 @@ export const Composer: FC<ComposerProps> = ({
         name="photos"
         label="Photos (optional)"
         type="file"
-        accept="image/jpeg"
+        accept="image/jpeg,image/png"
         multiple
         data-max-count={MAX_ATTACHED_PHOTO_COUNT}
         data-max-bytes={MAX_PHOTO_BYTES}

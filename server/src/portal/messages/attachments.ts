@@ -5,6 +5,7 @@ import {
 } from '../../domain/limits.ts';
 import { ApiError } from '../../errors.ts';
 import type { Actor } from '../../features/auth/actor.ts';
+import { convertPngToJpeg } from '../../features/media/jpeg.ts';
 import { storePhoto } from '../../features/media/service.ts';
 import { NO_DEVICE_INFO } from '../../http/deviceInfo.ts';
 
@@ -29,7 +30,7 @@ export async function storeAttachments(
     const photoKeys = [];
     for (const file of files) {
       const upload = {
-        content: Buffer.from(await file.arrayBuffer()),
+        content: await convertPngToJpeg(Buffer.from(await file.arrayBuffer())),
         fileName: file.name,
         fields: {},
       };
