@@ -15,6 +15,7 @@ import {
   SERVICE_DATE,
 } from '../../../test/operationsFactories';
 import { advanceTime, renderApp } from '../../../test/renderApp';
+import { buildScheduledService } from '../../../test/scheduleSupport';
 import type { TestPhoneOptions } from '../../../test/testPhone';
 import type { DashboardProperty } from '../../services/dashboardQueries';
 
@@ -57,6 +58,19 @@ describe('property cards', () => {
 
     expect(screen.getByRole('button', { name: 'Reassign' })).toBeOnTheScreen();
     expect(screen.getByText(/may have no signal/)).toBeOnTheScreen();
+  });
+
+  it('opens the late service from Reassign', async () => {
+    const { server } = await renderDashboard({ status: 'late' });
+    server.setRoute('get', '/scheduled-services/{id}', () =>
+      buildScheduledService(),
+    );
+
+    await pressButton('Reassign');
+
+    expect(
+      await screen.findByRole('heading', { name: 'Porters' }),
+    ).toBeOnTheScreen();
   });
 
   it('does not offer Reassign to a manager', async () => {

@@ -67,15 +67,26 @@ export function DashboardScreen(): ReactElement {
     <DashboardToolbar
       dashboard={data}
       filter={selection}
-      onFilterChange={setSelection}
+      onFilterChange={changeSelection}
       view={view}
       onViewChange={setView}
     />
   );
 
+  // Every live update refetches `limit` properties, so another filter starts with one page.
+  function changeSelection(nextSelection: DashboardFilter): void {
+    setSelection(nextSelection);
+    setLimit(DASHBOARD_PAGE_SIZE);
+  }
+
+  function changeSearchText(text: string): void {
+    setSearchText(text);
+    setLimit(DASHBOARD_PAGE_SIZE);
+  }
+
   function clearFilters(): void {
     setSearchText(null);
-    setSelection({ date: selection.date });
+    changeSelection({ date: selection.date });
   }
 
   function renderHeaderContent(): ReactElement | null {
@@ -86,7 +97,7 @@ export function DashboardScreen(): ReactElement {
           maxLength={MAX_NAME_LENGTH}
           placeholder={t('search')}
           value={searchText}
-          onChangeText={setSearchText}
+          onChangeText={changeSearchText}
         />
       );
     }
