@@ -1,6 +1,7 @@
 import {
   captureScreen,
   connectApi,
+  expect,
   pressButton,
   readData,
   test,
@@ -141,6 +142,14 @@ test('exceptions', async ({ openPhone }) => {
     'Previous night',
     /^No bin out or skipped/,
   );
+  await phone.page.mouse.move(200, 500);
+  // The grid renders only the rows near the viewport.
+  await expect(async () => {
+    await phone.page.mouse.wheel(0, 300);
+    await expect(
+      phone.page.getByRole('button', { name: /^Unit \d+, Skipped/ }).first(),
+    ).toBeInViewport({ ratio: 0.9, timeout: 500 });
+  }).toPass({ intervals: [0] });
   await captureScreen(phone, 'archive/exceptions');
   await phone.page
     .getByRole('button', { name: /^Unit \d+, No bin out/ })

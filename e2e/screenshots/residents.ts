@@ -58,7 +58,12 @@ test('resident code and contacts', async ({ openPhone }) => {
   await captureScreen(phone, 'residents/contacts-no-match');
   await pressButton(phone, 'Back');
   await phone.updateSettings({ isOnline: false });
-  await captureVisit(phone, /^Contacts/, 'contacts-offline');
+  await pressButton(phone, /^Contacts/);
+  await phone.page
+    .getByText("You're offline")
+    .filter({ visible: true })
+    .waitFor({ timeout: 20_000 });
+  await captureScreen(phone, 'residents/contacts-offline');
 });
 
 test('resident announcements', async ({ openPhone, page }) => {

@@ -7,9 +7,11 @@ import {
   IconButton,
   QueryBoundary,
   Screen,
+  Skeleton,
   useToast,
 } from '../../components';
 import { PropertyFilterChip } from '../../components/pickers/PropertyFilterChip';
+import { radii } from '../../constants/theme';
 import { getComplianceRanges } from '../../domain';
 import { useCompanyDate } from '../../hooks/useCompanyDate';
 import {
@@ -62,6 +64,13 @@ export function ComplianceScreen({
     >
       <QueryBoundary
         query={query}
+        skeleton={
+          <>
+            <Skeleton height={260} radius={radii.card} />
+            <Skeleton height={116} radius={radii.card} />
+            <Skeleton height={116} radius={radii.card} />
+          </>
+        }
         isEmpty={summary =>
           summary.series.length === 0 && summary.violationCount === 0
         }
