@@ -26,6 +26,8 @@ export interface UnitResult {
   /** The porter's highest revision. The queue assigns the next one. */
   revision: number;
   pickup: UnitPickup | null;
+  /** The time of the porter's result on this phone, even when a teammate's result outranks it. */
+  ownResultAt: string | null;
   /** The state of the porter's latest record for the unit; `synced` without one on this phone. */
   syncState: SyncState;
   /** A request to service the unit again that no pickup has closed. */
@@ -141,6 +143,10 @@ export function calculateUnitResult(
     status: result?.status ?? 'pending',
     revision: Math.max(unit.revision, latestItem?.revision ?? 0),
     pickup: result && applyLocalPhoto(result.pickup, items, photoSources),
+    ownResultAt:
+      latestItem && latestItem.status !== 'pending'
+        ? latestItem.recordedAt
+        : null,
     syncState: latestItem?.syncState ?? 'synced',
     returnVisit: getOpenReturnVisit(unit, newerItems),
   };

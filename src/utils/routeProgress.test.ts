@@ -24,6 +24,7 @@ function buildRouteUnit(
     buildingLabel: '1',
     status: doneMinute === null ? 'pending' : 'collected',
     revision: 0,
+    ownResultAt: null,
     syncState: 'synced',
     returnVisit: null,
     pickup:

@@ -11,12 +11,20 @@ export function listUnits(
   return isReversed ? units.reverse() : units;
 }
 
-/** True without a result, and when a return visit was requested after the result. */
-export function needsVisit({ pickup, returnVisit }: RouteUnit): boolean {
+/** True without a result, and when a return visit was requested after every result. */
+export function needsVisit({
+  pickup,
+  ownResultAt,
+  returnVisit,
+}: RouteUnit): boolean {
   if (pickup === null) {
     return true;
   }
-  return returnVisit !== null && pickup.capturedAt < returnVisit.requestedAt;
+  return (
+    returnVisit !== null &&
+    pickup.capturedAt < returnVisit.requestedAt &&
+    (ownResultAt === null || ownResultAt < returnVisit.requestedAt)
+  );
 }
 
 /** Returns the first other unit after `unitId` that needs a visit, wrapping at the end of `units`. */

@@ -137,6 +137,24 @@ describe('continuous capture', () => {
     ]);
   });
 
+  it("ends the route after a skipped return visit to a teammate's unit", async () => {
+    const app = await renderCapture({
+      assignment: buildAssignmentWithOpenShift({
+        buildings: buildBuildings([1]),
+      }),
+    });
+    await publishUnitChange(app, '101', {
+      ...TEAMMATE_RESULT,
+      returnVisit: RETURN_VISIT,
+    });
+
+    for (const name of ['More', 'Skipped', 'Loose dog']) {
+      await pressRouteButton(name);
+    }
+
+    expect(screen.getByText('Route complete')).toBeVisible();
+  });
+
   it('reports a violation in six taps and returns to the same unit', async () => {
     const { server } = await renderCapture();
 
