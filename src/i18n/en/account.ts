@@ -33,6 +33,8 @@ export const account = {
     unsentTitle_other: "{{count, number}} records haven't been sent",
     unsentMessage:
       'Nobody will see this work until you sign in on this phone again.',
-    viewQueue: 'View',
+    openShiftTitle: "You're still clocked in",
+    openShiftMessage: "Clock out first, or this shift's hours won't count.",
+    view: 'View',
   },
 };

@@ -35,6 +35,8 @@ export const account: typeof english = {
     unsentTitle_other: 'Faltan {{count, number}} registros por enviar',
     unsentMessage:
       'Nadie verá este trabajo hasta que vuelvas a entrar en este teléfono.',
-    viewQueue: 'Ver',
+    openShiftTitle: 'Sigues en turno',
+    openShiftMessage: 'Marca salida primero para que cuenten tus horas.',
+    view: 'Ver',
   },
 };

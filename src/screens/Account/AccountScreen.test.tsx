@@ -5,6 +5,7 @@ import { advanceTime, renderApp } from '../../../test/renderApp';
 import {
   pressRouteButton,
   renderCapture,
+  renderHome,
   takePhoto,
 } from '../../../test/renderRoute';
 import { goOffline } from '../../../test/testPorter';
@@ -99,4 +100,13 @@ it('warns about unsent work before signing out', async () => {
   await pressRouteButton('Sign out');
 
   expect(screen.getByText("1 record hasn't been sent")).toBeVisible();
+});
+
+it('warns about an open shift before signing out', async () => {
+  await renderHome();
+  await openAccountTab();
+
+  await pressRouteButton('Sign out');
+
+  expect(screen.getByText("You're still clocked in")).toBeVisible();
 });

@@ -3,12 +3,15 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, Button, ConfirmSheet } from '../../../components';
+import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useSignOut } from '../../../hooks/useSignOut';
 import { useSyncStatus } from '../../../hooks/useSyncStatus';
+import { OpenShiftBanner } from './OpenShiftBanner';
 
 export function SignOutButton(): ReactElement {
   const { t } = useTranslation('account');
   const navigation = useNavigation();
+  const { role } = useCurrentUser();
   const signOut = useSignOut();
   const { unsentCount } = useSyncStatus();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -16,6 +19,11 @@ export function SignOutButton(): ReactElement {
   function openSyncScreen(): void {
     setIsConfirming(false);
     navigation.navigate('Sync');
+  }
+
+  function openRoute(assignmentId: string): void {
+    setIsConfirming(false);
+    navigation.navigate('RouteRun', { assignmentId });
   }
 
   return (
@@ -37,13 +45,14 @@ export function SignOutButton(): ReactElement {
         onConfirm={signOut}
         onClose={() => setIsConfirming(false)}
       >
+        {role === 'porter' && <OpenShiftBanner onOpenRoute={openRoute} />}
         {unsentCount > 0 && (
           <Banner
             tone="warning"
             icon="cloud-offline"
             title={t('signOut.unsentTitle', { count: unsentCount })}
             message={t('signOut.unsentMessage')}
-            action={{ label: t('signOut.viewQueue'), onPress: openSyncScreen }}
+            action={{ label: t('signOut.view'), onPress: openSyncScreen }}
           />
         )}
       </ConfirmSheet>
