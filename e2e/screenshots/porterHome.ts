@@ -32,6 +32,10 @@ test('porter home by location state', async ({ openPhone }) => {
   await captureScreen(phone, 'porterHome/large-text');
   await phone.updateSettings({ textScale: 1 });
 
+  await phone.updateSettings({ notificationsPermission: 'undetermined' });
+  await captureScreen(phone, 'porterHome/notification-request');
+  await findButton(phone, 'Turn on').click();
+
   for (const [name, settings] of Object.entries(LOCATION_STATES)) {
     await phone.updateSettings(settings);
     await captureScreen(phone, `porterHome/${name}`);
@@ -74,6 +78,8 @@ test('porter home by route state', async ({ openPhone }) => {
       {
         ...buildOpenRoute(92),
         serviceDate: '2027-01-06',
+        windowStartAt: '2027-01-07T02:00:00.000Z',
+        windowEndAt: '2027-01-07T05:00:00.000Z',
         revokedAt: changedAt,
       },
       distant,
@@ -98,6 +104,21 @@ test('porter home by route state', async ({ openPhone }) => {
   await signInWithAssignments(phone, [buildOpenRoute(92), neighbor]);
   await findButton(phone, 'Clock In').click();
   await captureScreen(phone, 'porterHome/second-shift');
+});
+
+test('porter home long before the window', async ({ openPhone }) => {
+  const phone = await openPhone();
+  await signInWithAssignments(phone, [
+    {
+      ...(await loadRouteScenes()).notStarted,
+      serviceDate: '2027-01-08',
+      windowStartAt: '2027-01-09T02:00:00.000Z',
+      windowEndAt: '2027-01-09T05:00:00.000Z',
+    },
+  ]);
+  await captureScreen(phone, 'porterHome/upcoming');
+  await findButton(phone, 'Clock In').click();
+  await captureScreen(phone, 'porterHome/early-clock-in');
 });
 
 test('porter home before its data', async ({ openPhone }) => {

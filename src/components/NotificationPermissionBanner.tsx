@@ -4,17 +4,21 @@ import { useTranslation } from 'react-i18next';
 import type { Permission } from '../hooks/usePermission';
 import { Banner } from './Banner';
 
+interface NotificationPermissionBannerProps {
+  permission: Permission;
+  message?: string;
+}
+
 export function NotificationPermissionBanner({
   permission,
-}: {
-  permission: Permission;
-}): ReactElement {
+  message,
+}: NotificationPermissionBannerProps): ReactElement {
   const { t } = useTranslation('notifications');
   const isBlocked = permission.status === 'blocked';
   return (
     <Banner
       icon="notifications-off-outline"
-      message={t('permission.message')}
+      message={message ?? t('permission.message')}
       action={{
         label: t(isBlocked ? 'permission.openSettings' : 'permission.allow'),
         onPress: permission.requestAccess,

@@ -1,7 +1,12 @@
 export const porterHome = {
   greeting: 'Hi, {{name}}',
-  tonight: "Tonight's routes",
-  lastNight: 'Last night',
+  periods: {
+    past: 'Last night',
+    current: "Tonight's routes",
+    upcoming: 'Coming up',
+  },
+  notificationRequest:
+    'Get notified of return visits, messages and route changes.',
   routeCount_one: '{{count}} route',
   routeCount_other: '{{count}} routes',
   navigate: 'Navigate',
@@ -80,6 +85,12 @@ export const porterHome = {
     reassigned: 'This route was reassigned',
     clockOut: 'Your work is saved. Clock out when you stop.',
     noVisit: "You don't need to go.",
+  },
+  early: {
+    title: 'This route is for the next night',
+    message:
+      'What you record will count for {{date}}, {{window}}, and not for last night.',
+    confirm: 'Clock in anyway',
   },
   conflict: {
     title: 'One shift at a time',

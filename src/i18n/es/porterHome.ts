@@ -2,8 +2,13 @@ import type { porterHome as english } from '../en/porterHome';
 
 export const porterHome: typeof english = {
   greeting: 'Hola, {{name}}',
-  tonight: 'Esta noche',
-  lastNight: 'Anoche',
+  periods: {
+    past: 'Anoche',
+    current: 'Esta noche',
+    upcoming: 'Próxima noche',
+  },
+  notificationRequest:
+    'Recibe avisos de visitas de regreso, mensajes y cambios de ruta.',
   routeCount_one: '{{count}} ruta',
   routeCount_other: '{{count}} rutas',
   navigate: 'Navegar',
@@ -82,6 +87,12 @@ export const porterHome: typeof english = {
     reassigned: 'Se reasignó esta ruta',
     clockOut: 'Tu trabajo está guardado. Marca salida al parar.',
     noVisit: 'No necesitas ir.',
+  },
+  early: {
+    title: 'Esta ruta es de la próxima noche',
+    message:
+      'Lo que registres no contará para anoche, sino para esta fecha: {{date}}, {{window}}',
+    confirm: 'Marcar entrada de todos modos',
   },
   conflict: {
     title: 'Un turno a la vez',

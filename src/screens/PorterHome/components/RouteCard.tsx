@@ -12,6 +12,7 @@ import {
   getSitePresence,
 } from '../../../utils/sitePresence';
 import { getRouteStatus } from '../getRouteStatus';
+import { isUpcoming } from '../groupAssignments';
 import { styles } from '../styles';
 import { PresenceNotice } from './PresenceNotice';
 import { RouteCardHeader } from './RouteCardHeader';
@@ -82,7 +83,11 @@ export function RouteCard({
               />
             ) : (
               <Button
-                variant={status === 'done' ? 'secondary' : 'primary'}
+                variant={
+                  status === 'done' || isUpcoming(assignment, now)
+                    ? 'secondary'
+                    : 'primary'
+                }
                 icon={isOnSite ? 'log-in' : 'lock-closed'}
                 label={t('clockIn')}
                 disabled={!isOnSite}

@@ -3,15 +3,18 @@ import { Fragment, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet, SectionTitle } from '../../../components';
+import { NotificationPermissionBanner } from '../../../components/NotificationPermissionBanner';
 import { LocationProblemCard } from '../../../components/route/LocationProblemCard';
 import { sumUnitCounts } from '../../../domain';
 import { useLocationAccess } from '../../../hooks/useLocationAccess';
 import { useLocationWatch } from '../../../hooks/useLocationFix';
 import { hasOpenShift } from '../../../hooks/useOpenAssignment';
+import { usePermission } from '../../../hooks/usePermission';
 import { useFormatters } from '../../../i18n';
 import type { CurrentAssignment } from '../../../sync/assignmentOverlay';
-import { groupAssignments } from '../groupAssignments';
+import { groupAssignments, isUpcoming } from '../groupAssignments';
 import { useClockIn } from '../hooks/useClockIn';
+import { EarlyClockInSheet } from './EarlyClockInSheet';
 import { RouteCard } from './RouteCard';
 import { RouteFacts } from './RouteFacts';
 
@@ -25,7 +28,10 @@ export function RouteList({ assignments, now }: RouteListProps): ReactElement {
   const { formatServiceDate } = useFormatters();
   const navigation = useNavigation();
   const locationAccess = useLocationAccess();
+  const notificationPermission = usePermission('notifications');
   const clockIn = useClockIn();
+  const [earlyAssignment, setEarlyAssignment] =
+    useState<CurrentAssignment | null>(null);
   const [isConflictVisible, setIsConflictVisible] = useState(false);
   const openAssignment = assignments.find(hasOpenShift);
   useLocationWatch();
@@ -33,6 +39,16 @@ export function RouteList({ assignments, now }: RouteListProps): ReactElement {
   function openRoute({ id }: CurrentAssignment): void {
     setIsConflictVisible(false);
     navigation.navigate('RouteRun', { assignmentId: id });
+  }
+
+  function requestClockIn(assignment: CurrentAssignment): void {
+    if (openAssignment) {
+      setIsConflictVisible(true);
+    } else if (isUpcoming(assignment, now)) {
+      setEarlyAssignment(assignment);
+    } else {
+      clockIn(assignment);
+    }
   }
 
   function formatWorkload(items: CurrentAssignment[]): string {
@@ -46,15 +62,22 @@ export function RouteList({ assignments, now }: RouteListProps): ReactElement {
   return (
     <>
       <LocationProblemCard access={locationAccess} />
+      {locationAccess.problem === null &&
+        notificationPermission.status === 'undetermined' && (
+          <NotificationPermissionBanner
+            permission={notificationPermission}
+            message={t('notificationRequest')}
+          />
+        )}
       {groupAssignments(assignments, now).map(
-        ({ serviceDate, isPast, items }) => (
+        ({ serviceDate, period, items }) => (
           <Fragment key={serviceDate}>
             <SectionTitle
-              title={t(isPast ? 'lastNight' : 'tonight')}
+              title={t(`periods.${period}`)}
               detail={
-                isPast
-                  ? formatServiceDate(serviceDate, 'medium')
-                  : formatWorkload(items)
+                period === 'current'
+                  ? formatWorkload(items)
+                  : formatServiceDate(serviceDate, 'medium')
               }
             />
             {items.map(assignment => (
@@ -63,11 +86,7 @@ export function RouteList({ assignments, now }: RouteListProps): ReactElement {
                 assignment={assignment}
                 hasLocationProblem={locationAccess.problem !== null}
                 onResume={() => openRoute(assignment)}
-                onClockIn={() =>
-                  openAssignment
-                    ? setIsConflictVisible(true)
-                    : clockIn(assignment)
-                }
+                onClockIn={() => requestClockIn(assignment)}
               >
                 <RouteFacts
                   assignment={assignment}
@@ -82,6 +101,11 @@ export function RouteList({ assignments, now }: RouteListProps): ReactElement {
           </Fragment>
         ),
       )}
+      <EarlyClockInSheet
+        assignment={earlyAssignment}
+        onConfirm={clockIn}
+        onClose={() => setEarlyAssignment(null)}
+      />
       {openAssignment && (
         <ConfirmSheet
           visible={isConflictVisible}
