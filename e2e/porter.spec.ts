@@ -4,6 +4,7 @@ import { connectApi, expect, readData, test } from './support';
 import {
   findButton,
   loadRouteScenes,
+  mapUnits,
   resumeOffline,
 } from './support/porterScenes';
 
@@ -68,7 +69,15 @@ test('the unit list shows the next unit when it opens and after the camera', asy
   openPhone,
 }) => {
   const phone = await openPhone();
-  await resumeOffline(phone, (await loadRouteScenes()).buildOpenRoute(92));
+  // A teammate's name wraps at this width, so the rows differ in height.
+  await phone.page.setViewportSize({ width: 360, height: 640 });
+  const { buildOpenRoute } = await loadRouteScenes();
+  await resumeOffline(
+    phone,
+    mapUnits(buildOpenRoute(92), ({ pickup }) => ({
+      pickup: pickup && { ...pickup, porterId: 'teammate' },
+    })),
+  );
   await expect(findButton(phone, 'Unit 305, Next')).toBeInViewport({
     ratio: 1,
   });

@@ -252,6 +252,17 @@ describe('clock-out', () => {
     ]);
   });
 
+  it('shows the counts and the duration in the summary', async () => {
+    await renderRouteRun();
+    await skipUnit('101');
+
+    await pressRouteButton('Clock Out');
+    await pressRouteButton('Clock out anyway');
+
+    expect(screen.getByText('1 / 5 done')).toBeVisible();
+    expect(screen.getByText('41 min')).toBeVisible();
+  });
+
   it('shows in the summary whether everything has been sent', async () => {
     const app = await renderRouteRun();
     act(() => goOffline(app));

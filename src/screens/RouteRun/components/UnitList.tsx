@@ -69,6 +69,7 @@ export function UnitList({
 }: UnitListProps): ReactElement {
   const viewState = useRouteView();
   const { isReversed, isPendingOnly, searchText } = viewState.view;
+  const viewKey = [isReversed, isPendingOnly, searchText].join();
   const rows = buildRouteRows(buildings, viewState.view);
   const scroll = useRouteScroll(rows, searchText ? undefined : nextUnitId);
   const headerIndices: number[] = [];
@@ -103,6 +104,7 @@ export function UnitList({
         }
       >
         <BuildingJumpBar
+          key={viewKey}
           buildings={rows.filter(isBuildingRow)}
           activeBuildingId={scroll.activeBuildingId}
           onSelect={scroll.scrollToBuilding}
@@ -111,7 +113,7 @@ export function UnitList({
       <View style={styles.list}>
         <ItemList
           // A new view mounts a new list, whose `onLoad` sets the scroll position.
-          key={[isReversed, isPendingOnly, searchText].join()}
+          key={viewKey}
           {...scroll.listProps}
           data={rows}
           renderItem={renderRow}

@@ -9,6 +9,9 @@ import type { RouteRow } from '../buildRouteRows';
 /** Keeps the visible rows in place when a teammate's pickup removes a row above them. */
 const ANCHORED_SCROLL_POSITION = { disabled: false };
 
+/** An animation renders every row on the way, and their measured heights move the target. */
+const INSTANT_SCROLL = { animated: false };
+
 interface RouteScroll {
   listProps: Partial<ItemListProps<RouteRow>>;
   activeBuildingId: string | undefined;
@@ -34,7 +37,11 @@ export function useRouteScroll(
   const scrollToNextUnit = useCallback(() => {
     const index = findRowIndex(latestRef.current.nextUnitId);
     if (index !== -1) {
-      void listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
+      void listRef.current?.scrollToIndex({
+        ...INSTANT_SCROLL,
+        index,
+        viewPosition: 0.5,
+      });
     }
   }, [findRowIndex, latestRef]);
 
@@ -43,6 +50,7 @@ export function useRouteScroll(
       setActiveBuildingId(buildingId);
       // Without the offset, rounding can leave the previous building's header stuck.
       void listRef.current?.scrollToIndex({
+        ...INSTANT_SCROLL,
         index: findRowIndex(buildingId),
         viewOffset: 1,
       });
