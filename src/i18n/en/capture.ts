@@ -12,6 +12,7 @@ export const capture = {
   gpsAccuracy: 'GPS ±{{distance}}',
   noGps: 'No GPS, keep going',
   nextBuilding: 'Next building',
+  stillPending: 'Still pending in {{building}}: {{numbers}}',
   nextUnit: 'Next unit',
   doneByTeammate: '{{name}} already did this unit.',
   replacesResult: "A new photo replaces this unit's result.",

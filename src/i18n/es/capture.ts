@@ -14,6 +14,7 @@ export const capture: typeof english = {
   gpsAccuracy: 'GPS ±{{distance}}',
   noGps: 'Sin GPS, continúa',
   nextBuilding: 'Siguiente edificio',
+  stillPending: 'Falta en {{building}}: {{numbers}}',
   nextUnit: 'Siguiente',
   doneByTeammate: '{{name}} ya hizo esta unidad.',
   replacesResult: 'Una foto nueva reemplaza el resultado de esta unidad.',

@@ -87,6 +87,16 @@ describe('continuous capture', () => {
     expect(dependencies.haptics.playedEffects).toEqual(['success', 'warning']);
   });
 
+  it('names a passed-over unit when the porter leaves its building', async () => {
+    await renderRouteRun();
+    await pressRouteButton(/^Unit 102/);
+
+    await takePhoto('102');
+    await takePhoto('103');
+
+    expect(screen.getByText('Still pending in Building 1: 101')).toBeVisible();
+  });
+
   it('remembers the torch', async () => {
     const { dependencies } = await renderCapture();
     await pressRouteButton('Turn flashlight on');
@@ -266,6 +276,18 @@ describe('failures', () => {
       expectCurrentUnit('101');
     },
   );
+
+  it('explains the camera permission before the system prompt', async () => {
+    const { dependencies } = await renderCapture({
+      setUp: phone =>
+        phone.dependencies.permissions.setStatus('camera', 'undetermined'),
+    });
+    expect(dependencies.permissions.promptedNames).toEqual([]);
+
+    await pressRouteButton('Allow camera');
+
+    expect(screen.getByRole('button', { name: SHUTTER_NAME })).toBeEnabled();
+  });
 
   it('offers no gallery and only the two exceptions with the camera denied', async () => {
     await renderCapture({

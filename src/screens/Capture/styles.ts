@@ -20,6 +20,7 @@ export const styles = StyleSheet.create({
     borderRadius: radii.control,
     borderWidth: sizes.border,
   },
+  failure: { marginHorizontal: spacing.lg, marginVertical: spacing.xs },
   lastResult: {
     flexDirection: 'row',
     alignItems: 'center',

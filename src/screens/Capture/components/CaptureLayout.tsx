@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Banner } from '../../../components';
 import { spacing } from '../../../constants/theme';
 import { styles } from '../styles';
 
@@ -9,6 +10,8 @@ interface CaptureLayoutProps {
   /** Drawn behind everything above `controls`. */
   viewfinder: ReactNode;
   header: ReactNode;
+  /** Shown near the controls, because a toast can cover the top of the body. */
+  failureMessage: string | null;
   lastResult: ReactNode;
   controls: ReactNode;
   children: ReactNode;
@@ -17,6 +20,7 @@ interface CaptureLayoutProps {
 export function CaptureLayout({
   viewfinder,
   header,
+  failureMessage,
   lastResult,
   controls,
   children,
@@ -34,6 +38,13 @@ export function CaptureLayout({
         >
           {children}
         </ScrollView>
+        {failureMessage !== null && (
+          <Banner
+            tone="error"
+            message={failureMessage}
+            style={styles.failure}
+          />
+        )}
         {lastResult}
       </View>
       <View

@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Banner, IconCircle, Row, Text, useTheme } from '../../../components';
+import { Banner } from '../../../components';
 import { ReturnVisitBanner } from '../../../components/route/ReturnVisitBanner';
 import { useFormatters } from '../../../i18n';
 import type { RouteUnit } from '../../../sync/assignmentOverlay';
 import { needsVisit } from '../../../utils/routeProgress';
 import type { CaptureSequence } from '../hooks/useCaptureSequence';
-import { styles } from '../styles';
+import { BuildingNotice } from './BuildingNotice';
 
 interface CaptureNoticesProps {
   unit: RouteUnit;
+  units: RouteUnit[];
   sequence: CaptureSequence;
   /** A result reaches `unit` just before the sequence advances, and must not show as a retake. */
   isRecording: boolean;
@@ -19,37 +19,22 @@ interface CaptureNoticesProps {
 
 export function CaptureNotices({
   unit,
+  units,
   sequence,
   isRecording,
 }: CaptureNoticesProps): ReactElement {
   const { t } = useTranslation(['capture', 'common']);
-  const { formatBuildingLabel, formatPickupReason, formatShortName } =
-    useFormatters();
-  const theme = useTheme();
+  const { formatPickupReason, formatShortName } = useFormatters();
   const { exception } = sequence;
   const teammateName = unit.pickup?.teammateName;
   return (
     <>
       {sequence.isNewBuilding && (
-        <Row
-          style={[
-            styles.buildingNotice,
-            {
-              borderColor: theme.colors.primary,
-              backgroundColor: theme.selectedBackground,
-            },
-          ]}
-        >
-          <IconCircle icon="walk" />
-          <View accessible style={styles.fill}>
-            <Text variant="caption" color="textMuted">
-              {t('nextBuilding')}
-            </Text>
-            <Text variant="title">
-              {formatBuildingLabel(unit.buildingLabel)}
-            </Text>
-          </View>
-        </Row>
+        <BuildingNotice
+          unit={unit}
+          lastUnit={sequence.lastUnit}
+          units={units}
+        />
       )}
       <ReturnVisitBanner unit={unit} />
       {exception && (

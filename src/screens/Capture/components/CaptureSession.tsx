@@ -3,12 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDependencies } from '../../../adapters/DependenciesProvider';
-import {
-  Banner,
-  Button,
-  EmptyState,
-  type SheetAction,
-} from '../../../components';
+import { Button, EmptyState, type SheetAction } from '../../../components';
 import {
   CameraAccessState,
   CameraErrorState,
@@ -131,6 +126,7 @@ export function CaptureSession({
           onClose={navigation.goBack}
         />
       }
+      failureMessage={failureMessage}
       lastResult={
         lastUnit &&
         lastUnit !== unit && (
@@ -159,14 +155,12 @@ export function CaptureSession({
         )
       }
     >
-      {failureMessage !== null && (
-        <Banner tone="error" message={failureMessage} />
-      )}
       {unit ? (
         <>
           <RouteChangeBanner assignment={assignment} />
           <CaptureNotices
             unit={unit}
+            units={units}
             sequence={sequence}
             isRecording={isRecording}
           />

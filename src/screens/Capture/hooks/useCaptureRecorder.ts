@@ -20,7 +20,7 @@ import type { CaptureSequence } from './useCaptureSequence';
 interface CaptureRecorder {
   camera: CameraCapture;
   isRecording: boolean;
-  /** Lasts until a result is saved or the unit changes. A toast would cover the unit number. */
+  /** Lasts until a result is saved or the unit changes. */
   failureMessage: string | null;
   recordWithPhoto: (unit: RouteUnit) => void;
   recordWithoutPhoto: (unit: RouteUnit, result: ResultInput) => void;
