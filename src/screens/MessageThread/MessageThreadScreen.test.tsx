@@ -4,6 +4,7 @@ import { buildAssignment, DURING_WINDOW_AT } from '../../../test/factories';
 import { pressButton, pressControl } from '../../../test/interactions';
 import { advanceTime, renderApp, type TestApp } from '../../../test/renderApp';
 import type { SetUp, TestEnvironment } from '../../../test/testPhone';
+import { ItemList } from '../../components';
 import type { Role } from '../../domain';
 import type { Message } from '../../services/messageQueries';
 
@@ -115,6 +116,18 @@ describe('reading', () => {
         screen.getByRole('tab', { name: /Messages/ }),
       ).toHaveAccessibleName('Messages'),
     );
+  });
+
+  it("keeps the list's data, and so its scroll position, while nothing arrives", async () => {
+    receiveMessage(await renderThread());
+    await screen.findByText('Use the main gate.');
+    const getListData = () =>
+      screen.UNSAFE_getAllByType(ItemList).at(-1)?.props.data;
+    const initialData = getListData();
+
+    await advanceTime(20_000);
+
+    expect(getListData()).toBe(initialData);
   });
 
   it('shows when a late message was written', async () => {

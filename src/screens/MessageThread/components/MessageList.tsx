@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useState, type ReactElement, type Ref } from 'react';
+import { useMemo, useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -62,6 +62,11 @@ export function MessageList({
   } | null>(null);
   const [idToDiscard, setIdToDiscard] = useState<string | null>(null);
   const photoTitle = viewed?.entry.sender?.name ?? t('you');
+  // FlashList scrolls to the end whenever its data changes identity.
+  const data = useMemo(
+    () => entries && { pages: [{ items: entries }] },
+    [entries],
+  );
 
   function confirmDiscard(): void {
     setIdToDiscard(null);
@@ -75,7 +80,7 @@ export function MessageList({
       <PagedList
         isPagedAtStart
         ref={listRef}
-        query={{ ...query, data: entries && { pages: [{ items: entries }] } }}
+        query={{ ...query, data }}
         keyExtractor={entry => entry.id}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         keyboardDismissMode="on-drag"

@@ -18,9 +18,7 @@ export function useThreadEntries(
   const resolveUrl = useResolveUrl();
   const userId = useCurrentUser().id;
   const messages = useMemo(() => pages?.flatMap(page => page.items), [pages]);
-  const queueItems = useQueuedMessages(messages).filter(
-    item => item.property.id === propertyId,
-  );
+  const queuedMessages = useQueuedMessages(messages);
 
   // Opening the thread advances the read position, which must not remove the unread divider.
   const [initialReadSequence, setInitialReadSequence] =
@@ -29,13 +27,26 @@ export function useThreadEntries(
     setInitialReadSequence(lastReadSequence);
   }
 
-  if (!messages && queueItems.length === 0) {
-    return undefined;
-  }
-  return buildThreadEntries(messages ?? [], queueItems, {
+  return useMemo(() => {
+    const queueItems = queuedMessages.filter(
+      item => item.property.id === propertyId,
+    );
+    if (!messages && queueItems.length === 0) {
+      return undefined;
+    }
+    return buildThreadEntries(messages ?? [], queueItems, {
+      userId,
+      lastReadSequence: initialReadSequence ?? Infinity,
+      resolveUrl,
+      resolveFileUri: relativePath => photoFiles.resolveUri(relativePath),
+    });
+  }, [
+    messages,
+    queuedMessages,
+    propertyId,
     userId,
-    lastReadSequence: initialReadSequence ?? Infinity,
+    initialReadSequence,
     resolveUrl,
-    resolveFileUri: relativePath => photoFiles.resolveUri(relativePath),
-  });
+    photoFiles,
+  ]);
 }
