@@ -56,12 +56,10 @@ export function IssueCard({ issue }: { issue: DisplayedIssue }): ReactElement {
           {issue.unit && (
             <Text variant="caption">{formatUnitLocation(issue.unit)}</Text>
           )}
-          <Row wrap gap={0}>
-            <Text
-              variant="caption"
-              color="textMuted"
-              style={styles.property}
-            >{`${issue.propertyName} · `}</Text>
+          <Row wrap style={styles.origin}>
+            <Text variant="caption" color="textMuted" style={styles.property}>
+              {issue.propertyName}
+            </Text>
             <Text variant="caption" color="textMuted">
               {formatDateTime(issue.createdAt, issue.timezone)}
             </Text>
@@ -87,5 +85,6 @@ export function IssueCard({ issue }: { issue: DisplayedIssue }): ReactElement {
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, padding: spacing.md },
   text: { flex: 1 },
+  origin: { justifyContent: 'space-between', rowGap: 0 },
   property: { flexShrink: 1 },
 });

@@ -9,6 +9,7 @@ import {
 } from '../../components';
 import { radii } from '../../constants/theme';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useFormatters } from '../../i18n';
 import type { RootScreenProps } from '../../types/navigation';
 import { formatIssueTitle } from '../../utils/issueFormat';
 import { IssuePhotos } from './components/IssuePhotos';
@@ -24,6 +25,7 @@ export function IssueDetailScreen({
   route,
 }: RootScreenProps<'IssueDetail'>): ReactElement {
   const { t } = useTranslation('issues');
+  const { formatUnitLabel } = useFormatters();
   const { role } = useCurrentUser();
   const query = useDisplayedIssue(route.params.issueId);
   const { data } = query;
@@ -42,7 +44,11 @@ export function IssueDetailScreen({
   return (
     <Screen
       title={data ? formatIssueTitle(t, data) : t('detail.title')}
-      subtitle={data?.propertyName}
+      subtitle={
+        data?.unit
+          ? `${data.propertyName} · ${formatUnitLabel(data.unit.number)}`
+          : data?.propertyName
+      }
       onBack={navigation.goBack}
       onRefresh={query.refetch}
       footer={renderFooter()}

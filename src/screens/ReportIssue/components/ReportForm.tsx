@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
+  Banner,
   Button,
   IconLabel,
   Screen,
@@ -13,6 +14,7 @@ import {
 } from '../../../components';
 import { MAX_NOTE_LENGTH } from '../../../domain';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useSaveAction } from '../../../hooks/useSaveAction';
 import { hasDraftContent, type IssueDraft } from '../../../services/issueDraft';
 import type { CurrentAssignment } from '../../../sync/assignmentOverlay';
 import { useDraftEditor } from '../hooks/useDraftEditor';
@@ -41,39 +43,38 @@ export function ReportForm({
 }: ReportFormProps): ReactElement {
   const { t } = useTranslation('issues');
   const navigation = useNavigation();
-  const { showToast, showErrorToast } = useToast();
+  const { showToast } = useToast();
   const isOnline = useIsOnline();
   const { draft, updateDraft, ...editor } = useDraftEditor(storedDraft, () =>
     getInitialLocation(assignments, params),
   );
   const [hasFailedValidation, setHasFailedValidation] = useState(false);
-  const [isSubmitting, setIsSubmitting] = useState(false);
+  const { isSaving, runSave } = useSaveAction();
   const properties = listProperties(assignments);
   const [isPropertyEditable] = useState(
     !draft.property || (!params.propertyId && properties.length > 1),
   );
-  const propertyError = draft.property
-    ? undefined
-    : t('report.propertyRequired');
+  const propertyError =
+    hasFailedValidation && !draft.property
+      ? t('report.propertyRequired')
+      : undefined;
   const photoError =
-    draft.photos.length > 0 ? undefined : t('report.photoRequired');
+    hasFailedValidation && draft.photos.length === 0
+      ? t('report.photoRequired')
+      : undefined;
+  const firstError = propertyError ?? photoError;
 
-  async function sendReport(): Promise<void> {
-    if (!draft.property || photoError) {
+  function sendReport(): void {
+    const { property, photos } = draft;
+    if (!property || photos.length === 0) {
       setHasFailedValidation(true);
-      // On a small screen the field with the error can be scrolled out of view.
-      showToast(propertyError ?? t('report.photoRequired'), 'error');
       return;
     }
-    setIsSubmitting(true);
-    try {
-      await editor.submitDraft(draft.property);
+    void runSave(async () => {
+      await editor.submitDraft(property);
       showToast(t(isOnline ? 'report.sending' : 'report.savedOffline'));
       navigation.goBack();
-    } catch (error) {
-      setIsSubmitting(false);
-      showErrorToast(error);
-    }
+    });
   }
 
   return (
@@ -83,7 +84,9 @@ export function ReportForm({
       onClose={navigation.goBack}
       footer={
         <>
-          {!isOnline && (
+          {/* On a small screen the field with the error can be scrolled out of view. */}
+          {firstError ? <Banner tone="error" message={firstError} /> : null}
+          {!isOnline && !firstError && (
             <IconLabel
               icon="cloud-offline-outline"
               iconColor="warning"
@@ -94,7 +97,7 @@ export function ReportForm({
           <Button
             icon="send"
             label={t('report.send')}
-            loading={isSubmitting}
+            loading={isSaving}
             onPress={sendReport}
           />
         </>
@@ -105,7 +108,7 @@ export function ReportForm({
           properties={properties}
           value={draft.property}
           onChange={property => updateDraft({ property, unit: null })}
-          error={hasFailedValidation ? propertyError : undefined}
+          error={propertyError}
         />
       )}
       <SubjectFields value={draft} onChange={updateDraft} />
@@ -113,7 +116,7 @@ export function ReportForm({
         draft={draft}
         onCapture={editor.addPhoto}
         onRemove={editor.removePhoto}
-        error={hasFailedValidation ? photoError : undefined}
+        error={photoError}
       />
       <SectionTitle title={t('report.details')} />
       <UnitField
@@ -137,7 +140,7 @@ export function ReportForm({
         onDiscard={editor.discardDraft}
       />
       <UnsavedChangesGuard
-        enabled={hasDraftContent(draft) && !isSubmitting}
+        enabled={hasDraftContent(draft) && !isSaving}
         onDiscard={editor.discardDraft}
       />
     </Screen>
