@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { TFunction } from 'i18next';
+import { useEffect, useEffectEvent } from 'react';
 import {
   useForm,
   type FieldValues,
@@ -68,10 +69,20 @@ export function useValidatedForm<Input extends FieldValues, Output>(
   >,
 ): UseFormReturn<Input, unknown, Output> {
   const { t } = useTranslation();
-  return useForm<Input, unknown, Output>({
+  const form = useForm<Input, unknown, Output>({
     ...options,
     resolver: zodResolver(schema, {
       error: issue => getIssueMessage(issue, t),
     }),
   });
+
+  // Errors are stored as text, so a change of language needs another validation.
+  const translateErrors = useEffectEvent(() => {
+    if (form.formState.isSubmitted) {
+      void form.trigger();
+    }
+  });
+  useEffect(() => translateErrors(), [t]);
+
+  return form;
 }

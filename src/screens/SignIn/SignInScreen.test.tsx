@@ -1,7 +1,13 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  userEvent,
+} from '@testing-library/react-native';
 
 import { DEFAULT_PASSWORD } from '../../../dev/server/createInMemoryServer';
 import { renderApp } from '../../../test/renderApp';
+import { preferencesChanged } from '../../redux/preferencesSlice';
 
 async function submitCredentials(email: string, password: string) {
   fireEvent.changeText(screen.getByLabelText('Email'), email);
@@ -46,6 +52,18 @@ it('shows field errors without sending a request', async () => {
   expect(await screen.findByText(/Enter an email like/)).toBeOnTheScreen();
   expect(screen.getByText('This is required.')).toBeOnTheScreen();
   expect(server.requests).toEqual([]);
+});
+
+it('translates a field error when the language changes', async () => {
+  const { services } = await renderApp({ isSignedIn: false });
+  await submitCredentials('luis@example.com', '');
+  await screen.findByText('This is required.');
+
+  await act(async () =>
+    services.store.dispatch(preferencesChanged({ language: 'es' })),
+  );
+
+  expect(await screen.findByText(/obligatorio/)).toBeOnTheScreen();
 });
 
 it('reports an unreachable server', async () => {
