@@ -9,6 +9,7 @@ import {
 import {
   colors,
   getTintColor,
+  MAX_FONT_SCALE,
   radii,
   sizes,
   spacing,
@@ -88,6 +89,7 @@ export function Button({
         variant={stacked ? 'captionStrong' : inlineVariant}
         color={contentColor}
         align="center"
+        maxFontSizeMultiplier={stacked ? MAX_FONT_SCALE.large : undefined}
         style={[styles.label, variant === 'primary' && styles.boldLabel]}
       >
         {label}

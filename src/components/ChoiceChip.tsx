@@ -3,6 +3,7 @@ import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import {
   colors,
+  MAX_FONT_SCALE,
   radii,
   sizes,
   spacing,
@@ -69,6 +70,7 @@ export function ChoiceChip({
         color={contentColor}
         align="center"
         numberOfLines={stacked ? 2 : 1}
+        maxFontSizeMultiplier={stacked ? MAX_FONT_SCALE.compact : undefined}
         style={styles.label}
       >
         {label}

@@ -22,6 +22,7 @@ export function Text({
   variant = 'body',
   color = 'text',
   align,
+  maxFontSizeMultiplier,
   style,
   ...textProps
 }: TextProps): ReactElement {
@@ -31,7 +32,8 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={
-        isLarge ? MAX_FONT_SCALE.large : MAX_FONT_SCALE.body
+        maxFontSizeMultiplier ??
+        (isLarge ? MAX_FONT_SCALE.large : MAX_FONT_SCALE.body)
       }
       style={[
         styles.text,

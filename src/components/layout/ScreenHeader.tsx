@@ -22,6 +22,8 @@ export interface ScreenHeaderProps {
   onClose?: () => void;
   /** Icon buttons or a chip after the title. */
   actions?: ReactNode;
+  /** Moves `actions` below a title that would otherwise have to wrap. */
+  wrapActions?: boolean;
   children?: ReactNode;
 }
 
@@ -33,6 +35,7 @@ export function ScreenHeader({
   onBack,
   onClose,
   actions,
+  wrapActions = false,
   children,
 }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
@@ -44,7 +47,10 @@ export function ScreenHeader({
   return (
     <View style={[styles.header, { paddingTop: insets.top + spacing.sm }]}>
       <GradientFill colors={theme.headerGradient} />
-      <Row style={[styles.titleRow, isCompact && styles.compactTitleRow]}>
+      <Row
+        wrap={wrapActions}
+        style={[styles.titleRow, isCompact && styles.compactTitleRow]}
+      >
         {onBack && (
           <IconButton
             icon="chevron-back"
@@ -59,7 +65,7 @@ export function ScreenHeader({
             onPress={onClose}
           />
         )}
-        <View style={styles.titles}>
+        <View style={wrapActions ? styles.fullTitles : styles.titles}>
           {overline ? (
             <Text
               color="textMuted"
@@ -110,5 +116,6 @@ const styles = StyleSheet.create({
   titleRow: { minHeight: sizes.porterTarget },
   compactTitleRow: { minHeight: sizes.target, marginHorizontal: -spacing.xs },
   titles: { flex: 1 },
+  fullTitles: { flexGrow: 1, flexShrink: 1 },
   title: { flexShrink: 1 },
 });

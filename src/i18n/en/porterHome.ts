@@ -88,8 +88,7 @@ export const porterHome = {
   },
   early: {
     title: 'This route is for the next night',
-    message:
-      'What you record will count for {{date}}, {{window}}, and not for last night.',
+    message: 'What you record will count for this date, not for last night.',
     confirm: 'Clock in anyway',
   },
   conflict: {

@@ -90,8 +90,7 @@ export const porterHome: typeof english = {
   },
   early: {
     title: 'Esta ruta es de la próxima noche',
-    message:
-      'Lo que registres no contará para anoche, sino para esta fecha: {{date}}, {{window}}',
+    message: 'Lo que registres contará para esta fecha, no para anoche.',
     confirm: 'Marcar entrada de todos modos',
   },
   conflict: {

@@ -29,6 +29,7 @@ export function PorterHomeScreen(): ReactElement {
     <Screen
       overline={formatDate(now, timezone, dateStyle)}
       title={t('greeting', { name: getFirstName(displayName) })}
+      wrapActions
       actions={
         <>
           <SyncBadge />

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmSheet } from '../../../components';
+import { ConfirmSheet, ListRow } from '../../../components';
 import { useFormatters } from '../../../i18n';
 import type { CurrentAssignment } from '../../../sync/assignmentOverlay';
 
@@ -19,16 +19,6 @@ export function EarlyClockInSheet({
 }: EarlyClockInSheetProps): ReactElement {
   const { t } = useTranslation('porterHome');
   const { formatInstantWindow, formatServiceDate } = useFormatters();
-  const message =
-    assignment &&
-    t('early.message', {
-      date: formatServiceDate(assignment.serviceDate, 'long'),
-      window: formatInstantWindow(
-        assignment.windowStartAt,
-        assignment.windowEndAt,
-        assignment.property.timezone,
-      ),
-    });
 
   function confirmClockIn(): void {
     onClose();
@@ -41,10 +31,22 @@ export function EarlyClockInSheet({
     <ConfirmSheet
       visible={assignment !== null}
       title={t('early.title')}
-      message={message ?? undefined}
+      message={t('early.message')}
       confirmLabel={t('early.confirm')}
       onConfirm={confirmClockIn}
       onClose={onClose}
-    />
+    >
+      {assignment && (
+        <ListRow
+          icon="calendar"
+          title={formatServiceDate(assignment.serviceDate, 'long')}
+          subtitle={formatInstantWindow(
+            assignment.windowStartAt,
+            assignment.windowEndAt,
+            assignment.property.timezone,
+          )}
+        />
+      )}
+    </ConfirmSheet>
   );
 }
