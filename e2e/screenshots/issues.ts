@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { captureScreen, expect, openTab, pressButton, test } from '../support';
+import { findButton, signInWithAssignments } from '../support/porterScenes';
 
 const EMPTY_PAGE = { items: [], nextCursor: null };
 
@@ -45,6 +46,8 @@ test('report an issue offline', async ({ openPhone }) => {
   await captureScreen(phone, 'issues/report-filled');
 
   await pressButton(phone, 'Send to manager');
+  await expect(page.getByText('Report saved')).toBeVisible();
+  await expect(page.getByText('Report saved')).toBeHidden();
   await captureScreen(phone, 'issues/porter-list-queued');
 
   await openIssue(page, 'Waiting to send');
@@ -70,6 +73,27 @@ test('report problems', async ({ openPhone }) => {
   await pressButton(phone, 'Continue');
   await pressButton(phone, 'Send to manager');
   await captureScreen(phone, 'issues/report-invalid-large-text');
+
+  await phone.updateSettings({ textScale: 1 });
+  await pressButton(phone, 'Close');
+  await captureScreen(phone, 'issues/report-discard');
+
+  await phone.updateSettings({ isOnline: false });
+  await phone.restart();
+  await findButton(phone, /^(Clock In|Resume)$/).click();
+  await pressButton(phone, 'Report');
+  await captureScreen(phone, 'issues/report-earlier-draft');
+});
+
+test('a porter without routes or reports', async ({ openPhone }) => {
+  const phone = await openPhone();
+  await phone.stubRoute('/issues', EMPTY_PAGE);
+  await signInWithAssignments(phone, []);
+  await openTab(phone, 'Issues');
+  await captureScreen(phone, 'issues/porter-list-empty');
+
+  await pressButton(phone, 'Report issue');
+  await captureScreen(phone, 'issues/report-no-routes');
 });
 
 test('manager reviews issues', async ({ openPhone }) => {
@@ -86,7 +110,10 @@ test('manager reviews issues', async ({ openPhone }) => {
   await openIssue(page, 'Leaking bag');
   await captureScreen(phone, 'issues/detail-manager');
 
-  await pressButton(phone, 'Record outcome');
+  await pressButton(phone, 'Photo 1');
+  await captureScreen(phone, 'issues/detail-photo');
+
+  await pressButton(phone, 'Close', 'Record outcome');
   await page.getByRole('radio', { name: 'Fined' }).click();
   await captureScreen(phone, 'issues/detail-outcome');
 });
@@ -126,7 +153,34 @@ test('issue list without data', async ({ openPhone }) => {
   await captureScreen(phone, 'issues/list-loading');
 
   await restoreRoute();
+  await findButton(phone, 'Retry').waitFor();
   await captureScreen(phone, 'issues/list-error');
+});
+
+test('issue detail without data', async ({ openPhone }) => {
+  const phone = await openPhone('admin');
+  await openTab(phone, 'Issues');
+  await findButton(phone, /Hazard/).waitFor();
+  await phone.failRoute('/issues/{id}');
+  const restoreRoute = await phone.holdRoute('/issues/{id}');
+  await openIssue(phone.page, 'Hazard');
+  await captureScreen(phone, 'issues/detail-loading');
+
+  await restoreRoute();
+  await findButton(phone, 'Retry').waitFor();
+  await captureScreen(phone, 'issues/detail-error');
+
+  await phone.updateSettings({ isOnline: false });
+  await pressButton(phone, 'Back');
+  await phone.page
+    .getByText("You're offline")
+    .last()
+    .waitFor({ timeout: 30_000 });
+  await captureScreen(phone, 'issues/list-offline');
+
+  await pressButton(phone, /^Notifications/);
+  await phone.page.getByRole('heading', { name: "You're offline" }).waitFor();
+  await captureScreen(phone, 'issues/inbox-offline');
 });
 
 test('empty issue list and inbox', async ({ openPhone }) => {

@@ -18,4 +18,7 @@ test('change password', async ({ openPhone }) => {
   await page.getByRole('tab', { name: 'Account' }).click();
   await page.getByRole('button', { name: 'Change password' }).click();
   await captureScreen(phone, 'passwords/change');
+  await page.getByLabel('New password', { exact: true }).fill('short');
+  await page.getByRole('button', { name: 'Save password' }).click();
+  await captureScreen(phone, 'passwords/change-invalid');
 });

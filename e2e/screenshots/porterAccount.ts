@@ -1,4 +1,4 @@
-import { captureScreen, test } from '../support';
+import { captureScreen, openTab, test } from '../support';
 import {
   findButton,
   loadRouteScenes,
@@ -8,9 +8,7 @@ import {
 test("a porter's account", async ({ openPhone }) => {
   const phone = await openPhone();
   await signInWithAssignments(phone, [(await loadRouteScenes()).notStarted]);
-  const openTab = (name: string) =>
-    phone.page.getByRole('tab', { name }).click();
-  await openTab('Account');
+  await openTab(phone, 'Account');
   await captureScreen(phone, 'account/porter');
   await phone.updateSettings({ textScale: 1.5 });
   await captureScreen(phone, 'account/large-text');
@@ -25,24 +23,34 @@ test("a porter's account", async ({ openPhone }) => {
   await findButton(phone, 'Back').click();
 
   await phone.updateSettings({ isOnline: false });
-  await openTab('Tonight');
+  await openTab(phone, 'Tonight');
   await findButton(phone, 'Clock In').click();
   await findButton(phone, 'Back').click();
-  await openTab('Account');
+  await openTab(phone, 'Account');
   await findButton(phone, 'Sign out').click();
   await captureScreen(phone, 'account/sign-out');
 });
 
 test("a new porter's shifts", async ({ openPhone }) => {
   const phone = await openPhone('porter');
+  await phone.failRoute('/me/shifts');
+  const releaseRoute = await phone.holdRoute('/me/shifts');
+  await openTab(phone, 'Account');
+  await findButton(phone, /^My shifts/).click();
+  await captureScreen(phone, 'account/shifts-loading');
+
+  await releaseRoute();
+  await findButton(phone, 'Retry').waitFor();
+  await captureScreen(phone, 'account/shifts-error');
+
   await phone.stubRoute('/me/shifts', { items: [], nextCursor: null });
-  await phone.page.getByRole('tab', { name: 'Account' }).click();
+  await findButton(phone, 'Back').click();
   await findButton(phone, /^My shifts/).click();
   await captureScreen(phone, 'account/shifts-empty');
 });
 
 test("a manager's account", async ({ openPhone }) => {
   const phone = await openPhone('manager');
-  await phone.page.getByRole('tab', { name: 'Account' }).click();
+  await openTab(phone, 'Account');
   await captureScreen(phone, 'account/manager');
 });

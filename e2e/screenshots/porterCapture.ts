@@ -1,4 +1,4 @@
-import { captureScreen, test, type Phone } from '../support';
+import { captureScreen, pressButton, test, type Phone } from '../support';
 import {
   addReturnVisit,
   findButton,
@@ -41,8 +41,23 @@ test('continuous capture', async ({ openPhone }) => {
   await findButton(phone, 'No bin out').click();
   await captureUnlocked(phone, 'return-visit');
   await findButton(phone, SHUTTER_NAME).click();
-  await findButton(phone, SHUTTER_NAME).click();
+  await phone.page.getByRole('heading', { name: 'Unit 308' }).waitFor();
+  await pressButton(phone, 'More', /^Come back later/);
+  await phone.page.getByText('Next building').waitFor();
   await captureUnlocked(phone, 'next-building');
+
+  await pressButton(
+    phone,
+    'More',
+    'Report an issue',
+    'Add photo',
+    'Take photo',
+  );
+  await findButton(phone, 'Photo 1').click({ trial: true });
+  await captureScreen(phone, 'capture/report');
+  await pressButton(phone, 'Send to manager');
+  await phone.page.getByText('Report saved').waitFor();
+  await phone.page.getByText('Report saved').waitFor({ state: 'hidden' });
 
   await phone.page.evaluate(() =>
     window.phone.dependencies.camera.failNextCapture(

@@ -176,6 +176,9 @@ test('a long queue with an unreadable item', async ({ openPhone }) => {
   await phone.page.mouse.move(180, 400);
   await phone.page.mouse.wheel(0, 100_000);
   await captureScreen(phone, 'sync/long-queue-scrolled');
+
+  await phone.page.getByRole('button', { name: 'Back' }).click();
+  await captureScreen(phone, 'sync/badge-long-queue');
 });
 
 test('a deactivated account with unsent work', async ({ openPhone }) => {
