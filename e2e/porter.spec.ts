@@ -13,6 +13,8 @@ const NEXT_ROW_NAME = /^Unit \d+, Next/;
 
 async function swipeRow(row: Locator, distance: number): Promise<void> {
   const { mouse } = row.page();
+  // While a closing sheet covers the row, `hover` retries and scrolls it under the sticky header.
+  await expect(row.page().getByText('Choose a reason')).toHaveCount(0);
   await row.hover();
   const box = await row.boundingBox();
   if (!box) {
