@@ -35,15 +35,15 @@ test('route run', async ({ openPhone }) => {
   await captureScreen(phone, 'routeRun/large-text');
   await phone.updateSettings({ textScale: 1 });
 
-  await page.getByRole('radio', { name: /^Building 6/ }).click();
-  await captureScreen(phone, 'routeRun/jump');
-
   await findButton(phone, 'Find a unit').click();
   await page.getByRole('textbox').fill('204');
   await captureScreen(phone, 'routeRun/search');
   await page.getByRole('textbox').fill('999');
   await captureScreen(phone, 'routeRun/search-empty');
   await findButton(phone, 'Close search').click();
+
+  await page.getByRole('radio', { name: /^Building 6/ }).click();
+  await captureScreen(phone, 'routeRun/jump');
 
   await findButton(phone, 'List options').click();
   await page.getByRole('switch', { name: 'Pending only' }).click();

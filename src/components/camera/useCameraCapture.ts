@@ -16,14 +16,16 @@ export interface CameraCapture {
   isCapturing: boolean;
   hasFailed: boolean;
   restartCamera: () => void;
+  /** Returns the user's wording for an error of `capturePhoto`. */
+  describeError: (error: unknown) => string;
   /** Ignores further calls until `savePhoto` has settled. A failure of either step is shown. */
   capturePhoto: (savePhoto: (uri: string) => Promise<void>) => Promise<void>;
 }
 
-/** `isFocused` is false while another screen covers the viewfinder. `showFailure` defaults to a toast. */
+/** `isFocused` is false while another screen covers the viewfinder. `showError` defaults to a toast. */
 export function useCameraCapture(
   isFocused = true,
-  showFailure?: (message: string) => void,
+  showError?: (error: unknown) => void,
 ): CameraCapture {
   const { t } = useTranslation('camera');
   const { showToast } = useToast();
@@ -33,21 +35,19 @@ export function useCameraCapture(
   const [state, setState] = useState<'starting' | 'ready' | 'failed'>(
     'starting',
   );
-  const { isSaving: isCapturing, runSave } = useSaveAction(error => {
-    const message =
-      error instanceof StorageFullError
-        ? getErrorMessage(error)
-        : t('captureFailed');
-    if (showFailure) {
-      showFailure(message);
-    } else {
-      showToast(message, 'error');
-    }
-  });
+  const { isSaving: isCapturing, runSave } = useSaveAction(
+    showError ?? (error => showToast(describeError(error), 'error')),
+  );
   const cameraRef = useRef<CameraHandle>(null);
 
   if (!isActive && state !== 'starting') {
     setState('starting');
+  }
+
+  function describeError(error: unknown): string {
+    return error instanceof StorageFullError
+      ? getErrorMessage(error)
+      : t('captureFailed');
   }
 
   return {
@@ -62,6 +62,7 @@ export function useCameraCapture(
     isCapturing,
     hasFailed: state === 'failed',
     restartCamera: () => setState('starting'),
+    describeError,
     async capturePhoto(savePhoto) {
       const camera = cameraRef.current;
       if (camera) {

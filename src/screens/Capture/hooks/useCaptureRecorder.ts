@@ -17,6 +17,12 @@ import { useSaveAction } from '../../../hooks/useSaveAction';
 import { useErrorMessage } from '../../../i18n';
 import type { CaptureSequence } from './useCaptureSequence';
 
+interface RecordFailure {
+  unitId: string | undefined;
+  error: unknown;
+  hasPhoto: boolean;
+}
+
 interface CaptureRecorder {
   camera: CameraCapture;
   isRecording: boolean;
@@ -34,20 +40,17 @@ export function useCaptureRecorder(
 ): CaptureRecorder {
   const getErrorMessage = useErrorMessage();
   const recordResult = useRecordResult(assignment);
-  const [failure, setFailure] = useState<{
-    unitId: string | undefined;
-    message: string;
-  } | null>(null);
+  const [failure, setFailure] = useState<RecordFailure | null>(null);
   const unitId = sequence.unit?.id;
-  const showFailure = (message: string): void =>
-    setFailure({ unitId, message });
-  const camera = useCameraCapture(
-    useIsFocused() && isCameraNeeded,
-    showFailure,
+  const camera = useCameraCapture(useIsFocused() && isCameraNeeded, error =>
+    setFailure({ unitId, error, hasPhoto: true }),
   );
   const { isSaving, runSave } = useSaveAction(error =>
-    showFailure(getErrorMessage(error)),
+    setFailure({ unitId, error, hasPhoto: false }),
   );
+  const describeError = failure?.hasPhoto
+    ? camera.describeError
+    : getErrorMessage;
 
   async function saveResult(
     unit: RouteUnit,
@@ -62,7 +65,9 @@ export function useCaptureRecorder(
     camera,
     isRecording: isSaving || camera.isCapturing,
     failureMessage:
-      failure && failure.unitId === unitId ? failure.message : null,
+      failure && failure.unitId === unitId
+        ? describeError(failure.error)
+        : null,
     recordWithPhoto: unit =>
       camera.capturePhoto(photoUri =>
         saveResult(unit, {
