@@ -6,6 +6,7 @@ import {
 import type { PgDatabase } from 'drizzle-orm/pg-core';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { memoizeByObject } from '../memoizeByObject.ts';
 
 const MAX_CONNECTION_COUNT = 20;
 const CONNECTION_TIMEOUT_MS = 10_000;
@@ -19,25 +20,37 @@ const PLANNER_SETTINGS = [
   'random_page_cost=1.1',
 ];
 
-export const DRIZZLE_CONFIG = { casing: 'snake_case' } as const;
+const DRIZZLE_CONFIG = { casing: 'snake_case' } as const;
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
 
 /** The database or an open transaction. */
 export type Executor = PgDatabase<NodePgQueryResultHKT>;
 
+const getConnectionExecutor = memoizeByObject((connection: pg.PoolClient) =>
+  drizzle(connection, DRIZZLE_CONFIG),
+);
+
+/** Calls `runStatements` with an executor that is bound to one pooled connection and lives as long as it. */
+export async function runOnConnection<Result>(
+  pool: pg.Pool,
+  runStatements: (executor: Executor) => Promise<Result>,
+): Promise<Result> {
+  const connection = await pool.connect();
+  try {
+    return await runStatements(getConnectionExecutor(connection));
+  } finally {
+    connection.release();
+  }
+}
+
 /** Replaces `transaction`, which in Drizzle 0.45 never releases a connection on which `begin` fails. */
 function createDatabase(pool: pg.Pool): Database {
   const database = drizzle(pool, DRIZZLE_CONFIG);
-  database.transaction = async (runStatements, config) => {
-    const connection = await pool.connect();
-    try {
-      const executor = drizzle(connection, DRIZZLE_CONFIG);
-      return await executor.transaction(runStatements, config);
-    } finally {
-      connection.release();
-    }
-  };
+  database.transaction = (runStatements, config) =>
+    runOnConnection(pool, executor =>
+      executor.transaction(runStatements, config),
+    );
   return database;
 }
 

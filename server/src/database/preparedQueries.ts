@@ -5,10 +5,8 @@ import {
   type SQLWrapper,
   type Table,
 } from 'drizzle-orm';
-import { drizzle } from 'drizzle-orm/node-postgres';
-import type pg from 'pg';
 import { memoizeByObject } from '../memoizeByObject.ts';
-import { DRIZZLE_CONFIG, type Database, type Executor } from './connection.ts';
+import { runOnConnection, type Database, type Executor } from './connection.ts';
 
 /**
  * Declares a query that Drizzle builds once for each executor and PostgreSQL plans once for each
@@ -21,22 +19,14 @@ export function definePreparedQuery<Query>(
   return memoizeByObject(executor => buildQuery(executor).prepare(name));
 }
 
-const getConnectionExecutor = memoizeByObject((connection: pg.PoolClient) =>
-  drizzle(connection, DRIZZLE_CONFIG),
-);
-
 /** Like `database.transaction`, but the executor lives as long as its connection, and so do its prepared queries. */
-export async function runPreparedTransaction<Result>(
+export function runPreparedTransaction<Result>(
   database: Database,
   runStatements: (transaction: Executor) => Promise<Result>,
 ): Promise<Result> {
-  const connection = await database.$client.connect();
-  try {
-    const executor = getConnectionExecutor(connection);
-    return await executor.transaction(() => runStatements(executor));
-  } finally {
-    connection.release();
-  }
+  return runOnConnection(database.$client, executor =>
+    executor.transaction(() => runStatements(executor)),
+  );
 }
 
 /** `isAnyId` for a prepared query. The subquery hides the array's length, for which PostgreSQL would plan again. */
