@@ -42,13 +42,10 @@ function listStylesheetPaths(): string[] {
 }
 
 const assets = {
-  'htmx.js': loadAsset('text/javascript', [
-    require.resolve('htmx.org/dist/htmx.min.js'),
-  ]),
-  'hx-sse.js': loadAsset('text/javascript', [
-    require.resolve('htmx.org/dist/ext/hx-sse.min.js'),
-  ]),
+  // One file, because htmx would initialize without an extension that is still downloading.
   'portal.js': loadAsset('text/javascript', [
+    require.resolve('htmx.org/dist/htmx.min.js'),
+    require.resolve('htmx.org/dist/ext/hx-sse.min.js'),
     path.join(ASSET_DIRECTORY, 'portal.js'),
   ]),
   'styles.css': loadAsset('text/css', listStylesheetPaths()),

@@ -40,8 +40,6 @@ eventStreamRoutes.get(EVENT_STREAM_PATH, context => {
 export const LiveUpdateScripts: FC = () => (
   <>
     <meta name="htmx-config" content={JSON.stringify(HTMX_CONFIG)} />
-    <script defer src={getAssetUrl('htmx.js')} />
-    <script defer src={getAssetUrl('hx-sse.js')} />
     <script defer src={getAssetUrl('portal.js')} />
   </>
 );
