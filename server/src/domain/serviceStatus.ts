@@ -31,8 +31,8 @@ export interface ServiceState {
   windowEndAt: Date;
   isCancelled: boolean;
   isAssigned: boolean;
-  /** Pending units in the service's buildings; null before the unit snapshot. */
-  pendingCount: number | null;
+  /** True when no unit of the service's buildings is pending; false before the unit snapshot. */
+  isComplete: boolean;
   shifts: readonly {
     status: (typeof SHIFT_STATUSES)[number];
     lastActivityAt: Date;
@@ -61,7 +61,7 @@ export function getServiceStatus(
   if (service.isCancelled) {
     return 'cancelled';
   }
-  if (service.pendingCount === 0) {
+  if (service.isComplete) {
     return 'done';
   }
   const openShifts = service.shifts.filter(shift => shift.status === 'open');

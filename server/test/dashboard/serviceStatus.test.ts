@@ -16,7 +16,7 @@ function buildService(overrides: Partial<ServiceState> = {}): ServiceState {
     windowEndAt: getInstant(180),
     isCancelled: false,
     isAssigned: true,
-    pendingCount: 10,
+    isComplete: false,
     shifts: [],
     ...overrides,
   };
@@ -28,7 +28,7 @@ const autoClosedShift = { ...openShift, status: 'auto_closed' } as const;
 
 describe('getServiceStatus', () => {
   it.each<[string, number, Partial<ServiceState>]>([
-    ['scheduled', -60, { pendingCount: null }],
+    ['scheduled', -60, {}],
     ['scheduled', 14, {}],
     ['late', 15, {}],
     ['late', 179, {}],
@@ -41,8 +41,8 @@ describe('getServiceStatus', () => {
     ['idle', 30, { shifts: [openShift] }],
     ['incomplete', 30, { shifts: [closedShift] }],
     ['incomplete', 900, { shifts: [autoClosedShift] }],
-    ['done', 90, { shifts: [closedShift], pendingCount: 0 }],
-    ['done', 90, { shifts: [openShift], pendingCount: 0 }],
+    ['done', 90, { shifts: [closedShift], isComplete: true }],
+    ['done', 90, { shifts: [openShift], isComplete: true }],
     ['cancelled', 180, { isCancelled: true }],
   ])('returns %s at minute %i for %j', (expected, minutes, overrides) => {
     expect(getServiceStatus(buildService(overrides), getInstant(minutes))).toBe(
@@ -60,7 +60,7 @@ describe('getServiceStatus', () => {
 });
 
 describe('getPropertyStatus', () => {
-  const doneService = buildService({ shifts: [closedShift], pendingCount: 0 });
+  const doneService = buildService({ shifts: [closedShift], isComplete: true });
 
   it('returns no_service without services', () => {
     expect(getPropertyStatus([], getInstant(0))).toEqual({
@@ -80,7 +80,6 @@ describe('getPropertyStatus', () => {
   it('is not done while a later service is scheduled', () => {
     const laterService = buildService({
       windowStartAt: getInstant(120),
-      pendingCount: null,
     });
 
     expect(

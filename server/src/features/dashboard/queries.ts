@@ -4,7 +4,6 @@ import { users } from '../../database/schema/accounts.ts';
 import { pickups, unitResults } from '../../database/schema/pickups.ts';
 import { buildings, properties } from '../../database/schema/properties.ts';
 import {
-  assignments,
   scheduledServices,
   serviceRoutes,
 } from '../../database/schema/schedule.ts';
@@ -61,7 +60,7 @@ export function selectDashboardProperties(
 }
 
 export interface ServiceRow extends OverviewService, PropertyDate {
-  pendingCount: number | null;
+  isComplete: boolean;
 }
 
 export function selectServices(
@@ -85,12 +84,13 @@ export function selectServices(
         where scheduled_service_id = scheduled_services.id and revoked_at is null
         order by display_name
       )`,
-      pendingCount: sql<number | null>`(
-        select sum(unit_count - collected_count - no_bin_count - skipped_count)::int
-        from building_summaries
+      isComplete: sql<boolean>`coalesce(cardinality(snapshot_building_ids), 0) > 0 and (
+        select building_id from building_summaries
         where (property_id, service_date) = (scheduled_services.property_id, scheduled_services.service_date)
           and building_id = any(snapshot_building_ids)
-      )`,
+          and unit_count > collected_count + no_bin_count + skipped_count
+        limit 1
+      ) is null`,
     })
     .from(scheduledServices)
     .innerJoin(
@@ -129,13 +129,13 @@ export function selectPropertyShifts(
       porterId: shifts.porterId,
       porterName: users.displayName,
       propertyId: shifts.propertyId,
-      scheduledServiceId: assignments.scheduledServiceId,
+      // A join would be planned as a scan of every assignment.
+      scheduledServiceId: sql<string>`(select scheduled_service_id from assignments where id = shifts.assignment_id)`,
       status: shifts.status,
       lastLocationAt: shifts.lastLocationAt,
       lastActivityAt: shifts.lastActivityAt,
     })
     .from(shifts)
-    .innerJoin(assignments, eq(assignments.id, shifts.assignmentId))
     .innerJoin(users, eq(users.id, shifts.porterId))
     .where(
       sql`(${shifts.propertyId}, ${shifts.serviceDate}) in (select * from ${selectTargets(propertyDates)})`,

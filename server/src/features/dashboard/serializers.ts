@@ -1,6 +1,7 @@
 import { max } from 'date-fns';
 import {
   getPropertyStatus,
+  type ServiceState,
   type ServiceStatus,
 } from '../../domain/serviceStatus.ts';
 import type { Actor } from '../auth/actor.ts';
@@ -64,7 +65,7 @@ function listActivePorters(shifts: ShiftRow[]): StatusSummary['activePorters'] {
 /** A manager sees an idle service as active during its window, and as incomplete after it. */
 function getManagerStatus(
   status: ServiceStatus,
-  service: ServiceRow | null,
+  service: ServiceState | null,
   now: Date,
 ): ServiceStatus {
   if (status !== 'idle' || !service) {
@@ -85,7 +86,11 @@ export function summarizeStatus(
   const isAdmin = actor.role === 'admin';
   const { status, service } = getPropertyStatus(
     services.map(row => ({
-      ...row,
+      row,
+      windowStartAt: row.windowStartAt,
+      windowEndAt: row.windowEndAt,
+      isCancelled: row.isCancelled,
+      isComplete: row.isComplete,
       isAssigned: !isAdmin || row.porterNames.length > 0,
       shifts: shifts.filter(shift => shift.scheduledServiceId === row.id),
     })),
@@ -97,7 +102,7 @@ export function summarizeStatus(
       : shifts;
   return {
     status: isAdmin ? status : getManagerStatus(status, service, now),
-    service: service && serializeService(service, actor),
+    service: service && serializeService(service.row, actor),
     activePorters: listActivePorters(shifts),
     lastActivityAt:
       activityShifts.length > 0

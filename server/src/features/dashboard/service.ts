@@ -78,13 +78,15 @@ async function loadEntries(
     selectPropertyCounts(database, targets).then(groupByProperty),
   ]);
   const now = clock.now();
-  const entries = targets.map(target => ({
-    ...target,
-    completion: summarizeCounts(counts.get(target.propertyId) ?? []),
+  const entries = targets.map(({ property, propertyId, serviceDate }) => ({
+    property,
+    propertyId,
+    serviceDate,
+    completion: summarizeCounts(counts.get(propertyId) ?? []),
     summary: summarizeStatus(
       {
-        services: services.get(target.propertyId) ?? [],
-        shifts: shifts.get(target.propertyId) ?? [],
+        services: services.get(propertyId) ?? [],
+        shifts: shifts.get(propertyId) ?? [],
       },
       actor,
       now,

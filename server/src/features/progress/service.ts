@@ -14,7 +14,7 @@ import type { Completion, PropertyProgress } from './schemas.ts';
 /** Sums `countsList` and derives the percentage from the sums. */
 export function summarizeCounts(countsList: readonly UnitCounts[]): Completion {
   const totals = sumUnitCounts(countsList);
-  return { ...totals, completionPct: calculateCompletionPct(totals) };
+  return { completionPct: calculateCompletionPct(totals), ...totals };
 }
 
 /** Loads the figures of one property and date. The caller has checked access. */
