@@ -2,7 +2,10 @@ import { createRoute } from '@hono/zod-openapi';
 import { ROLES } from '../../domain/roles.ts';
 import { requireRoles, requireUploadRoles } from '../../http/authentication.ts';
 import { createCsvResponse } from '../../http/csvResponse.ts';
-import { deviceHeadersSchema, getDeviceInfo } from '../../http/deviceInfo.ts';
+import {
+  DEVICE_HEADER_PARAMETERS,
+  readDeviceInfo,
+} from '../../http/deviceInfo.ts';
 import { createPageSchema } from '../../http/pagination.ts';
 import {
   createRouter,
@@ -34,8 +37,8 @@ issueRoutes.openapi(
     path: '/issues',
     summary: 'Report an issue; a repeated id returns the stored issue',
     ...requireUploadRoles('porter'),
+    parameters: DEVICE_HEADER_PARAMETERS,
     request: {
-      headers: deviceHeadersSchema,
       body: describeJsonBody(issueInputSchema),
     },
     responses: describeJsonResponses(issueSchema),
@@ -43,7 +46,7 @@ issueRoutes.openapi(
   async context => {
     const { dependencies, actor } = context.var;
     const input = context.req.valid('json');
-    const device = getDeviceInfo(context.req.valid('header'));
+    const device = readDeviceInfo(context.env.incoming.headers);
     const issue = await reportIssue(dependencies, actor, input, device);
     return context.json(issue, 200);
   },

@@ -5,7 +5,10 @@ import { MAX_PHOTO_BYTES } from '../../domain/limits.ts';
 import { ROLES } from '../../domain/roles.ts';
 import { requireFound } from '../../errors.ts';
 import { requireUploadRoles } from '../../http/authentication.ts';
-import { deviceHeadersSchema, getDeviceInfo } from '../../http/deviceInfo.ts';
+import {
+  DEVICE_HEADER_PARAMETERS,
+  readDeviceInfo,
+} from '../../http/deviceInfo.ts';
 import { describeFileUpload, readFileUpload } from '../../http/fileUpload.ts';
 import {
   createRouter,
@@ -41,13 +44,13 @@ mediaRoutes.openapi(
     description:
       '`id` is an optional UUID that makes the upload idempotent. `sha256` is an optional hexadecimal checksum.',
     ...requireUploadRoles(...ROLES),
-    request: { headers: deviceHeadersSchema },
+    parameters: DEVICE_HEADER_PARAMETERS,
     requestBody: describeFileUpload(photoUploadFieldsSchema),
     responses: describeJsonResponses(photoKeySchema),
   }),
   async context => {
     const { dependencies, actor } = context.var;
-    const device = getDeviceInfo(context.req.valid('header'));
+    const device = readDeviceInfo(context.env.incoming.headers);
     const upload = await readFileUpload(
       context.env.incoming,
       photoUploadFieldsSchema,

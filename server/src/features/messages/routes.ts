@@ -1,7 +1,10 @@
 import { createRoute } from '@hono/zod-openapi';
 import { ROLES } from '../../domain/roles.ts';
 import { requireRoles, requireUploadRoles } from '../../http/authentication.ts';
-import { deviceHeadersSchema, getDeviceInfo } from '../../http/deviceInfo.ts';
+import {
+  DEVICE_HEADER_PARAMETERS,
+  readDeviceInfo,
+} from '../../http/deviceInfo.ts';
 import { createPageSchema } from '../../http/pagination.ts';
 import {
   createRouter,
@@ -36,8 +39,8 @@ messageRoutes.openapi(
     path: '/messages',
     summary: 'Send a message; a repeated id returns the stored message',
     ...requireUploadRoles(...ROLES),
+    parameters: DEVICE_HEADER_PARAMETERS,
     request: {
-      headers: deviceHeadersSchema,
       body: describeJsonBody(messageInputSchema),
     },
     responses: describeJsonResponses(messageSchema),
@@ -45,7 +48,7 @@ messageRoutes.openapi(
   async context => {
     const { dependencies, actor } = context.var;
     const input = context.req.valid('json');
-    const device = getDeviceInfo(context.req.valid('header'));
+    const device = readDeviceInfo(context.env.incoming.headers);
     const message = await sendMessage(dependencies, actor, input, device);
     return context.json(message, 200);
   },

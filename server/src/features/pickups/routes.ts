@@ -1,6 +1,9 @@
 import { createRoute } from '@hono/zod-openapi';
 import { requireUploadRoles } from '../../http/authentication.ts';
-import { deviceHeadersSchema, getDeviceInfo } from '../../http/deviceInfo.ts';
+import {
+  DEVICE_HEADER_PARAMETERS,
+  readDeviceInfo,
+} from '../../http/deviceInfo.ts';
 import {
   createRouter,
   describeJsonBody,
@@ -17,8 +20,8 @@ pickupRoutes.openapi(
     path: '/pickups',
     summary: 'Record a pickup; a repeated id keeps the earliest capturedAt',
     ...requireUploadRoles('porter'),
+    parameters: DEVICE_HEADER_PARAMETERS,
     request: {
-      headers: deviceHeadersSchema,
       body: describeJsonBody(pickupInputSchema),
     },
     responses: describeJsonResponses(pickupSchema),
@@ -26,7 +29,7 @@ pickupRoutes.openapi(
   async context => {
     const { dependencies, actor } = context.var;
     const input = context.req.valid('json');
-    const device = getDeviceInfo(context.req.valid('header'));
+    const device = readDeviceInfo(context.env.incoming.headers);
     const pickup = await recordPickup(dependencies, actor, input, device);
     return context.json(pickup, 200);
   },

@@ -1,6 +1,9 @@
 import { createRoute } from '@hono/zod-openapi';
 import { requireRoles, requireUploadRoles } from '../../http/authentication.ts';
-import { deviceHeadersSchema, getDeviceInfo } from '../../http/deviceInfo.ts';
+import {
+  DEVICE_HEADER_PARAMETERS,
+  readDeviceInfo,
+} from '../../http/deviceInfo.ts';
 import { createPageSchema, pageQuerySchema } from '../../http/pagination.ts';
 import {
   createRouter,
@@ -31,8 +34,8 @@ shiftRoutes.openapi(
     path: '/shifts',
     summary: 'Clock in; idempotent by id',
     ...requireUploadRoles('porter'),
+    parameters: DEVICE_HEADER_PARAMETERS,
     request: {
-      headers: deviceHeadersSchema,
       body: describeJsonBody(clockInInputSchema),
     },
     responses: describeJsonResponses(shiftSchema),
@@ -40,7 +43,7 @@ shiftRoutes.openapi(
   async context => {
     const { dependencies, actor } = context.var;
     const input = context.req.valid('json');
-    const device = getDeviceInfo(context.req.valid('header'));
+    const device = readDeviceInfo(context.env.incoming.headers);
     return context.json(await clockIn(dependencies, actor, input, device), 200);
   },
 );
@@ -51,9 +54,9 @@ shiftRoutes.openapi(
     path: '/shifts/{id}/clock-out',
     summary: 'Clock out; a repeated request keeps the first clock-out',
     ...requireUploadRoles('porter'),
+    parameters: DEVICE_HEADER_PARAMETERS,
     request: {
       params: idParamsSchema,
-      headers: deviceHeadersSchema,
       body: describeJsonBody(clockOutInputSchema),
     },
     responses: describeJsonResponses(shiftSchema),
@@ -64,7 +67,7 @@ shiftRoutes.openapi(
       ...context.req.valid('json'),
       shiftId: context.req.valid('param').id,
     };
-    const device = getDeviceInfo(context.req.valid('header'));
+    const device = readDeviceInfo(context.env.incoming.headers);
     const shift = await clockOut(dependencies, actor, input, device);
     return context.json(shift, 200);
   },
@@ -76,9 +79,9 @@ shiftRoutes.openapi(
     path: '/shifts/{id}/heartbeat',
     summary: 'Report the current location during a shift',
     ...requireRoles('porter'),
+    parameters: DEVICE_HEADER_PARAMETERS,
     request: {
       params: idParamsSchema,
-      headers: deviceHeadersSchema,
       body: describeJsonBody(heartbeatInputSchema),
     },
     responses: noContentResponses,
@@ -89,7 +92,7 @@ shiftRoutes.openapi(
       ...context.req.valid('json'),
       shiftId: context.req.valid('param').id,
     };
-    const device = getDeviceInfo(context.req.valid('header'));
+    const device = readDeviceInfo(context.env.incoming.headers);
     await recordHeartbeat(dependencies, actor, input, device);
     return context.body(null, 204);
   },
