@@ -35,13 +35,16 @@ export function createApiInterceptor(page: Page): ApiInterceptor {
   const pendingRequests = new Set<Request>();
   let requestCount = 0;
   page.on('request', request => {
-    if (request.isNavigationRequest()) {
-      pendingRequests.clear();
-    } else if (!request.url().endsWith('/api/events')) {
+    if (
+      !request.isNavigationRequest() &&
+      !request.url().endsWith('/api/events')
+    ) {
       pendingRequests.add(request);
       requestCount += 1;
     }
   });
+  // The requests of an unloaded page neither finish nor fail.
+  page.on('framenavigated', () => pendingRequests.clear());
   page.on('requestfinished', request => pendingRequests.delete(request));
   page.on('requestfailed', request => pendingRequests.delete(request));
 
