@@ -12,7 +12,8 @@ import {
 import { parseDevConfig } from './devConfig.ts';
 import { FakeSmsGateway } from './fakeSmsGateway.ts';
 import { seedDatabase } from './seed/seedDatabase.ts';
-import { createSeededMediaStore } from './seed/seedReports.ts';
+import { addSeededPhotos } from './seed/seedPhotos.ts';
+import { addSeededReports } from './seed/seedReports.ts';
 import { startToolsServer } from './tools/toolsServer.ts';
 
 const { values: options } = parseArgs({
@@ -37,7 +38,8 @@ if (options['start-time']) {
 }
 await migrateDatabase(dependencies.database, dependencies.logger);
 await seedDatabase(dependencies);
-dependencies.mediaStore = createSeededMediaStore(dependencies);
+dependencies.mediaStore = addSeededPhotos(dependencies.mediaStore);
+dependencies.mediaStore = addSeededReports(dependencies);
 const toolsUrl = await startToolsServer(dependencies, smsGateway);
 await startHttpServer(dependencies);
 await startJobRunner(dependencies);

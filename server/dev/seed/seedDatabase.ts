@@ -6,8 +6,7 @@ import { seedCompany } from './seedCompany.ts';
 import { seedIssues } from './seedIssues.ts';
 import { seedMessages } from './seedMessages.ts';
 import { seedOperations } from './seedOperations.ts';
-import { seedDoorstepPhotos } from './seedPhotos.ts';
-import { listUnitNumbers, seedProperty } from './seedProperty.ts';
+import { seedProperty } from './seedProperty.ts';
 import { seedReports } from './seedReports.ts';
 import { seedResidents } from './seedResidents.ts';
 import { seedServices } from './seedServices.ts';
@@ -22,10 +21,6 @@ export async function seedDatabase({
     return;
   }
   const now = clock.now();
-  await seedDoorstepPhotos(
-    mediaStore,
-    propertyDefinitions.flatMap(listUnitNumbers),
-  );
   await database.transaction(async transaction => {
     await transaction.execute('select setseed(0.5)');
     const company = await seedCompany(transaction);

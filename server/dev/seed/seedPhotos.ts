@@ -10,19 +10,25 @@ export function renderDoorstepJpeg(
     .toBuffer();
 }
 
-/** Stores `seed/<unit number>.jpg`, which all seeded pickups with that unit number share. */
-export async function seedDoorstepPhotos(
-  mediaStore: MediaStore,
-  unitNumbers: string[],
-): Promise<void> {
-  await Promise.all(
-    [...new Set(unitNumbers)].map(async unitNumber => {
-      const jpeg = await renderDoorstepJpeg({
-        unitNumber,
-        subject: 'bin',
-        seed: Number(unitNumber),
-      });
-      await mediaStore.put(`seed/${unitNumber}.jpg`, jpeg);
-    }),
-  );
+/**
+ * Returns a media store that draws `seed/<unit number>.jpg` when it is read. All seeded pickups
+ * with that unit number share the key.
+ */
+export function addSeededPhotos(mediaStore: MediaStore): MediaStore {
+  return {
+    ...mediaStore,
+    async get(storageKey) {
+      const unitNumber = /^seed\/(\d+)\.jpg$/.exec(storageKey)?.[1];
+      if (!unitNumber) {
+        return mediaStore.get(storageKey);
+      }
+      return Buffer.from(
+        await renderDoorstepJpeg({
+          unitNumber,
+          subject: 'bin',
+          seed: Number(unitNumber),
+        }),
+      );
+    },
+  };
 }

@@ -44,7 +44,7 @@ export async function seedReports(
 }
 
 /** Returns a media store that renders the PDF of a seeded report when it is read. */
-export function createSeededMediaStore(dependencies: Dependencies): MediaStore {
+export function addSeededReports(dependencies: Dependencies): MediaStore {
   const { database, mediaStore } = dependencies;
 
   async function renderSeededPdf(
