@@ -27,6 +27,8 @@ export interface ApiInterceptor {
   ): Promise<RestoreRoute>;
   /** Waits for every request except the event stream and held requests. */
   waitForRequests(): Promise<void>;
+  /** Stops waiting for the requests in progress. Playwright may never report the end of an aborted one. */
+  clearPendingRequests(): void;
   /** Returns how many requests have started, apart from the event stream. */
   getRequestCount(): number;
 }
@@ -91,6 +93,7 @@ export function createApiInterceptor(page: Page): ApiInterceptor {
       expect
         .poll(() => [...pendingRequests].map(request => request.url()))
         .toEqual([]),
+    clearPendingRequests: () => pendingRequests.clear(),
     getRequestCount: () => requestCount,
   };
 }

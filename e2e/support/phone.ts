@@ -41,8 +41,15 @@ export async function startPhone(
       await passwordInput.press('Enter');
       await expect(passwordInput).toBeHidden();
     },
-    updateSettings: changes =>
-      page.evaluate(values => window.phone.updateSettings(values), changes),
+    async updateSettings(changes) {
+      await page.evaluate(
+        values => window.phone.updateSettings(values),
+        changes,
+      );
+      if (changes.isOnline === false) {
+        phone.clearPendingRequests();
+      }
+    },
     async restart() {
       await page.reload();
       await waitForControls();
