@@ -6,7 +6,7 @@ import { promisify } from 'node:util';
 import { createBatcher } from '../batching.ts';
 import type { MediaStore } from './mediaStore.ts';
 
-// The callback version allocates no FileHandle, which is measurable under load.
+// The callback version allocates no FileHandle for each upload.
 const writeFile = promisify(fs.writeFile);
 
 function isMissingPathError(error: unknown): boolean {

@@ -109,6 +109,16 @@ describe('POST /media refusals', () => {
       expectedCode: 'invalid_photo',
     },
     {
+      name: 'a JPEG with an invalid Huffman table',
+      buildForm: jpeg => {
+        const codeCountsOffset = jpeg.indexOf(Buffer.from([0xff, 0xc4])) + 5;
+        return buildUploadForm(
+          Buffer.from(jpeg).fill(200, codeCountsOffset, codeCountsOffset + 16),
+        );
+      },
+      expectedCode: 'invalid_photo',
+    },
+    {
       name: 'a wrong checksum',
       buildForm: jpeg => buildUploadForm(jpeg, { sha256: '0'.repeat(64) }),
       expectedCode: 'checksum_mismatch',

@@ -1,4 +1,3 @@
-import { imageMeta, type ImageMeta } from 'image-meta';
 import sharp from 'sharp';
 import { sumField } from '../../collections.ts';
 import { MAX_PHOTO_MEGAPIXELS } from '../../domain/limits.ts';
@@ -22,15 +21,6 @@ function rejectUndecodablePhoto(): never {
   throw new ApiError('invalid_photo', 'file is a truncated or corrupt JPEG');
 }
 
-/** Avoids sharp, whose `metadata()` waits for the thread pool. */
-function readHeader(jpeg: Buffer): ImageMeta {
-  try {
-    return imageMeta(jpeg);
-  } catch {
-    return rejectUndecodablePhoto();
-  }
-}
-
 /** Removes metadata segments and trailing data without re-encoding the image. */
 function stripMetadata(jpeg: Buffer): Buffer {
   const segments: Buffer[] = [START_OF_IMAGE];
@@ -46,7 +36,7 @@ function stripMetadata(jpeg: Buffer): Buffer {
     }
     offset = segmentEnd;
   }
-  // A truncated file has a valid header, so truncation is detected here.
+  // sharp's metadata() reads only the header, so truncation is detected here.
   const imageEnd = jpeg.indexOf(END_OF_IMAGE, offset);
   if (imageEnd === -1) {
     rejectUndecodablePhoto();
@@ -61,7 +51,12 @@ export async function sanitizeJpeg(content: Buffer): Promise<Buffer> {
   if (!content.subarray(0, MARKER_LENGTH).equals(START_OF_IMAGE)) {
     throw new ApiError('unsupported_media_type', 'file is not a JPEG');
   }
-  const { width, height, orientation = 1 } = readHeader(content);
+  const image = sharp(content, { limitInputPixels: false });
+  const {
+    width,
+    height,
+    orientation = 1,
+  } = await image.metadata().catch(rejectUndecodablePhoto);
   if (width * height > MAX_PIXEL_COUNT) {
     throw new ApiError(
       'payload_too_large',
@@ -71,7 +66,7 @@ export async function sanitizeJpeg(content: Buffer): Promise<Buffer> {
   if (orientation === 1) {
     return stripMetadata(content);
   }
-  return sharp(content)
+  return image
     .autoOrient()
     .jpeg({ quality: JPEG_QUALITY })
     .toBuffer()
